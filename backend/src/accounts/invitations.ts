@@ -1,0 +1,103 @@
+import { randomInt } from 'node:crypto';
+import { DAY, fields, ROLES, searchIndex } from '@estate-pass/contract';
+import type { Insertable } from 'kysely';
+import { object } from 'yup';
+import { audit, type Authority } from '../audit/actions';
+import { findActiveGate, findUnit } from '../communities/queries';
+import { digest, newId } from '../platform/ids';
+import type { Work } from '../platform/platform';
+import { invalidField, valid } from '../platform/refusal';
+import type { AccountRole, Tables } from '../platform/tables';
+
+const CROCKFORD = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const CODE_LIFETIME = 7 * DAY;
+const CODE_LENGTH = 8;
+// An administrator's code travels only in a link, so it can be far longer.
+const ADMINISTRATOR_CODE_LENGTH = 26;
+
+export interface Invitation {
+  code: string;
+  link: string;
+}
+
+export interface Invitee {
+  role: AccountRole;
+  name: string;
+  email: string;
+  unit_id?: string | null;
+  gate_id?: string | null;
+}
+
+/** Crockford Base32 reads I and L as 1, and O as 0. */
+export function codeHash(typed: string): string {
+  return digest(typed.toUpperCase().replace(/[\s-]/g, '').replace(/[IL]/g, '1').replace(/O/g, '0'));
+}
+
+export function drawInvitation(
+  { now, publicUrl }: Work,
+  account: { id: string; role: AccountRole },
+) {
+  const forConsole = account.role === 'administrator';
+  let code = '';
+  while (code.length < (forConsole ? ADMINISTRATOR_CODE_LENGTH : CODE_LENGTH)) {
+    code += CROCKFORD[randomInt(CROCKFORD.length)];
+  }
+  return {
+    invitation: { code, link: `${publicUrl}${forConsole ? '/console' : ''}/join?code=${code}` },
+    row: { code_hash: codeHash(code), account_id: account.id, expires_at: now + CODE_LIFETIME },
+  };
+}
+
+export async function issueInvitation(
+  work: Work,
+  account: { id: string; role: AccountRole },
+): Promise<Invitation> {
+  const { invitation, row } = drawInvitation(work, account);
+  await work.db.insertInto('invitations').values(row).execute();
+  return invitation;
+}
+
+export function newAccount(now: number, communityId: string, invitee: Invitee) {
+  return {
+    id: newId(now),
+    community_id: communityId,
+    role: invitee.role,
+    display_name: invitee.name,
+    email: invitee.email,
+    search_text: searchIndex([invitee.name, invitee.email]),
+    unit_id: invitee.unit_id ?? null,
+    gate_id: invitee.gate_id ?? null,
+    status: 'invited',
+  } satisfies Insertable<Tables['accounts']>;
+}
+
+export async function addInvitee(work: Work, by: Authority, invitee: Invitee): Promise<Invitation> {
+  const account = await work.db
+    .insertInto('accounts')
+    .values(newAccount(work.now, by.communityId, invitee))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['id', 'role'])
+    .executeTakeFirst();
+  if (!account) throw invalidField('email', 'taken');
+  await audit(work, by, 'invited', account.id);
+  return issueInvitation(work, account);
+}
+
+export const personInput = object({ name: fields.requiredText(), email: fields.email() });
+
+const inviteInput = personInput.shape({
+  role: fields.choice(ROLES),
+  unit: fields.recordId().optional(),
+  gate: fields.recordId().optional(),
+});
+
+export async function invite(work: Work, by: Authority, input: unknown): Promise<Invitation> {
+  const { unit, gate, ...person } = valid(inviteInput, input);
+  const isResident = person.role === 'resident';
+  const [field, id] = isResident ? ['unit', unit] : ['gate', gate];
+  if (!id) throw invalidField(field, 'required');
+  if (unit && gate) throw invalidField(isResident ? 'gate' : 'unit', 'not_for_role');
+  const place = await (isResident ? findUnit : findActiveGate)(work, by.communityId, id);
+  if (!place) throw invalidField(field, 'not_found');
+  return addInvitee(work, by, { ...person, unit_id: unit, gate_id: gate });
+}

@@ -1,0 +1,63 @@
+import { DAY, HOUR } from '@estate-pass/contract';
+import { digest, randomToken } from '../platform/ids';
+import type { Work } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { actorQuery, type Actor } from './queries';
+
+const APP_SESSION = 90 * DAY;
+const CONSOLE_SESSION = 12 * HOUR;
+
+export type SignedIn = Actor & { token_hash: string; session_expires_at: number };
+
+export async function openSession({ db, now }: Work, account: Actor): Promise<string> {
+  const token = randomToken(32);
+  const lifetime = account.role === 'administrator' ? CONSOLE_SESSION : APP_SESSION;
+  await db
+    .insertInto('sessions')
+    .values({ token_hash: digest(token), account_id: account.id, expires_at: now + lifetime })
+    .execute();
+  return token;
+}
+
+export function liveSessions({ db, now }: Work) {
+  return actorQuery(db)
+    .innerJoin('sessions', 'sessions.account_id', 'accounts.id')
+    .select(['sessions.token_hash', 'sessions.expires_at as session_expires_at'])
+    .where('sessions.expires_at', '>', now)
+    .where('accounts.password_hash', 'is not', null);
+}
+
+/**
+ * In a write this also holds the account's row, so one account's writes take turns. That keeps
+ * parallel requests from outrunning the PIN count, an idempotency key or a closure.
+ */
+export async function authenticate(
+  work: Work,
+  token: string | undefined,
+  place: 'app' | 'console',
+): Promise<SignedIn> {
+  const actor = await liveSessions(work)
+    .where('sessions.token_hash', '=', digest(token ?? ''))
+    .modifyEnd(work.lock('accounts'))
+    .executeTakeFirst();
+  if (!actor || (actor.role === 'administrator') !== (place === 'console')) {
+    throw new Refusal('unauthenticated');
+  }
+  return actor;
+}
+
+export const isDueForRenewal = (session: SignedIn, now: number): boolean =>
+  session.session_expires_at < now + APP_SESSION - DAY;
+
+/** A phone in use stays signed in: a gate must not be signed out in the middle of a shift. */
+export async function renewSession({ db, now }: Work, tokenHash: string): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ expires_at: now + APP_SESSION })
+    .where('token_hash', '=', tokenHash)
+    .execute();
+}
+
+export async function endSession({ db }: Work, tokenHash: string): Promise<void> {
+  await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+}

@@ -1,0 +1,76 @@
+import { because, fields, LANGUAGES } from '@estate-pass/contract';
+import { object } from 'yup';
+import { audit, type Authority } from '../audit/actions';
+import { newId } from '../platform/ids';
+import type { Work } from '../platform/platform';
+import { invalidField, valid } from '../platform/refusal';
+
+/** Gate names and unit labels are told apart by this: "b-12" and "B-12" are one unit. */
+export const nameKey = (name: string): string =>
+  name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
+
+function canonicalZone(zone: string): string | undefined {
+  try {
+    const resolved = new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions().timeZone;
+    // A bare offset or an abbreviation such as "EST" would miss the clock changes.
+    return zone.includes('/') || resolved === 'UTC' ? resolved : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+const communityInput = object({
+  name: fields.requiredText(),
+  time_zone: fields
+    .requiredText()
+    .test('zone', because('not_a_zone'), (zone) => !zone || canonicalZone(zone) !== undefined),
+  locale: fields.choice(LANGUAGES).default('en'),
+});
+export const gateInput = object({ name: fields.requiredText() });
+export const unitInput = object({ label: fields.requiredText() });
+
+export async function addCommunity(work: Work, input: unknown): Promise<{ id: string }> {
+  const { name, time_zone, locale } = valid(communityInput, input);
+  const canonical = canonicalZone(time_zone) ?? time_zone;
+  // ICU answers with old names for some zones (Asia/Calcutta), so only the case is corrected.
+  const zone = canonical.toLowerCase() === time_zone.toLowerCase() ? canonical : time_zone;
+  const id = newId(work.now);
+  await work.db
+    .insertInto('communities')
+    .values({ id, name, time_zone: zone, default_locale: locale })
+    .execute();
+  await audit(work, { communityId: id, actorId: null }, 'community_added', id);
+  return { id };
+}
+
+export async function addGate(work: Work, by: Authority, input: unknown): Promise<{ id: string }> {
+  const { name } = valid(gateInput, input);
+  const gate = await work.db
+    .insertInto('gates')
+    .values({ id: newId(work.now), community_id: by.communityId, name, name_key: nameKey(name) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!gate) throw invalidField('name', 'taken');
+  await audit(work, by, 'gate_added', gate.id);
+  return gate;
+}
+
+export const newUnit = (now: number, communityId: string, label: string) => ({
+  id: newId(now),
+  community_id: communityId,
+  label,
+  label_key: nameKey(label),
+});
+
+export async function addUnit(work: Work, by: Authority, input: unknown): Promise<{ id: string }> {
+  const unit = await work.db
+    .insertInto('units')
+    .values(newUnit(work.now, by.communityId, valid(unitInput, input).label))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!unit) throw invalidField('label', 'taken');
+  await audit(work, by, 'unit_added', unit.id);
+  return unit;
+}

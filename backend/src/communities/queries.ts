@@ -1,0 +1,59 @@
+import { naturalOrder } from '@estate-pass/contract';
+import type { Work } from '../platform/platform';
+
+function sortedBy<Row>(rows: Row[], nameOf: (row: Row) => string): Row[] {
+  return rows
+    .map((row) => ({ row, key: naturalOrder(nameOf(row)) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ row }) => row);
+}
+
+export async function gatesOf({ db }: Work, communityId: string) {
+  const gates = db.selectFrom('gates').selectAll().where('community_id', '=', communityId);
+  return sortedBy(await gates.execute(), (gate) => gate.name);
+}
+
+export async function unitsOf({ db }: Work, communityId: string) {
+  const units = db
+    .selectFrom('units')
+    .select(['id', 'label', 'label_key'])
+    .where('community_id', '=', communityId);
+  return sortedBy(await units.execute(), (unit) => unit.label);
+}
+
+export function findCommunity({ db }: Work, id: string) {
+  return db.selectFrom('communities').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** The shared lock keeps the gate from being deactivated under the caller. */
+export function findActiveGate(work: Work, communityId: string, id: string) {
+  return work.db
+    .selectFrom('gates')
+    .select(['id', 'name'])
+    .where('id', '=', id)
+    .where('community_id', '=', communityId)
+    .where('active', '=', 1)
+    .modifyEnd(work.lock('gates', 'shared'))
+    .executeTakeFirst();
+}
+
+export function unitQuery({ db }: Work, communityId: string) {
+  return db
+    .selectFrom('units')
+    .select(['id', 'label', 'tenancy'])
+    .where('community_id', '=', communityId);
+}
+
+export function findUnit(work: Work, communityId: string, id: string) {
+  return unitQuery(work, communityId).where('id', '=', id).executeTakeFirst();
+}
+
+/** Makes changes to one unit's residents and passes take turns. */
+export async function lockUnit(work: Work, id: string): Promise<void> {
+  await work.db
+    .selectFrom('units')
+    .select('id')
+    .where('id', '=', id)
+    .modifyEnd(work.lock('units'))
+    .execute();
+}

@@ -1,0 +1,17 @@
+import type { InputOf, ReplyOf, RouteName, Routes } from '@estate-pass/contract';
+import type { Guard, Resident } from '../accounts/queries';
+import type { SignedIn } from '../accounts/sessions';
+import type { Platform, Work } from '../platform/platform';
+
+interface ActorFor {
+  resident: SignedIn & Resident;
+  guard: SignedIn & Guard;
+  member: SignedIn;
+}
+
+/** A public route opens its own transactions, since it hashes a password between them. */
+type Handler<Name extends RouteName, Role = Routes[Name]['role']> = Role extends keyof ActorFor
+  ? (work: Work, actor: ActorFor[Role], input: InputOf<Name>) => Promise<ReplyOf<Name>>
+  : (platform: Platform, address: string, input: InputOf<Name>) => Promise<ReplyOf<Name>>;
+
+export type Handlers = { [Name in RouteName]: Handler<Name> };

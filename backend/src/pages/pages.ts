@@ -1,0 +1,31 @@
+import { errorText, translator } from '@estate-pass/contract';
+import formBody from '@fastify/formbody';
+import type { FastifyInstance } from 'fastify';
+import { refusalFor, withStatus } from '../http/errors';
+import type { Platform } from '../platform/platform';
+import { html } from './html';
+import { languageOf, sendPage } from './layout';
+import { visitorPage } from './visitor';
+
+export async function pages(
+  app: FastifyInstance,
+  { platform }: { platform: Platform },
+): Promise<void> {
+  await app.register(formBody);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.headers({
+      'cache-control': 'no-store',
+      'x-robots-tag': 'noindex',
+      vary: 'accept-language',
+    });
+  });
+  app.setErrorHandler((error, request, reply) => {
+    const refusal = refusalFor(platform, error, request);
+    const language = languageOf(request);
+    const title = errorText(translator(language), refusal);
+    const body = html`<main class="narrow centre"><h1>${title}</h1></main>`;
+    return sendPage(withStatus(reply, refusal, platform.clock()), { language, title, body });
+  });
+
+  await app.register(visitorPage, { platform });
+}

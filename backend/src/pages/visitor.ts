@@ -1,0 +1,163 @@
+import {
+  datesFor,
+  decidePass,
+  EARLY_ALLOWANCE,
+  OPEN_STATUSES,
+  statusAt,
+  translator,
+  type Language,
+  type PassStatus,
+} from '@estate-pass/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { jsonErrors, withStatus } from '../http/errors';
+import { arrive, findLinkedPass, type LinkedPass } from '../passes/arrival';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { html, type Html } from './html';
+import { languageOf, sendPage, type Page } from './layout';
+
+type LinkRequest = FastifyRequest<{ Params: { token: string } }>;
+
+const TONES = {
+  arrived_pending: 'wait',
+  approved: 'go',
+  inside: 'go',
+  denied: 'stop',
+  cancelled: 'stop',
+  expired: 'stop',
+  departed: 'info',
+} as const;
+
+const STYLES = `
+.pin{font-size:2.75rem;font-weight:700;letter-spacing:.06em;font-variant-numeric:tabular-nums}
+#state{margin-top:auto}
+button{min-height:56px;letter-spacing:.04em;text-transform:uppercase}`;
+
+// Swaps only the parts that changed, so that a finger or a screen reader is not disturbed.
+const FOLLOW_SCRIPT = `
+(function follow() {
+  setTimeout(async () => {
+    try {
+      const reply = await fetch(document.querySelector('main').dataset.follow, { signal: AbortSignal.timeout?.(5000) });
+      if (reply.status === 404) return location.replace(reply.url);
+      const next = new DOMParser().parseFromString(await reply.text(), 'text/html');
+      for (const id of ['pass', 'state']) {
+        const markup = next.getElementById(id).innerHTML;
+        const part = document.getElementById(id);
+        if (part.innerHTML !== markup) part.innerHTML = markup;
+      }
+      document.getElementById('offline').hidden = true;
+      if (!next.querySelector('[data-follow]')) return;
+    } catch {
+      document.getElementById('offline').hidden = false;
+    }
+    follow();
+  }, 3000);
+})();`;
+
+function stateOf(pass: LinkedPass, status: PassStatus, language: Language, now: number): Html {
+  const t = translator(language);
+  if (status !== 'expected') {
+    return html`<p class="notice ${TONES[status]}">${t(`visitor.status.${status}`)}</p>`;
+  }
+  const decision = decidePass(pass, 'arrive', now);
+  const opening = datesFor(language, pass.time_zone, () => now).moment(
+    pass.window_start - EARLY_ALLOWANCE,
+  );
+  const closed =
+    !decision.ok && decision.refusal === 'too_early'
+      ? t('visitor.opensAt', { time: opening })
+      : t('visitor.late');
+  return html`<form method="post" action="/p/${pass.link_token}/arrive">
+    <button ${!decision.ok && 'disabled'}>${t('visitor.arrived')}</button>
+    <p class="muted">${decision.ok ? t('visitor.arrivedHint') : closed}</p>
+  </form>`;
+}
+
+function passPage(pass: LinkedPass, language: Language, now: number): Page {
+  const t = translator(language);
+  const status = statusAt(pass, now);
+  const isLive = status === 'inside' || OPEN_STATUSES.includes(status);
+  const path = `/p/${pass.link_token}`;
+  const window = datesFor(language, pass.time_zone, () => now).window(
+    pass.window_start,
+    pass.window_end,
+  );
+  return {
+    language,
+    title: `${t('visitor.title')} · ${pass.community_name}`,
+    styles: STYLES,
+    script: isLive ? FOLLOW_SCRIPT : undefined,
+    head:
+      isLive && html`<noscript><meta http-equiv="refresh" content="15; url=${path}" /></noscript>`,
+    body: html`<main class="narrow" ${isLive && html`data-follow="${path}"`}>
+      <header class="centre">
+        <h1>${pass.community_name}</h1>
+        <p class="muted">${t('visitor.subtitle')}</p>
+      </header>
+      <p id="offline" class="notice wait" role="status" hidden>${t('visitor.offline')}</p>
+      <div id="pass" class="stack">
+        ${
+          isLive &&
+          html`<div class="card centre">
+            <p class="label">${t('visitor.givePin')}</p>
+            <p class="pin">${pass.pin}</p>
+          </div>`
+        }
+        <dl>
+          <dt>${t('fact.gate')}</dt>
+          <dd>${pass.gate_name}</dd>
+          <dt>${t('fact.hostUnit')}</dt>
+          <dd>${pass.unit_label}</dd>
+          <dt>${t('fact.window')}</dt>
+          <dd>${window}</dd>
+        </dl>
+      </div>
+      <div id="state" class="centre" aria-live="polite">
+        ${stateOf(pass, status, language, now)}
+      </div>
+    </main>`,
+  };
+}
+
+function unknownPage(language: Language): Page {
+  const t = translator(language);
+  return {
+    language,
+    title: t('visitor.title'),
+    body: html`<main class="narrow centre">
+      <h1>${t('visitor.unknown')}</h1>
+      <p>${t('visitor.unknownHint')}</p>
+    </main>`,
+  };
+}
+
+export async function visitorPage(
+  app: FastifyInstance,
+  { platform }: { platform: Platform },
+): Promise<void> {
+  async function show(request: LinkRequest, reply: FastifyReply): Promise<FastifyReply> {
+    const pass = await platform.read((work) => findLinkedPass(work, request.params.token));
+    if (!pass) return sendPage(reply.code(404), unknownPage(languageOf(request)));
+    return sendPage(
+      reply,
+      passPage(pass, languageOf(request, pass.default_locale), platform.clock()),
+    );
+  }
+
+  app.get('/p/:token', show);
+
+  app.post('/p/:token/arrive', async (request: LinkRequest, reply) => {
+    const isBrowser = request.headers.accept?.includes('text/html');
+    try {
+      const status = await platform.write((work) => arrive(work, request.params.token));
+      return isBrowser ? reply.redirect(`/p/${request.params.token}`, 303) : { status };
+    } catch (error) {
+      if (!isBrowser) jsonErrors(platform)(error, request, reply);
+      else if (error instanceof Refusal)
+        await show(request, withStatus(reply, error, platform.clock()));
+      else throw error;
+      return reply;
+    }
+  });
+}

@@ -1,0 +1,152 @@
+import {
+  decidePass,
+  LATE_ALLOWANCE,
+  LIMITS,
+  OPEN_STATUSES,
+  statusAt,
+  windowProblems,
+  type InputOf,
+  type PassAction,
+  type PassInput,
+  type PassStatus,
+  type PassTiming,
+  type RealtimeEvent,
+} from '@estate-pass/contract';
+import type { Resident } from '../accounts/queries';
+import { findActiveGate, lockUnit } from '../communities/queries';
+import { newId, randomToken } from '../platform/ids';
+import type { Work } from '../platform/platform';
+import { found, invalidFields, Refusal } from '../platform/refusal';
+import { insertWithFreePin } from './pins';
+import {
+  countOpenPasses,
+  findUnitPass,
+  IS_CURRENT,
+  lockPass,
+  updatePass,
+  type PassRow,
+} from './queries';
+
+const LINK_TOKEN_BYTES = 24;
+
+export function announcePass(
+  work: Work,
+  event: RealtimeEvent,
+  pass: { id: string; unit_id: string; gate_id: string },
+): void {
+  work.announce({ event, passId: pass.id, unitId: pass.unit_id, gateIds: [pass.gate_id] });
+}
+
+export function nextStatus(pass: PassTiming, action: PassAction, now: number): PassStatus {
+  const decision = decidePass(pass, action, now);
+  if (!decision.ok) throw new Refusal(decision.refusal);
+  return decision.status;
+}
+
+async function checkPlan(
+  work: Work,
+  host: Resident,
+  plan: { gate_id: string; window_start: number; window_end: number },
+  savedStart?: number,
+): Promise<void> {
+  const problems = windowProblems(plan.window_start, plan.window_end, work.now, savedStart);
+  if (!(await findActiveGate(work, host.community_id, plan.gate_id))) {
+    problems.push({ field: 'gate_id', cause: 'not_found' });
+  }
+  if (problems.length > 0) throw invalidFields(problems);
+}
+
+async function holdUnitPass(work: Work, resident: Resident, id: string): Promise<PassRow> {
+  await lockPass(work, 'id', id);
+  return found(await findUnitPass(work, resident, id));
+}
+
+export async function createPass(work: Work, host: Resident, input: PassInput): Promise<string> {
+  const pass = {
+    ...input,
+    id: newId(work.now),
+    community_id: host.community_id,
+    unit_id: host.unit_id,
+    tenancy: host.tenancy,
+    host_id: host.id,
+    window_start: Date.parse(input.window_start),
+    window_end: Date.parse(input.window_end),
+    link_token: randomToken(LINK_TOKEN_BYTES),
+    status: 'expected' as const,
+    created_at: work.now,
+  };
+  await checkPlan(work, host, pass);
+  await lockUnit(work, host.unit_id);
+  if ((await countOpenPasses(work, host)) >= LIMITS.openPassesPerUnit) {
+    throw new Refusal('too_many_passes', { limit: LIMITS.openPassesPerUnit });
+  }
+  await insertWithFreePin(work, pass);
+  announcePass(work, 'lists:changed', pass);
+  return pass.id;
+}
+
+export async function editPass(
+  work: Work,
+  host: Resident,
+  { id, body }: InputOf<'editPass'>,
+): Promise<void> {
+  const pass = await holdUnitPass(work, host, id);
+  if (pass.host_id !== host.id) throw new Refusal('not_host');
+  nextStatus(pass, 'edit', work.now);
+  const plan = {
+    gate_id: body.gate_id ?? pass.gate_id,
+    window_start: body.window_start ? Date.parse(body.window_start) : pass.window_start,
+    window_end: body.window_end ? Date.parse(body.window_end) : pass.window_end,
+  };
+  await checkPlan(work, host, plan, pass.window_start);
+  await updatePass(work, id, { ...body, ...plan, revision: pass.revision + 1 });
+  const gateIds = [pass.gate_id, plan.gate_id];
+  work.announce({ event: 'lists:changed', passId: id, unitId: pass.unit_id, gateIds });
+}
+
+/** Any resident of the unit may do this, and the first answer wins. */
+export async function settlePass(
+  work: Work,
+  resident: Resident,
+  id: string,
+  action: 'cancel' | 'approve' | 'deny',
+): Promise<void> {
+  const pass = await holdUnitPass(work, resident, id);
+  const status = nextStatus(pass, action, work.now);
+  const cancelling = action === 'cancel';
+  await updatePass(work, id, { status, [cancelling ? 'cancelled_at' : 'answered_at']: work.now });
+  announcePass(work, cancelling ? 'lists:changed' : 'pass:answered', pass);
+}
+
+/** A leaving host's unused passes are cancelled, or expired where already approved. */
+export async function withdrawPassesOf(work: Work, unitId: string, hostId: string): Promise<void> {
+  const unused = await work.db
+    .selectFrom('passes')
+    .select(['id', 'unit_id', 'gate_id', 'status', 'window_end'])
+    .where('unit_id', '=', unitId)
+    .where(IS_CURRENT)
+    .where('host_id', '=', hostId)
+    .modifyEnd(work.lock('passes'))
+    .execute();
+  for (const pass of unused.filter(({ status }) => status !== 'inside')) {
+    const expires = ['approved', 'expired'].includes(statusAt(pass, work.now));
+    await updatePass(
+      work,
+      pass.id,
+      expires ? { status: 'expired' } : { status: 'cancelled', cancelled_at: work.now },
+    );
+    announcePass(work, 'lists:changed', pass);
+  }
+}
+
+/** Reads apply expiry by themselves. This stores it, and tells the phones. */
+export async function expireLapsedPasses(work: Work): Promise<void> {
+  const expired = await work.db
+    .updateTable('passes')
+    .set({ status: 'expired' })
+    .where('status', 'in', OPEN_STATUSES)
+    .where('window_end', '<=', work.now - LATE_ALLOWANCE)
+    .returning(['id', 'unit_id', 'gate_id'])
+    .execute();
+  for (const pass of expired) announcePass(work, 'lists:changed', pass);
+}

@@ -1,0 +1,33 @@
+import type { PassStatus } from '@estate-pass/contract';
+import type { Work } from '../platform/platform';
+import { found } from '../platform/refusal';
+import { announcePass, nextStatus } from './actions';
+import { fullPassQuery, lockPass, updatePass } from './queries';
+
+const LINK_TOKEN = /^[\w-]{32}$/;
+
+export async function findLinkedPass({ db }: Work, token: string) {
+  if (!LINK_TOKEN.test(token)) return undefined;
+  return fullPassQuery(db)
+    .innerJoin('communities', 'communities.id', 'passes.community_id')
+    .select([
+      'communities.name as community_name',
+      'communities.time_zone',
+      'communities.default_locale',
+    ])
+    .where('passes.link_token', '=', token)
+    .executeTakeFirst();
+}
+export type LinkedPass = NonNullable<Awaited<ReturnType<typeof findLinkedPass>>>;
+
+/** Pressing again changes nothing: the host's ten minutes run from the first press. */
+export async function arrive(work: Work, token: string): Promise<PassStatus> {
+  if (LINK_TOKEN.test(token)) await lockPass(work, 'link_token', token);
+  const pass = found(await findLinkedPass(work, token));
+  const status = nextStatus(pass, 'arrive', work.now);
+  if (status !== pass.status) {
+    await updatePass(work, pass.id, { status, arrived_at: work.now });
+    announcePass(work, 'pass:arrived', pass);
+  }
+  return status;
+}

@@ -1,0 +1,159 @@
+import {
+  fields,
+  LATE_ALLOWANCE,
+  LIMITS,
+  OPEN_STATUSES,
+  PASS_STATUSES,
+  type List,
+} from '@estate-pass/contract';
+import { sql, type InferResult, type Updateable } from 'kysely';
+import type { Resident } from '../accounts/queries';
+import type { Db } from '../platform/database';
+import { pageFrom } from '../platform/paging';
+import type { Work } from '../platform/platform';
+import { invalidField } from '../platform/refusal';
+import type { Tables } from '../platform/tables';
+
+/** Spelled as in the index `passes_current_by_unit`, which SQLite would otherwise not use. */
+export const IS_CURRENT = sql<boolean>`passes.status in ('arrived_pending', 'approved', 'expected', 'inside')`;
+
+/** Selects no phone, PIN or link token, so a guard's query cannot leak them. */
+export function gatePassQuery(db: Db) {
+  return db
+    .selectFrom('passes')
+    .innerJoin('units', 'units.id', 'passes.unit_id')
+    .innerJoin('accounts as host', 'host.id', 'passes.host_id')
+    .select([
+      'passes.id',
+      'passes.gate_id',
+      'passes.unit_id',
+      'passes.tenancy',
+      'passes.status',
+      'passes.revision',
+      'passes.denial_logged',
+      'passes.visitor_name',
+      'passes.party_size',
+      'passes.plate',
+      'passes.vehicle_desc',
+      'passes.window_start',
+      'passes.window_end',
+      'passes.arrived_at',
+      'passes.checked_in_at',
+      'passes.checked_out_at',
+      'units.label as unit_label',
+      'host.display_name as host_name',
+    ]);
+}
+export type GatePassRow = InferResult<ReturnType<typeof gatePassQuery>>[number];
+
+export function fullPassQuery(db: Db) {
+  return gatePassQuery(db)
+    .innerJoin('gates', 'gates.id', 'passes.gate_id')
+    .select([
+      'passes.host_id',
+      'passes.visitor_phone',
+      'passes.pin',
+      'passes.link_token',
+      'passes.created_at',
+      'passes.answered_at',
+      'passes.cancelled_at',
+      'gates.name as gate_name',
+    ]);
+}
+export type PassRow = InferResult<ReturnType<typeof fullPassQuery>>[number];
+
+/**
+ * Locks the pass alone, before it is read with its joins. PostgreSQL would drop a row from a joined
+ * and locking query if an edit moved it to another gate during the wait.
+ */
+export async function lockPass(
+  work: Work,
+  column: 'id' | 'link_token',
+  value: string,
+): Promise<void> {
+  await work.db
+    .selectFrom('passes')
+    .select('id')
+    .where(column, '=', value)
+    .modifyEnd(work.lock('passes'))
+    .execute();
+}
+
+function unitPasses(db: Db, resident: Resident) {
+  return fullPassQuery(db)
+    .where('passes.unit_id', '=', resident.unit_id)
+    .where('passes.tenancy', '=', resident.tenancy);
+}
+
+export function findUnitPass({ db }: Work, resident: Resident, id: string) {
+  return unitPasses(db, resident).where('passes.id', '=', id).executeTakeFirst();
+}
+
+export async function updatePass(
+  { db }: Work,
+  id: string,
+  changes: Updateable<Tables['passes']>,
+): Promise<void> {
+  await db.updateTable('passes').set(changes).where('id', '=', id).execute();
+}
+
+export async function countOpenPasses({ db, now }: Work, resident: Resident): Promise<number> {
+  const { open } = await db
+    .selectFrom('passes')
+    .select((row) => row.fn.countAll<number>().as('open'))
+    .where('unit_id', '=', resident.unit_id)
+    .where('tenancy', '=', resident.tenancy)
+    .where(IS_CURRENT)
+    .where('status', '!=', 'inside')
+    .where('window_end', '>', now - LATE_ALLOWANCE)
+    .executeTakeFirstOrThrow();
+  return open;
+}
+
+const CURRENT_ORDER = PASS_STATUSES.slice(0, OPEN_STATUSES.length + 1);
+const PAST = CURRENT_ORDER.length;
+const RANK = sql<number>`case passes.status ${sql.raw(
+  CURRENT_ORDER.map((status, rank) => `when '${status}' then ${rank}`).join(' '),
+)} end`;
+
+function readCursor(cursor: string | null | undefined): { rank: number; id?: string } {
+  if (!cursor) return { rank: 0 };
+  const [, rank, id = ''] = /^(\d):(.*)$/.exec(cursor) ?? [];
+  if (!fields.UUID.test(id)) throw invalidField('cursor', 'not_an_id');
+  return { rank: Number(rank), id };
+}
+
+/** Current passes by status, so that a waiting visitor is on the first page; then past ones. */
+export async function pageOfPasses(
+  { db, now }: Work,
+  resident: Resident,
+  cursor: string | null | undefined,
+): Promise<List<PassRow>> {
+  const after = readCursor(cursor);
+  const wanted = LIMITS.pageSize + 1;
+  const isCurrent = sql<boolean>`(${IS_CURRENT} and
+    (passes.status = 'inside' or passes.window_end > ${now - LATE_ALLOWANCE}))`;
+  const rows: (PassRow & { rank: number })[] = [];
+
+  if (after.rank < PAST) {
+    let current = unitPasses(db, resident).select(RANK.as('rank')).where(isCurrent);
+    if (after.id) {
+      current = current.where(
+        sql<boolean>`(${RANK} > ${after.rank} or (${RANK} = ${after.rank} and passes.id < ${after.id}))`,
+      );
+    }
+    rows.push(
+      ...(await current.orderBy('rank').orderBy('passes.id', 'desc').limit(wanted).execute()),
+    );
+  }
+  if (rows.length < wanted) {
+    let past = unitPasses(db, resident).where(sql<boolean>`not ${isCurrent}`);
+    if (after.id && after.rank >= PAST) past = past.where('passes.id', '<', after.id);
+    const older = await past
+      .orderBy('passes.id', 'desc')
+      .limit(wanted - rows.length)
+      .execute();
+    rows.push(...older.map((row) => ({ ...row, rank: PAST })));
+  }
+  return pageFrom(rows, (last) => `${last.rank}:${last.id}`);
+}

@@ -1,0 +1,46 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Kysely, RawBuilder } from 'kysely';
+import type { Server } from 'socket.io';
+import { migrate } from './migrate';
+import { openPostgres } from './postgres';
+import type { Settings } from './settings';
+import { openSqlite } from './sqlite';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+export type LockMode = 'exclusive' | 'shared';
+
+/** Everything in which SQLite and PostgreSQL differ. */
+export interface Database {
+  db: Db;
+  idType: string;
+  /** Runs `job` atomically, and resolves once its writes are durable. */
+  transact<Result>(job: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Ends a SELECT so that it holds its rows of `table` until the transaction ends. */
+  rowLock(table: keyof Tables, mode: LockMode): RawBuilder<unknown>;
+  lockSchema(db: Db): Promise<void>;
+  findTable(name: string): RawBuilder<unknown>;
+  isUnavailable(error: unknown): boolean;
+  /** Lets socket events reach the other servers of this database. Gives a function to unlink. */
+  linkServers(io: Server, onError: (error: Error) => void): Promise<() => void>;
+  backUp(file: string): Promise<void>;
+}
+
+export const sqliteFile = (dataDir: string): string => join(dataDir, 'estate-pass.sqlite');
+
+export async function openDatabase(
+  settings: Pick<Settings, 'databaseUrl' | 'dataDir'>,
+): Promise<Database> {
+  if (!settings.databaseUrl) mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
+  const database = settings.databaseUrl
+    ? openPostgres(settings.databaseUrl)
+    : openSqlite(sqliteFile(settings.dataDir));
+  try {
+    await migrate(database);
+  } catch (error) {
+    await database.db.destroy();
+    throw error;
+  }
+  return database;
+}

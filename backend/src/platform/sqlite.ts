@@ -1,0 +1,75 @@
+import { writeFileSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  sql,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+} from 'kysely';
+import type { Database } from './database';
+import type { Tables } from './tables';
+
+const CACHED_STATEMENTS = 500;
+const NOTHING = sql``;
+
+class ImmediateDriver extends SqliteDriver {
+  // A deferred transaction fails with SQLITE_BUSY_SNAPSHOT when another process writes beside it.
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+function withStatementCache(handle: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    get inTransaction() {
+      return handle.inTransaction;
+    },
+    close: () => handle.close(),
+    prepare(text) {
+      if (statements.size > CACHED_STATEMENTS) statements.clear();
+      const statement = statements.get(text) ?? handle.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+}
+
+export function openSqlite(file: string): Database {
+  // The file holds PINs and phone numbers. SQLite gives its side files the same mode.
+  writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  const handle = new Sqlite(file, { timeout: 10_000 });
+  for (const pragma of [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'foreign_keys = ON',
+    'secure_delete = ON',
+  ]) {
+    handle.pragma(pragma);
+  }
+  const config = { database: withStatementCache(handle) };
+  const dialect = new SqliteDialect(config);
+  dialect.createDriver = () => new ImmediateDriver(config);
+  const db = new Kysely<Tables>({ dialect });
+
+  return {
+    db,
+    idType: 'text',
+    transact: (job) => db.transaction().execute(job),
+    // BEGIN IMMEDIATE has already shut every other writer out.
+    rowLock: () => NOTHING,
+    lockSchema: async () => undefined,
+    findTable: (name) => sql`select 1 from sqlite_schema where name = ${name}`,
+    isUnavailable: (error) =>
+      error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|FULL|IOERR)/.test(error.code),
+    linkServers: async () => () => undefined,
+    async backUp(target) {
+      writeFileSync(target, '', { flag: 'wx', mode: 0o600 });
+      // One read snapshot, so the copy is consistent and a busy server cannot make it start over.
+      await sql`vacuum into ${target}`.execute(db);
+    },
+  };
+}

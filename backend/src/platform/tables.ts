@@ -1,0 +1,158 @@
+import type {
+  ClaimStatus,
+  EventKind,
+  Language,
+  LanguageChoice,
+  PassStatus,
+  RequestStatus,
+  Role,
+  ThemeChoice,
+} from '@estate-pass/contract';
+import type { Generated } from 'kysely';
+
+/** Milliseconds since 1970, UTC. */
+type Instant = number;
+/** SQLite binds no booleans. */
+type Flag = 0 | 1;
+
+export type AccountRole = Role | 'administrator';
+export type AccountStatus = 'invited' | 'active' | 'closed' | 'deleted';
+
+/** A unit's `tenancy` rises when its last resident goes. Residents see only the current one. */
+interface UnitRecord {
+  id: string;
+  unit_id: string;
+  tenancy: number;
+}
+
+export interface Tables {
+  communities: { id: string; name: string; time_zone: string; default_locale: Language };
+  gates: {
+    id: string;
+    community_id: string;
+    name: string;
+    name_key: string;
+    active: Generated<Flag>;
+  };
+  units: {
+    id: string;
+    community_id: string;
+    label: string;
+    label_key: string;
+    tenancy: Generated<number>;
+  };
+  accounts: {
+    id: string;
+    community_id: string;
+    role: AccountRole;
+    display_name: string;
+    email: string;
+    search_text: string;
+    unit_id: string | null;
+    gate_id: string | null;
+    status: AccountStatus;
+    password_hash: string | null;
+    theme: Generated<ThemeChoice>;
+    locale: Generated<LanguageChoice>;
+    push_token: string | null;
+    pin_locked_until: Instant | null;
+  };
+  invitations: {
+    code_hash: string;
+    account_id: string;
+    expires_at: Instant;
+    used_at: Instant | null;
+  };
+  sessions: { token_hash: string; account_id: string; expires_at: Instant };
+  throttles: { key_hash: string; failures: number; resets_at: Instant };
+  pin_attempts: { guard_id: string; at: Instant };
+  idempotency_keys: {
+    account_id: string;
+    key: string;
+    request_hash: string;
+    subject_id: string | null;
+    refused: Flag;
+    reply: string;
+    at: Instant;
+  };
+  passes: UnitRecord & {
+    community_id: string;
+    host_id: string;
+    gate_id: string;
+    visitor_name: string | null;
+    visitor_phone: string | null;
+    party_size: number;
+    plate: string | null;
+    vehicle_desc: string | null;
+    window_start: Instant;
+    window_end: Instant;
+    /** Null once another pass has taken the digits over. */
+    pin: string | null;
+    link_token: string | null;
+    status: PassStatus;
+    revision: Generated<number>;
+    denial_logged: Generated<Flag>;
+    created_at: Instant;
+    arrived_at: Instant | null;
+    answered_at: Instant | null;
+    cancelled_at: Instant | null;
+    checked_in_at: Instant | null;
+    checked_out_at: Instant | null;
+  };
+  walk_ups: UnitRecord & {
+    gate_id: string;
+    guard_id: string;
+    visitor_name: string;
+    party_size: number;
+    plate: string | null;
+    reason: string;
+    entered_at: Instant;
+    exited_at: Instant | null;
+  };
+  gate_events: {
+    id: string;
+    community_id: string;
+    gate_id: string;
+    unit_id: string | null;
+    tenancy: number | null;
+    kind: EventKind;
+    pass_id: string | null;
+    walkup_id: string | null;
+    guard_id: string;
+    note: string | null;
+    early: Flag;
+    at: Instant;
+  };
+  household_members: UnitRecord & {
+    name: string;
+    relation: string;
+    plate: string | null;
+    created_by: string;
+  };
+  unit_claims: UnitRecord & { title: string; status: ClaimStatus; updated_at: Instant };
+  tenant_requests: UnitRecord & {
+    tenant_name: string;
+    subject: string;
+    body: string;
+    status: RequestStatus;
+    resident_reply: string | null;
+    updated_at: Instant;
+  };
+  thread_messages: {
+    id: string;
+    parent_type: 'claim' | 'request';
+    parent_id: string;
+    author_id: string;
+    body: string;
+    at: Instant;
+  };
+  audit_entries: {
+    id: string;
+    community_id: string;
+    actor_id: string | null;
+    action: string;
+    subject_id: string | null;
+    at: Instant;
+  };
+  waiting_signals: { signal: string };
+}

@@ -1,0 +1,109 @@
+import type { Server as HttpServer } from 'node:http';
+import { SECOND } from '@estate-pass/contract';
+import { Server, type Socket } from 'socket.io';
+import { authenticate, liveSessions } from '../accounts/sessions';
+import { inBatches } from '../platform/batches';
+import type { Platform, Signal } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { pushArrival, type PushService } from './push';
+
+interface Seat {
+  tokenHash: string;
+  room: string;
+}
+
+export interface Realtime {
+  catchUp(): Promise<void>;
+  dropAll(): void;
+  close(): Promise<void>;
+}
+
+const roomOf = (account: { unit_id: string | null; gate_id: string | null }): string =>
+  account.gate_id ? `gate:${account.gate_id}` : `unit:${account.unit_id}`;
+
+const seatOf = (socket: Socket): Seat => socket.data as Seat;
+
+async function dropStaleSockets(platform: Platform, sockets: Socket[]): Promise<void> {
+  for (const batch of inBatches(sockets, 500)) {
+    const sessions = await platform.read((work) =>
+      liveSessions(work)
+        .clearSelect()
+        .select(['sessions.token_hash', 'accounts.unit_id', 'accounts.gate_id'])
+        .where(
+          'sessions.token_hash',
+          'in',
+          batch.map((socket) => seatOf(socket).tokenHash),
+        )
+        .execute(),
+    );
+    const rooms = new Map(sessions.map((session) => [session.token_hash, roomOf(session)]));
+    for (const socket of batch) {
+      if (rooms.get(seatOf(socket).tokenHash) !== seatOf(socket).room) socket.disconnect(true);
+    }
+  }
+}
+
+async function relayWaitingSignals(platform: Platform): Promise<void> {
+  const waiting = await platform.database.db
+    .selectFrom('waiting_signals')
+    .select('signal')
+    .limit(1)
+    .execute();
+  if (waiting.length === 0) return;
+  await platform.write(async (work) => {
+    const taken = await work.db.deleteFrom('waiting_signals').returning('signal').execute();
+    for (const { signal } of taken) work.announce(JSON.parse(signal) as Signal);
+  });
+}
+
+export async function attachRealtime(
+  server: HttpServer,
+  platform: Platform,
+  push: PushService,
+  report: (error: unknown) => void,
+): Promise<Realtime> {
+  const io = new Server(server, {
+    serveClient: false,
+    // Short, so that a phone notices a dead link and shows the Offline bar.
+    pingInterval: 10 * SECOND,
+    pingTimeout: 8 * SECOND,
+    maxHttpBufferSize: 4096,
+  });
+  const unlink = await platform.database.linkServers(io, report);
+
+  io.use((socket, next) => {
+    const { token } = socket.handshake.auth as { token?: unknown };
+    platform
+      .read((work) => authenticate(work, typeof token === 'string' ? token : undefined, 'app'))
+      .then(
+        (actor) => {
+          socket.data = { tokenHash: actor.token_hash, room: roomOf(actor) } satisfies Seat;
+          next();
+        },
+        (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
+      );
+  });
+  io.on('connection', (socket) => void socket.join(seatOf(socket).room));
+
+  platform.deliver = ({ event, unitId, gateIds = [], passId }) => {
+    const rooms = [...gateIds.map((id) => `gate:${id}`), ...(unitId ? [`unit:${unitId}`] : [])];
+    // With no room, Socket.IO would send to everyone.
+    if (rooms.length > 0) io.to(rooms).emit(event, { pass_id: passId });
+    if (event === 'pass:arrived' && unitId && passId) {
+      platform.read((work) => pushArrival(work, push, unitId, passId)).catch(report);
+    }
+  };
+
+  return {
+    async catchUp() {
+      await dropStaleSockets(platform, [...io.sockets.sockets.values()]);
+      await relayWaitingSignals(platform);
+    },
+    // Closing the transport, unlike a disconnect, makes phones reconnect by themselves.
+    dropAll: () => void io.engine.close(),
+    async close() {
+      await io.sockets.adapter.close();
+      unlink();
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import type { InputOf, List, Member, MemberInput } from '@estate-pass/contract';
+import type { Resident } from '../accounts/queries';
+import { newId } from '../platform/ids';
+import { newestFirst } from '../platform/paging';
+import type { Work } from '../platform/platform';
+import { found } from '../platform/refusal';
+
+function household({ db }: Work, { unit_id, tenancy }: Resident) {
+  return db
+    .selectFrom('household_members')
+    .select(['id', 'name', 'relation', 'plate'])
+    .where('unit_id', '=', unit_id)
+    .where('tenancy', '=', tenancy);
+}
+
+export function listHousehold(
+  work: Work,
+  resident: Resident,
+  cursor?: string | null,
+): Promise<List<Member>> {
+  return newestFirst(household(work, resident), 'id', cursor);
+}
+
+export async function readMember(work: Work, resident: Resident, id: string): Promise<Member> {
+  const member = household(work, resident).where('id', '=', id);
+  return found(await member.modifyEnd(work.lock('household_members')).executeTakeFirst());
+}
+
+export async function addMember(
+  work: Work,
+  resident: Resident,
+  input: MemberInput,
+): Promise<Member> {
+  const { unit_id, tenancy } = resident;
+  const id = newId(work.now);
+  await work.db
+    .insertInto('household_members')
+    .values({ ...input, id, unit_id, tenancy, created_by: resident.id })
+    .execute();
+  work.announce({ event: 'lists:changed', unitId: unit_id });
+  return readMember(work, resident, id);
+}
+
+export async function editMember(
+  work: Work,
+  resident: Resident,
+  { id, body }: InputOf<'editMember'>,
+): Promise<Member> {
+  const member = { ...(await readMember(work, resident, id)), ...body };
+  const { name, relation, plate } = member;
+  await work.db
+    .updateTable('household_members')
+    .set({ name, relation, plate })
+    .where('id', '=', id)
+    .execute();
+  work.announce({ event: 'lists:changed', unitId: resident.unit_id });
+  return member;
+}
+
+export async function removeMember(work: Work, resident: Resident, id: string): Promise<void> {
+  await readMember(work, resident, id);
+  await work.db.deleteFrom('household_members').where('id', '=', id).execute();
+  // Stored replies repeat the entry, and nothing would lead a later account deletion to them.
+  await work.db
+    .deleteFrom('idempotency_keys')
+    .where('account_id', 'in', (row) =>
+      row.selectFrom('accounts').select('id').where('unit_id', '=', resident.unit_id),
+    )
+    .where('subject_id', '=', id)
+    .execute();
+  work.announce({ event: 'lists:changed', unitId: resident.unit_id });
+}

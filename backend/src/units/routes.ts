@@ -1,0 +1,57 @@
+import type { Resident } from '../accounts/queries';
+import { eventQuery, eventView } from '../gate/events';
+import type { Handlers } from '../http/handlers';
+import { mapList, newestFirst } from '../platform/paging';
+import type { Work } from '../platform/platform';
+import { addMember, editMember, listHousehold, readMember, removeMember } from './household';
+import { answerRequest, listRecords, readRecord } from './records';
+import { postMessage, type ThreadKind } from './threads';
+
+const replyTo =
+  <Kind extends ThreadKind>(kind: Kind) =>
+  async (work: Work, resident: Resident, { id, body }: { id: string; body: { body: string } }) => {
+    await postMessage(
+      work,
+      kind,
+      await readRecord(work, kind, resident, id),
+      resident.id,
+      body.body,
+    );
+    return readRecord(work, kind, resident, id);
+  };
+
+const answer =
+  (status: 'accepted' | 'declined'): Handlers['acceptRequest'] =>
+  async (work, resident, { id, body }) => {
+    await answerRequest(work, resident, id, status, body.reply ?? null);
+    return readRecord(work, 'request', resident, id);
+  };
+
+export const unitRoutes = {
+  listHousehold: (work, resident, { cursor }) => listHousehold(work, resident, cursor),
+  readMember: (work, resident, { id }) => readMember(work, resident, id),
+  addMember: (work, resident, { body }) => addMember(work, resident, body),
+  editMember,
+  async removeMember(work, resident, { id }) {
+    await removeMember(work, resident, id);
+    return { ok: true };
+  },
+
+  listClaims: (work, resident, { cursor }) => listRecords(work, 'claim', resident, cursor),
+  readClaim: (work, resident, { id }) => readRecord(work, 'claim', resident, id),
+  replyToClaim: replyTo('claim'),
+
+  listRequests: (work, resident, { cursor }) => listRecords(work, 'request', resident, cursor),
+  readRequest: (work, resident, { id }) => readRecord(work, 'request', resident, id),
+  replyToRequest: replyTo('request'),
+  acceptRequest: answer('accepted'),
+  declineRequest: answer('declined'),
+
+  // Notes belong to no unit, so they never appear here.
+  async listUnitEvents({ db }, resident, { cursor }) {
+    const events = eventQuery(db)
+      .where('event.unit_id', '=', resident.unit_id)
+      .where('event.tenancy', '=', resident.tenancy);
+    return mapList(await newestFirst(events, 'event.id', cursor), eventView);
+  },
+} satisfies Partial<Handlers>;

@@ -1,0 +1,1 @@
+export { buildCommand as setup } from '../../scripts/build-command';

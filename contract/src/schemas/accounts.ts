@@ -1,0 +1,59 @@
+import { object, type InferType } from 'yup';
+import {
+  choice,
+  email,
+  labelled,
+  named,
+  newPassword,
+  optionalText,
+  password,
+  requiredText,
+  sent,
+} from './fields';
+
+export const LANGUAGES = ['en', 'es', 'fr', 'pt'] as const;
+export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const ROLES = ['resident', 'guard'] as const;
+export const DELETION_WORD = 'DELETE';
+
+export type Language = (typeof LANGUAGES)[number];
+export type LanguageChoice = (typeof LANGUAGE_CHOICES)[number];
+export type ThemeChoice = (typeof THEME_CHOICES)[number];
+export type Role = (typeof ROLES)[number];
+
+export const account = object({
+  id: sent.text,
+  role: sent.oneOf(ROLES),
+  display_name: sent.text,
+  email: sent.text,
+  theme: sent.oneOf(THEME_CHOICES),
+  locale: sent.oneOf(LANGUAGE_CHOICES),
+  community: named.shape({ time_zone: sent.text, default_locale: sent.oneOf(LANGUAGES) }),
+  unit: labelled.nullable(),
+  gate: named.nullable(),
+  pin_locked_until: sent.maybeText,
+});
+export type Account = InferType<typeof account>;
+
+export const session = object({ token: sent.text, account });
+export type Session = InferType<typeof session>;
+
+export const codeInput = object({ code: requiredText() });
+export const joinInput = codeInput.shape({ password: newPassword() });
+export const signInInput = object({ email: email(), password: password() });
+
+export const invitationPreview = object({
+  community_name: sent.text,
+  role: sent.oneOf(ROLES),
+  email: sent.text,
+});
+export type InvitationPreview = InferType<typeof invitationPreview>;
+
+export const preferencesInput = object({
+  theme: choice(THEME_CHOICES).optional(),
+  locale: choice(LANGUAGE_CHOICES).optional(),
+  push_token: optionalText(),
+});
+
+export const receipt = object({ saved: sent.flag });
