@@ -17,6 +17,7 @@ export const en = {
     offline: 'Offline',
     offlineSince: 'Offline · lists from {{time}}',
     nothingCached: 'Nothing to show without a connection. It will load when the signal is back.',
+    tapToDismiss: 'Tap to dismiss.',
     discardTitle: 'Discard what you typed?',
     discard: 'Discard',
     keepEditing: 'Keep editing',
@@ -106,7 +107,6 @@ export const en = {
     continue: 'Continue',
     as: '{{role}} · {{email}}',
     passwordHint: 'At least 10 characters.',
-    haveAccount: 'I already have an account',
     openApp: 'Open in the app',
     signedIn: '{{name}} is signed in on this device. Sign out to use this invitation.',
   },
@@ -126,7 +126,6 @@ export const en = {
     warning:
       'This deletes your account, the household members you added and your visitors’ details, and cancels your unused passes. Gate events stay, marked “former resident”. It cannot be undone.',
     done: 'Your account has been deleted.',
-    guards: 'Only residents can delete their account here. Ask your administrator to close yours.',
   },
   passes: {
     new: 'New pass',
@@ -187,7 +186,6 @@ export const en = {
     walkUp: 'Walk-up',
     saveWalkUp: 'Save and admit',
     findUnit: 'Search units',
-    changeUnit: 'Change',
     moreUnits_one: '{{count}} more unit. Type to narrow the list.',
     moreUnits_other: '{{count}} more units. Type to narrow the list.',
     noMatch: 'Nothing matches that search.',

@@ -19,6 +19,7 @@ export const es: Translation = {
     offline: 'Sin conexión',
     offlineSince: 'Sin conexión · listas de: {{time}}',
     nothingCached: 'No hay nada que mostrar sin conexión. Se cargará cuando vuelva la señal.',
+    tapToDismiss: 'Toque para cerrar.',
     discardTitle: '¿Descartar lo que escribió?',
     discard: 'Descartar',
     keepEditing: 'Seguir editando',
@@ -108,7 +109,6 @@ export const es: Translation = {
     continue: 'Continuar',
     as: '{{role}} · {{email}}',
     passwordHint: 'Al menos 10 caracteres.',
-    haveAccount: 'Ya tengo una cuenta',
     openApp: 'Abrir en la aplicación',
     signedIn:
       '{{name}} tiene la sesión abierta en este dispositivo. Ciérrela para usar esta invitación.',
@@ -129,8 +129,6 @@ export const es: Translation = {
     warning:
       'Se eliminan su cuenta, los miembros del hogar que añadió y los datos de sus visitantes, y se cancelan sus pases sin usar. Los registros de acceso se conservan como «antiguo residente». No se puede deshacer.',
     done: 'Su cuenta ha sido eliminada.',
-    guards:
-      'Solo los residentes pueden eliminar su cuenta aquí. Pida a su administrador que cierre la suya.',
   },
   passes: {
     new: 'Nuevo pase',
@@ -192,7 +190,6 @@ export const es: Translation = {
     walkUp: 'Sin pase',
     saveWalkUp: 'Guardar y admitir',
     findUnit: 'Buscar unidades',
-    changeUnit: 'Cambiar',
     moreUnits_one: '{{count}} unidad más. Escriba para acotar la lista.',
     moreUnits_other: '{{count}} unidades más. Escriba para acotar la lista.',
     noMatch: 'Nada coincide con esa búsqueda.',

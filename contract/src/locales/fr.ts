@@ -19,6 +19,7 @@ export const fr: Translation = {
     offline: 'Hors ligne',
     offlineSince: 'Hors ligne · listes de {{time}}',
     nothingCached: 'Rien à afficher sans connexion. Le contenu se chargera au retour du réseau.',
+    tapToDismiss: 'Touchez pour fermer.',
     discardTitle: 'Abandonner votre saisie ?',
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',
@@ -109,7 +110,6 @@ export const fr: Translation = {
     continue: 'Continuer',
     as: '{{role}} · {{email}}',
     passwordHint: 'Au moins 10 caractères.',
-    haveAccount: 'J’ai déjà un compte',
     openApp: 'Ouvrir dans l’application',
     signedIn:
       'La session de {{name}} est ouverte sur cet appareil. Déconnectez-vous pour utiliser cette invitation.',
@@ -130,8 +130,6 @@ export const fr: Translation = {
     warning:
       'Votre compte, les membres du foyer que vous avez ajoutés et les données de vos visiteurs seront supprimés, et vos pass inutilisés annulés. Les passages restent au journal avec la mention « ancien résident ». Cette action est définitive.',
     done: 'Votre compte a été supprimé.',
-    guards:
-      'Seuls les résidents peuvent supprimer leur compte ici. Demandez à votre administrateur de fermer le vôtre.',
   },
   passes: {
     new: 'Nouveau pass',
@@ -193,7 +191,6 @@ export const fr: Translation = {
     walkUp: 'Sans pass',
     saveWalkUp: 'Enregistrer et admettre',
     findUnit: 'Chercher un logement',
-    changeUnit: 'Changer',
     moreUnits_one: '{{count}} autre logement. Tapez pour affiner.',
     moreUnits_other: '{{count}} autres logements. Tapez pour affiner.',
     noMatch: 'Aucun résultat pour cette recherche.',

@@ -19,6 +19,7 @@ export const pt: Translation = {
     offline: 'Sem conexão',
     offlineSince: 'Sem conexão · listas de {{time}}',
     nothingCached: 'Nada para mostrar sem conexão. Será carregado quando o sinal voltar.',
+    tapToDismiss: 'Toque para fechar.',
     discardTitle: 'Descartar o que você digitou?',
     discard: 'Descartar',
     keepEditing: 'Continuar editando',
@@ -108,7 +109,6 @@ export const pt: Translation = {
     continue: 'Continuar',
     as: '{{role}} · {{email}}',
     passwordHint: 'Pelo menos 10 caracteres.',
-    haveAccount: 'Já tenho uma conta',
     openApp: 'Abrir no aplicativo',
     signedIn: 'A conta de {{name}} está aberta neste aparelho. Saia para usar este convite.',
   },
@@ -128,7 +128,6 @@ export const pt: Translation = {
     warning:
       'Isto exclui sua conta, os membros da família que você adicionou e os dados dos seus visitantes, e cancela seus passes não usados. Os registros da portaria ficam, marcados como “ex-morador”. Não é possível desfazer.',
     done: 'Sua conta foi excluída.',
-    guards: 'Só moradores podem excluir a conta aqui. Peça ao administrador para encerrar a sua.',
   },
   passes: {
     new: 'Novo passe',
@@ -189,7 +188,6 @@ export const pt: Translation = {
     walkUp: 'Sem passe',
     saveWalkUp: 'Salvar e liberar',
     findUnit: 'Buscar unidades',
-    changeUnit: 'Trocar',
     moreUnits_one: 'Mais {{count}} unidade. Digite para filtrar.',
     moreUnits_other: 'Mais {{count}} unidades. Digite para filtrar.',
     noMatch: 'Nada corresponde a essa busca.',

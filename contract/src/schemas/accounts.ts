@@ -1,4 +1,5 @@
 import { object, type InferType } from 'yup';
+import { because } from '../input';
 import {
   choice,
   email,
@@ -15,7 +16,6 @@ export const LANGUAGES = ['en', 'es', 'fr', 'pt'] as const;
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const ROLES = ['resident', 'guard'] as const;
-export const DELETION_WORD = 'DELETE';
 
 export type Language = (typeof LANGUAGES)[number];
 export type LanguageChoice = (typeof LANGUAGE_CHOICES)[number];
@@ -42,6 +42,13 @@ export type Session = InferType<typeof session>;
 export const codeInput = object({ code: requiredText() });
 export const joinInput = codeInput.shape({ password: newPassword() });
 export const signInInput = object({ email: email(), password: password() });
+
+export const deletionInput = object({
+  confirmation: requiredText().matches(/^DELETE$/, {
+    message: because('not_delete'),
+    excludeEmptyString: true,
+  }),
+});
 
 export const invitationPreview = object({
   community_name: sent.text,

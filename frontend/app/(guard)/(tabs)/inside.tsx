@@ -1,0 +1,1 @@
+export { InsideScreen as default } from '@/components/gate/InsideScreen';

@@ -1,0 +1,1 @@
+export { WalkUpScreen as default } from '@/components/gate/WalkUpScreen';

@@ -1,0 +1,1 @@
+export { PassListScreen as default } from '@/components/passes/PassListScreen';

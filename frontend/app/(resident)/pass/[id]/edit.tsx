@@ -1,0 +1,1 @@
+export { EditPassScreen as default } from '@/components/passes/PassFormScreen';

@@ -1,0 +1,1 @@
+export { PassDetailScreen as default } from '@/components/passes/PassDetailScreen';

@@ -1,0 +1,1 @@
+export { PassForm as default } from '@/components/passes/PassFormScreen';

@@ -1,0 +1,44 @@
+import { hostWaitLeft, statusAt, timingOf, type GatePass } from '@estate-pass/contract';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Card, dotted } from '@/components/ui/Layout';
+import { StatusLine } from '@/components/ui/StatusLine';
+import { Text } from '@/components/ui/Text';
+import { useServerTime } from '@/hooks/useServerTime';
+import { useDates, useT } from '@/hooks/useWording';
+import { visitorName } from '@/stores/gate';
+import { space } from '@/theme/tokens';
+
+export function useHostLine(pass: GatePass): string {
+  const t = useT();
+  return dotted(
+    pass.host_name ?? t('common.formerResident'),
+    t('common.unit', { label: pass.unit_label }),
+  );
+}
+
+/** Not a button: a row is never a way around the PIN. */
+export const ExpectedRow = memo(function ExpectedRow({ pass }: { pass: GatePass }): ReactElement {
+  const t = useT();
+  const dates = useDates();
+  const timing = timingOf(pass);
+  const status = useServerTime((now) => statusAt(timing, now));
+  const isUnanswered = useServerTime(
+    (now) => status === 'arrived_pending' && hostWaitLeft(timing, now) === 0,
+  );
+  const window = dates.shortWindow(pass.window_start, pass.window_end);
+  return (
+    <Card tone={status === 'denied' ? 'stop' : undefined} testID="expected-row">
+      <StatusLine status={status}>{visitorName(pass)}</StatusLine>
+      <Text variant="small" muted>
+        {`${useHostLine(pass)}\n${dotted(window, t('common.people', { count: pass.party_size }), pass.plate)}`}
+      </Text>
+      {isUnanswered && (
+        <View style={{ marginTop: space.s }}>
+          <Banner tone="wait" text={t('result.title.unanswered')} />
+        </View>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,169 @@
+import { LIMITS } from '@estate-pass/contract';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Banner, FailureBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Card, layout } from '@/components/ui/Layout';
+import { SHIELD_TIME } from '@/components/ui/TapShield';
+import { Text } from '@/components/ui/Text';
+import { minutesAndSeconds, useServerTime } from '@/hooks/useServerTime';
+import { useT } from '@/hooks/useWording';
+import { lookUp, typePin, useCheckIn } from '@/stores/check-in';
+import { useLastSaved } from '@/stores/gate';
+import { useSession } from '@/stores/session';
+import { useTheme } from '@/theme/ThemeProvider';
+import { radius, size, space } from '@/theme/tokens';
+
+const SLOTS = Array.from({ length: LIMITS.pinLength }, (_, index) => index);
+
+const styles = StyleSheet.create({
+  slots: { flexDirection: 'row', gap: 6 },
+  slot: {
+    flex: 1,
+    height: size.mainButton,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  // Unseen, but iOS sends no touch to a view that is fully transparent, and paste needs one.
+  input: {
+    ...StyleSheet.absoluteFill,
+    opacity: Platform.OS === 'web' ? 0 : 0.02,
+    color: 'transparent',
+    fontSize: 16,
+  },
+  status: { minHeight: 20, justifyContent: 'flex-start', columnGap: space.xs },
+});
+
+function LockedCard({ until }: { until: number }): ReactElement {
+  const t = useT();
+  const { ink } = useTheme().tones.stop;
+  const timeLeft = useServerTime((now) => minutesAndSeconds(until - now));
+  return (
+    <Card tone="stop" style={layout.column}>
+      <Text variant="label">{t('gate.checkIn')}</Text>
+      <View style={layout.row}>
+        <Icon name="lock-closed" colour={ink} />
+        <Text variant="title" role="alert" colour={ink} style={layout.fill}>
+          {t('gate.locked')}
+        </Text>
+        <Text variant="figure" role="timer" figures colour={ink}>
+          {timeLeft}
+        </Text>
+      </View>
+      <Text variant="small" muted>
+        {t('gate.lockedNote')}
+      </Text>
+    </Card>
+  );
+}
+
+/** One line, so that the digits never move: the label, or what has just been saved. */
+function Caption(): ReactElement {
+  const t = useT();
+  const { ink } = useTheme().tones.go;
+  const looking = useCheckIn((state) => state.looking);
+  const saved = useLastSaved((state) => state.summary);
+  return (
+    <View role="status" style={[layout.row, styles.status]}>
+      {saved ? (
+        <>
+          <Icon name="checkmark-circle" colour={ink} size={18} />
+          <Text variant="notice" colour={ink} numberOfLines={1} style={layout.fill}>
+            {saved}
+          </Text>
+        </>
+      ) : (
+        <Text variant="label">{t(looking ? 'gate.checking' : 'gate.checkIn')}</Text>
+      )}
+    </View>
+  );
+}
+
+function PinField(): ReactElement {
+  const t = useT();
+  const theme = useTheme();
+  const digits = useCheckIn((state) => state.digits);
+  const isCovered = useCheckIn((state) => state.verdict !== null);
+  const isOnScreen = useIsFocused();
+  const input = useRef<TextInput>(null);
+  const [hasFocus, setHasFocus] = useState(false);
+
+  useEffect(() => {
+    // The number pad would cover the result's button.
+    if (isCovered || !isOnScreen) return input.current?.blur();
+    const focus = (): void => input.current?.focus();
+    focus();
+    // Once more after the result has gone, unless the guard has moved on to another field.
+    const timer = setTimeout(
+      () => TextInput.State.currentlyFocusedField?.() || focus(),
+      SHIELD_TIME,
+    );
+    return () => clearTimeout(timer);
+  }, [isCovered, isOnScreen]);
+
+  return (
+    <View>
+      <View style={styles.slots} aria-hidden>
+        {SLOTS.map((slot) => {
+          const isNext = hasFocus && slot === digits.length;
+          return (
+            <View
+              key={slot}
+              style={[
+                styles.slot,
+                { borderColor: isNext ? theme.accent : theme.muted, borderWidth: isNext ? 2 : 1 },
+              ]}
+            >
+              <Text variant="figure" figures centred maxFontSizeMultiplier={1.4}>
+                {digits[slot]}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+      <TextInput
+        ref={input}
+        aria-label={t('gate.pinField')}
+        value={digits}
+        onChangeText={typePin}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
+        inputMode="numeric"
+        returnKeyType="done"
+        autoComplete="off"
+        autoCorrect={false}
+        caretHidden
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+function Trouble(): ReactElement | null {
+  const t = useT();
+  const trouble = useCheckIn((state) => state.trouble);
+  if (trouble === 'not_a_pin') return <Banner tone="stop" text={t('cause.not_a_pin')} live />;
+  return (
+    trouble && (
+      <>
+        <FailureBanner failure={trouble} />
+        <Button kind="outline" label={t('common.tryAgain')} onPress={lookUp} />
+      </>
+    )
+  );
+}
+
+export function PinCard(): ReactElement {
+  const lockedUntil = useSession((session) => Date.parse(session.account?.pin_locked_until ?? ''));
+  if (useServerTime((now) => now < lockedUntil)) return <LockedCard until={lockedUntil} />;
+  return (
+    <Card style={layout.column}>
+      <Caption />
+      <PinField />
+      <Trouble />
+    </Card>
+  );
+}

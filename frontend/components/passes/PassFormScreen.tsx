@@ -1,0 +1,121 @@
+import type { Pass } from '@estate-pass/contract';
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { FormScreen } from '@/components/form/FormScreen';
+import {
+  COUNT_INPUT,
+  NAME_INPUT,
+  PLATE_INPUT,
+  TextField,
+  type FieldProps,
+} from '@/components/form/TextField';
+import { WallTimeInput } from '@/components/form/WallTimeInput';
+import { EmptyList, Retry } from '@/components/shell/ListParts';
+import { RecordScreen } from '@/components/shell/RecordScreen';
+import { goBack } from '@/components/shell/Screen';
+import { Choices } from '@/components/ui/Choices';
+import { useCheckedForm, type CheckedForm } from '@/hooks/useCheckedForm';
+import { useT, useZone } from '@/hooks/useWording';
+import { serverNow } from '@/services/clock';
+import { gateList, savePass } from '@/stores/passes';
+import { checkPass, passDefaults, type PassValues } from './pass-form';
+import { useRoutedPass } from './PassDetailScreen';
+
+function GateField({
+  form: { control, setValue },
+}: {
+  form: CheckedForm<PassValues>;
+}): ReactElement {
+  const t = useT();
+  const { field, fieldState } = useController({ control, name: 'gate_id' });
+  const { items: gates, failure } = gateList.use();
+  const onlyGate = gates.length === 1 ? gates[0]?.id : undefined;
+  useEffect(() => void gateList.refresh(), []);
+  useEffect(() => {
+    if (onlyGate) setValue('gate_id', onlyGate);
+  }, [onlyGate, setValue]);
+
+  return (
+    <FieldFrame label={t('field.gate_id')} error={fieldState.error?.message}>
+      <Retry failure={failure} retry={gateList.refresh} />
+      {gates.length === 0 ? (
+        <EmptyList list={gateList} text={t('passes.noGates')} />
+      ) : (
+        <Choices
+          label={t('field.gate_id')}
+          options={gates.map(({ id, name }) => ({ value: id, label: name }))}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+function TimeField({ form, name, hint }: FieldProps<PassValues>): ReactElement {
+  const label = useT()(`field.${name}`);
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ control: form.control, name });
+  return (
+    <FieldFrame label={label} hint={hint} error={error?.message}>
+      <WallTimeInput
+        label={label}
+        value={field.value}
+        invalid={Boolean(error)}
+        onChange={field.onChange}
+      />
+    </FieldFrame>
+  );
+}
+
+export function PassForm({ pass }: { pass?: Pass }): ReactElement {
+  const t = useT();
+  const zone = useZone();
+  const form = useCheckedForm({
+    defaults: passDefaults(zone, serverNow(), pass),
+    check: (values) => checkPass(values, zone, serverNow(), pass),
+    send: (body, intentId) => savePass(body, intentId, pass?.id),
+    onSaved: (saved) => (saved && !pass ? router.replace(`/pass/${saved.id}`) : goBack()),
+  });
+
+  return (
+    <FormScreen
+      title={t(pass ? 'passes.editTitle' : 'passes.new')}
+      form={form}
+      action={t('common.save')}
+    >
+      <TextField form={form} name="visitor_name" {...NAME_INPUT} />
+      <TextField
+        form={form}
+        name="visitor_phone"
+        optional
+        inputMode="tel"
+        hint={t('passes.phoneHint')}
+      />
+      <TextField form={form} name="party_size" hint={t('passes.oneEntry')} {...COUNT_INPUT} />
+      <GateField form={form} />
+      <TimeField form={form} name="window_start" />
+      <TimeField
+        form={form}
+        name="window_end"
+        hint={t('passes.zoneHint', { zone: zone.replace(/_/g, ' ') })}
+      />
+      <TextField form={form} name="plate" optional {...PLATE_INPUT} />
+      <TextField form={form} name="vehicle_desc" optional multiline />
+    </FormScreen>
+  );
+}
+
+export function EditPassScreen(): ReactElement {
+  const t = useT();
+  const record = useRoutedPass();
+  return record.value ? (
+    <PassForm pass={record.value} />
+  ) : (
+    <RecordScreen title={t('passes.editTitle')} record={record} />
+  );
+}

@@ -1,0 +1,61 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationTheme } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useChosenLanguage } from '@/hooks/useWording';
+import { ToastHost } from '@/services/toast';
+import { restorePreferences } from '@/stores/preferences';
+import { restoreSession, useSession } from '@/stores/session';
+import { startSync } from '@/stores/sync';
+import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
+import { FONTS } from '@/theme/tokens';
+
+void SplashScreen.preventAutoHideAsync();
+
+function Navigation(): ReactElement {
+  const { scheme, background } = useTheme();
+  const token = useSession((session) => session.token);
+  const role = useSession((session) => session.account?.role);
+  useChosenLanguage();
+  useEffect(() => (token && role ? startSync(token, role) : undefined), [token, role]);
+  useEffect(() => SplashScreen.hide(), []);
+
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationTheme value={{ ...base, colors: { ...base.colors, background } }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ToastHost>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="index" />
+          <Stack.Protected guard={!role}>
+            <Stack.Screen name="(auth)/sign-in" />
+          </Stack.Protected>
+          <Stack.Protected guard={role === 'resident'}>
+            <Stack.Screen name="(resident)" />
+          </Stack.Protected>
+          <Stack.Protected guard={role === 'guard'}>
+            <Stack.Screen name="(guard)" />
+          </Stack.Protected>
+        </Stack>
+      </ToastHost>
+    </NavigationTheme>
+  );
+}
+
+/** Draws nothing until the saved theme and session are known, so the first screen is the right one. */
+export function AppShell(): ReactElement | null {
+  const [fontsLoaded, fontFault] = useFonts({ ...FONTS, ...Ionicons.font });
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    void Promise.allSettled([restorePreferences(), restoreSession()]).then(() => setRestored(true));
+  }, []);
+
+  if (!restored || !(fontsLoaded || fontFault)) return null;
+  return (
+    <ThemeProvider>
+      <Navigation />
+    </ThemeProvider>
+  );
+}

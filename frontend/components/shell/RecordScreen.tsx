@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { refreshRecords, type RecordState } from '@/stores/records';
+import { Retry, Waiting } from './ListParts';
+import { OfflineBar, SavedAfterAll } from './Notices';
+import { ScrollScreen } from './Screen';
+
+interface Props<Value> {
+  title: string;
+  record: RecordState<Value>;
+  children?(value: Value): ReactElement;
+}
+
+export function RecordScreen<Value>({
+  title,
+  record: { value, failure },
+  children,
+}: Props<Value>): ReactElement {
+  return (
+    <ScrollScreen title={title} back>
+      <OfflineBar failure={failure} />
+      <Retry failure={failure} retry={refreshRecords} />
+      <SavedAfterAll />
+      {value && children ? children(value) : <Waiting failure={failure} />}
+    </ScrollScreen>
+  );
+}

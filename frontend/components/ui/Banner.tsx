@@ -1,0 +1,50 @@
+import { errorText, type Tone } from '@estate-pass/contract';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '@/hooks/useWording';
+import type { Failure } from '@/services/api';
+import { device } from '@/services/device';
+import { useTheme } from '@/theme/ThemeProvider';
+import { radius, space } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { layout } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  tone: Tone;
+  text: string;
+  detail?: string;
+  icon?: IconName;
+  /** Announced to screen readers when it appears. */
+  live?: boolean;
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: 12, paddingVertical: space.s + 2, borderRadius: radius.control },
+});
+
+export function Banner({ tone, text, detail, icon = 'alert-circle', live }: Props): ReactElement {
+  const { ink, tint } = useTheme().tones[tone];
+  useEffect(() => {
+    if (live) device.announce(text);
+  }, [live, text]);
+  return (
+    <View
+      role={live ? 'alert' : undefined}
+      style={[layout.row, styles.banner, { backgroundColor: tint }]}
+    >
+      <Icon name={icon} colour={ink} />
+      <View style={layout.fill}>
+        <Text variant="notice" colour={ink}>
+          {text}
+        </Text>
+        {detail ? <Text variant="small">{detail}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+export function FailureBanner({ failure }: { failure?: Failure | null }): ReactElement | null {
+  const t = useT();
+  return failure ? <Banner tone="stop" text={errorText(t, failure)} live /> : null;
+}

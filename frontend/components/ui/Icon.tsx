@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** Always beside words, so screen readers skip it. */
+export function Icon({
+  name,
+  colour,
+  size = 20,
+}: {
+  name: IconName;
+  colour: string;
+  size?: number;
+}): ReactElement {
+  return <Ionicons name={name} color={colour} size={size} aria-hidden />;
+}

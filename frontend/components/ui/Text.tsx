@@ -1,0 +1,54 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { useTheme } from '@/theme/ThemeProvider';
+import { space, typeScale } from '@/theme/tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  colour?: string;
+  muted?: boolean;
+  centred?: boolean;
+  /** Tabular figures, for PINs and countdowns. */
+  figures?: boolean;
+  ref?: Ref<NativeText>;
+}
+
+const variants = StyleSheet.create(typeScale);
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  group: { marginTop: space.s },
+  figures: { fontVariant: ['tabular-nums'] },
+});
+
+export function Text({
+  variant = 'body',
+  colour,
+  muted,
+  centred,
+  figures,
+  style,
+  ...props
+}: Props): ReactElement {
+  const theme = useTheme();
+  const color = colour ?? (muted || variant === 'label' ? theme.muted : theme.text);
+  return (
+    <NativeText
+      style={[
+        variants[variant],
+        centred && styles.centred,
+        figures && styles.figures,
+        { color },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function GroupHeading({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="label" role="heading" aria-level={2} style={styles.group}>
+      {children}
+    </Text>
+  );
+}

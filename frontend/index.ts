@@ -1,0 +1,2 @@
+import './services/intl';
+import 'expo-router/entry';

@@ -1,0 +1,92 @@
+import {
+  routes,
+  SECOND,
+  SERVER_TIME_HEADER,
+  type ApiError,
+  type ErrorDetails,
+  type InputOf,
+  type ReplyOf,
+  type Route,
+  type RouteName,
+} from '@estate-pass/contract';
+import { setClockOffset } from './clock';
+import { serverUrl } from './server-address';
+
+const GIVE_UP_AFTER = 5 * SECOND;
+
+export interface Failure {
+  code: ApiError['code'] | 'no_connection';
+  details?: ErrorDetails;
+}
+
+export type Outcome<Value> = { ok: true; value: Value } | { ok: false; failure: Failure };
+
+interface Caller {
+  token: string;
+  onReach(reached: boolean): void;
+  onSignedOut(): void;
+}
+
+let caller: Caller | null = null;
+
+export function setCaller(next: Caller | null): void {
+  caller = next;
+}
+
+const NO_CONNECTION = { ok: false, failure: { code: 'no_connection' } } as const;
+
+/** After these, nobody knows whether the server saved the write. */
+export const leavesDoubt = ({ code }: Failure): boolean =>
+  code === 'no_connection' || code === 'internal';
+
+async function exchange(
+  route: Route,
+  { id = '', body, cursor }: { id?: string; body?: object; cursor?: string | null },
+  headers: Record<string, string>,
+): Promise<Outcome<unknown>> {
+  const query = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
+  const url = serverUrl() + route.path.replace(':id', encodeURIComponent(id)) + query;
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), GIVE_UP_AFTER);
+  try {
+    const response = await fetch(url, {
+      method: route.method,
+      headers: body ? { ...headers, 'content-type': 'application/json' } : headers,
+      body: body && JSON.stringify(body),
+      signal: abort.signal,
+    });
+    // Without our header it came from a proxy or a captive portal, whatever its status.
+    const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
+    if (!serverTime) return NO_CONNECTION;
+    setClockOffset(serverTime - Date.now());
+    const json: unknown = await response.json();
+    if (response.ok) return { ok: true, value: json };
+    const { error } = json as { error: ApiError };
+    return error.code === 'unavailable' ? NO_CONNECTION : { ok: false, failure: error };
+  } catch {
+    return NO_CONNECTION;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** The app's one way to the network. It tries once, and never throws. */
+export async function request<Name extends RouteName>(
+  name: Name,
+  input: InputOf<Name> & object,
+  idempotencyKey?: string,
+): Promise<Outcome<ReplyOf<Name>>> {
+  const route: Route = routes[name];
+  const sentAs = route.role === 'public' ? null : caller;
+  const outcome = await exchange(route, input, {
+    ...(sentAs && { authorization: `Bearer ${sentAs.token}` }),
+    ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+  });
+  if (sentAs) {
+    // A reply for someone who has since signed out must not reach the next person's screen.
+    if (sentAs !== caller) return { ok: false, failure: { code: 'unauthenticated' } };
+    sentAs.onReach(outcome !== NO_CONNECTION);
+    if (!outcome.ok && outcome.failure.code === 'unauthenticated') sentAs.onSignedOut();
+  }
+  return outcome as Outcome<ReplyOf<Name>>;
+}

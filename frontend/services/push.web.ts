@@ -1,0 +1,1 @@
+export { inAppPush as push } from './push-in-app';

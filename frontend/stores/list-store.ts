@@ -1,0 +1,129 @@
+import type { List, ReplyOf, RouteName } from '@estate-pass/contract';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { request, type Failure, type Outcome } from '@/services/api';
+import { serverNow } from '@/services/clock';
+import { accountCache } from '@/services/storage';
+import { holdsAccountData } from './account-data';
+
+type ListRoute = Extract<RouteName, `list${string}`>;
+
+export interface ListState<Item> {
+  items: Item[];
+  hasMore: boolean;
+  /** Null until the list has been loaded once, now or before a restart. */
+  loadedAt: number | null;
+  failure: Failure | null;
+}
+
+export interface ListStore<Item> {
+  use: UseBoundStore<StoreApi<ListState<Item>>>;
+  refresh(): Promise<void>;
+  showMore(): Promise<void>;
+  /** Applies what the server has just confirmed, without waiting for a refetch. */
+  put(item: Item): void;
+  remove(id: string): void;
+}
+
+/** Unchanged rows keep their identity, so that a refetch redraws only what changed. */
+function reuseRows<Item extends { id: string }>(before: Item[], after: Item[]): Item[] {
+  const known = new Map(before.map((row) => [row.id, row]));
+  const rows = after.map((row) => {
+    const old = known.get(row.id);
+    return old && (Object.keys(row) as (keyof Item)[]).every((key) => old[key] === row[key])
+      ? old
+      : row;
+  });
+  return rows.length === before.length && rows.every((row, index) => row === before[index])
+    ? before
+    : rows;
+}
+
+/** A list from the server, cached for reading offline. */
+export function createListStore<Name extends ListRoute>(
+  name: Name,
+): ListStore<ReplyOf<Name>['items'][number]> {
+  type Item = ReplyOf<Name>['items'][number];
+  const EMPTY: ListState<Item> = { items: [], hasMore: false, loadedAt: null, failure: null };
+  const use = create<ListState<Item>>(() => EMPTY);
+  let pages = 1;
+  let loading: Promise<void> | null = null;
+  let wantsAnother = false;
+  let localChanges = 0;
+
+  function keep(state: Partial<ListState<Item>>): void {
+    use.setState(state);
+    accountCache.save(name, { ...use.getState(), failure: null });
+  }
+
+  async function fetchPages(): Promise<Outcome<List<Item>>> {
+    const list: List<Item> = { items: [], next_cursor: null };
+    for (let page = 0; page < pages && (page === 0 || list.next_cursor); page += 1) {
+      const outcome = await request<ListRoute>(name, { cursor: list.next_cursor });
+      if (!outcome.ok) return outcome;
+      list.items = list.items.concat(outcome.value.items);
+      list.next_cursor = outcome.value.next_cursor;
+    }
+    return { ok: true, value: list };
+  }
+
+  async function load(): Promise<void> {
+    do {
+      wantsAnother = false;
+      const changesAtStart = localChanges;
+      const outcome = await fetchPages();
+      if (!outcome.ok) {
+        if (outcome.failure.code !== 'unauthenticated') use.setState({ failure: outcome.failure });
+      } else if (changesAtStart !== localChanges) {
+        // The reply is older than what the screen knows, and would undo it.
+        wantsAnother = true;
+      } else {
+        const items = reuseRows(use.getState().items, outcome.value.items);
+        keep({
+          items,
+          hasMore: outcome.value.next_cursor !== null,
+          loadedAt: serverNow(),
+          failure: null,
+        });
+      }
+    } while (wantsAnother);
+    loading = null;
+  }
+
+  function refresh(): Promise<void> {
+    wantsAnother = true;
+    return (loading ??= load());
+  }
+
+  function change(items: Item[]): void {
+    localChanges += 1;
+    keep({ items });
+  }
+
+  holdsAccountData({
+    restore: async () => use.setState((await accountCache.load<ListState<Item>>(name)) ?? EMPTY),
+    reset() {
+      pages = 1;
+      localChanges += 1;
+      use.setState(EMPTY);
+    },
+  });
+
+  return {
+    use,
+    refresh,
+    showMore() {
+      if (!loading && !use.getState().failure) pages += 1;
+      return refresh();
+    },
+    put(item) {
+      const { items } = use.getState();
+      const isKnown = items.some((row) => row.id === item.id);
+      change(isKnown ? items.map((row) => (row.id === item.id ? item : row)) : [item, ...items]);
+    },
+    remove(id) {
+      const { items } = use.getState();
+      if (loading || items.some((row) => row.id === id))
+        change(items.filter((row) => row.id !== id));
+    },
+  };
+}

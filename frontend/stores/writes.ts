@@ -1,0 +1,123 @@
+import {
+  errorText,
+  i18n,
+  MINUTE,
+  type InputOf,
+  type ReplyOf,
+  type RouteName,
+} from '@estate-pass/contract';
+import { nanoid } from 'nanoid/non-secure';
+import { create } from 'zustand';
+import { leavesDoubt, request, type Failure, type Outcome } from '@/services/api';
+import { serverNow } from '@/services/clock';
+import { accountCache } from '@/services/storage';
+import { showToast } from '@/services/toast';
+import { holdsAccountData } from './account-data';
+
+// A request that the phone gave up on may still be on its way for this long.
+const LONGEST_DELAY = 2 * MINUTE;
+
+/** One thing that the user means to do, however many taps it takes. */
+export interface Intent {
+  id: string;
+  /** Names the write if it turns out to have been saved after all. */
+  summary: string;
+}
+
+export interface Write {
+  key: string;
+  summary: string;
+  sentAt: number;
+  stage: 'sending' | 'in_doubt' | 'not_saved' | 'saved_after_all';
+  failure?: Failure;
+  dismissed?: boolean;
+}
+
+export const useWrites = create<Record<string, Write>>(() => ({}));
+
+function setWrite(intentId: string, write: Write | null): void {
+  const { [intentId]: _replaced, ...others } = useWrites.getState();
+  const writes = write ? { ...others, [intentId]: write } : others;
+  useWrites.setState(writes, true);
+  // Only the key is kept, never the request: nothing can be sent later on its own.
+  const unsettled = Object.entries(writes).filter(
+    ([, { stage, dismissed }]) => stage !== 'not_saved' && !dismissed,
+  );
+  accountCache.save(
+    'writes',
+    unsettled.map(([id, { failure: _failure, ...rest }]) => [id, rest]),
+  );
+}
+
+holdsAccountData({
+  async restore() {
+    for (const [id, write] of (await accountCache.load<[string, Write][]>('writes')) ?? []) {
+      useWrites.setState({
+        [id]: write.stage === 'sending' ? { ...write, stage: 'in_doubt' } : write,
+      });
+    }
+  },
+  reset: () => useWrites.setState({}, true),
+});
+
+/**
+ * Sends a write once. A tap while it is under way does nothing and gives null. A tap after a lost
+ * reply reuses its key, and so gets the first result.
+ */
+export async function save<Name extends RouteName>(
+  name: Name,
+  input: InputOf<Name> & object,
+  { id, summary }: Intent,
+): Promise<Outcome<ReplyOf<Name>> | null> {
+  const earlier = useWrites.getState()[id];
+  if (earlier?.stage === 'sending') return null;
+  // The key is scoped to the account and is no secret; it only has to differ from its others.
+  const write = { key: earlier?.key ?? nanoid(), summary, sentAt: serverNow() };
+  setWrite(id, { ...write, stage: 'sending' });
+
+  const outcome = await request(name, input, write.key);
+  if (outcome.ok) {
+    setWrite(id, null);
+    return outcome;
+  }
+  const { failure } = outcome;
+  if (failure.code === 'unauthenticated') return null;
+  if (failure.code === 'key_reused' && earlier) {
+    setWrite(id, { ...earlier, stage: 'saved_after_all', failure: undefined });
+    return null;
+  }
+  // A refusal of this try says nothing about an earlier one whose reply was lost.
+  const inDoubt = leavesDoubt(failure) || earlier?.stage === 'in_doubt';
+  setWrite(id, { ...write, stage: inDoubt ? 'in_doubt' : 'not_saved', failure });
+  if (leavesDoubt(failure)) showToast({ tone: 'stop', title: errorText(i18n.t, failure) });
+  return outcome;
+}
+
+/** Asks the server what became of each write whose reply was lost. True if any was saved. */
+export async function settleDoubts(): Promise<boolean> {
+  let anySaved = false;
+  for (const [id, write] of Object.entries(useWrites.getState())) {
+    if (write.stage !== 'in_doubt') continue;
+    const receipt = await request('readReceipt', { id: write.key });
+    if (!receipt.ok) break;
+    if (useWrites.getState()[id] !== write) continue;
+    if (receipt.value.saved) {
+      anySaved = true;
+      setWrite(id, { ...write, stage: 'saved_after_all', failure: undefined });
+    } else if (serverNow() > write.sentAt + LONGEST_DELAY) {
+      setWrite(id, { ...write, stage: 'not_saved' });
+    }
+  }
+  return anySaved;
+}
+
+export function dismissWrite(id: string): void {
+  const write = useWrites.getState()[id];
+  if (write) setWrite(id, { ...write, dismissed: true });
+}
+
+/** Clears an old message. The key stays, in case the earlier try did arrive. */
+export function clearFailure(id: string): void {
+  const write = useWrites.getState()[id];
+  if (write?.failure) setWrite(id, { ...write, failure: undefined });
+}
