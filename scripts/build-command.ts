@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import manifest from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 
 export const ROOT = join(import.meta.dirname, '..');
 export const COMMAND = join(ROOT, manifest.bin['estate-pass']);

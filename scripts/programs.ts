@@ -7,7 +7,7 @@ const PATH = (process.env.PATH ?? '').split(delimiter);
 const findIn = (folders: string[], names: string[]): string | undefined =>
   folders.flatMap((folder) => names.map((name) => join(folder, name))).find(existsSync);
 
-export function chromiumPath(): string {
+function chromiumPath(): string {
   const found =
     process.env.CHROMIUM_PATH ?? findIn(PATH, ['chromium', 'chromium-browser', 'google-chrome']);
   if (found && existsSync(found)) return found;
@@ -25,3 +25,13 @@ export function postgresProgram(name: string): string {
   if (found) return found;
   throw new Error(`PostgreSQL's ${name} was not found. Install it (apt-get install postgresql).`);
 }
+
+export const chromiumLaunch = (): { executablePath: string; args: string[] } => ({
+  executablePath: chromiumPath(),
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--disable-background-networking',
+    '--disable-component-update',
+  ],
+});

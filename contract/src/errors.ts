@@ -8,6 +8,7 @@ export const ERROR_STATUS = {
   unauthenticated: 401,
   wrong_credentials: 401,
   forbidden: 403,
+  form_expired: 403,
   not_host: 403,
   not_found: 404,
   pin_unknown: 404,

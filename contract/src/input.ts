@@ -7,6 +7,8 @@ export interface FieldProblem {
   field: string;
   cause: Cause;
   limit?: number;
+  /** Where the field is in an imported file. */
+  line?: number;
 }
 
 export type Checked<Value> = { ok: true; value: Value } | { ok: false; problems: FieldProblem[] };

@@ -1,5 +1,13 @@
 import type { Language } from '@estate-pass/contract';
-import { AccessibilityInfo, Alert, Appearance, Platform, Share, Vibration } from 'react-native';
+import {
+  AccessibilityInfo,
+  Alert,
+  Appearance,
+  Keyboard,
+  Platform,
+  Share,
+  Vibration,
+} from 'react-native';
 
 export interface Question {
   text: string;
@@ -29,6 +37,8 @@ export const device = {
       Platform.OS === 'ios' ? gaps : pulses.flatMap((pulse, index) => [gaps[index] ?? 0, pulse]),
     );
   },
+
+  isTyping: (): boolean => Keyboard.isVisible(),
 
   announce: (text: string): void => AccessibilityInfo.announceForAccessibility(text),
 

@@ -11,6 +11,8 @@ export const device: typeof native = {
 
   vibrate: (pulses) => void navigator.vibrate?.(pulses.flatMap((pulse) => [pulse, 120])),
 
+  isTyping: () => document.activeElement instanceof HTMLInputElement,
+
   // What matters has the alert role, which browsers announce by themselves.
   announce: () => undefined,
 

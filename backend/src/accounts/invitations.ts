@@ -33,15 +33,18 @@ export function codeHash(typed: string): string {
   return digest(typed.toUpperCase().replace(/[\s-]/g, '').replace(/[IL]/g, '1').replace(/O/g, '0'));
 }
 
+function randomCode(length: number): string {
+  const code = Array.from({ length }, () => CROCKFORD[randomInt(CROCKFORD.length)]).join('');
+  // A spreadsheet would turn 01234567 or 1234E567 into a number.
+  return /^\d+(E\d+)?$/.test(code) ? randomCode(length) : code;
+}
+
 export function drawInvitation(
   { now, publicUrl }: Work,
   account: { id: string; role: AccountRole },
 ) {
   const forConsole = account.role === 'administrator';
-  let code = '';
-  while (code.length < (forConsole ? ADMINISTRATOR_CODE_LENGTH : CODE_LENGTH)) {
-    code += CROCKFORD[randomInt(CROCKFORD.length)];
-  }
+  const code = randomCode(forConsole ? ADMINISTRATOR_CODE_LENGTH : CODE_LENGTH);
   return {
     invitation: { code, link: `${publicUrl}${forConsole ? '/console' : ''}/join?code=${code}` },
     row: { code_hash: codeHash(code), account_id: account.id, expires_at: now + CODE_LIFETIME },

@@ -4,6 +4,8 @@ import { Command, CommanderError } from 'commander';
 import { version } from '../../../package.json';
 import { Refusal } from '../platform/refusal';
 import { readSettings, SetupError } from '../platform/settings';
+import { RosterRefusal } from '../roster/problems';
+import { addImport } from './import';
 import { addProvisioning } from './provisioning';
 
 const asJson = process.argv.includes('--json');
@@ -26,8 +28,10 @@ program
   .description('run a sample estate on loopback, in a temporary database')
   .action(async () => (await import('./demo')).demo(readSettings(process.env), asJson));
 addProvisioning(program);
+addImport(program);
 
 function explain(error: unknown): Omit<ApiError, 'code'> & { code: string } {
+  if (error instanceof RosterRefusal) return error.toJSON();
   if (error instanceof Refusal) {
     const options = error.details?.fields?.map(
       (problem) => `--${problem.field.replace('_', '-')}: ${causeText(translator('en'), problem)}`,

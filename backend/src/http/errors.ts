@@ -22,6 +22,7 @@ export function refusalFor(platform: Platform, error: unknown, request: FastifyR
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new Refusal('body_too_large', { limit: request.routeOptions.bodyLimit / 1024 });
   }
+  if (code?.startsWith('FST_CSRF')) return new Refusal('form_expired');
   if (statusCode < 500) return new Refusal('invalid_request', undefined, UNREADABLE[code]);
   request.log.error(loggable(error), 'request failed');
   return new Refusal(platform.database.isUnavailable(error) ? 'unavailable' : 'internal');

@@ -1,8 +1,10 @@
 import { errorText, translator } from '@estate-pass/contract';
 import formBody from '@fastify/formbody';
 import type { FastifyInstance } from 'fastify';
+import { adminConsole } from '../console/console';
 import { refusalFor, withStatus } from '../http/errors';
 import type { Platform } from '../platform/platform';
+import { deletionPage } from './deletion';
 import { html } from './html';
 import { languageOf, sendPage } from './layout';
 import { visitorPage } from './visitor';
@@ -28,4 +30,6 @@ export async function pages(
   });
 
   await app.register(visitorPage, { platform });
+  await app.register(deletionPage, { platform });
+  await app.register(adminConsole, { platform, prefix: '/console' });
 }

@@ -27,7 +27,7 @@ import {
   type PassRow,
 } from './queries';
 
-const LINK_TOKEN_BYTES = 24;
+const LINK_TOKEN_BYTES = 16;
 
 export function announcePass(
   work: Work,

@@ -4,7 +4,7 @@ import { found } from '../platform/refusal';
 import { announcePass, nextStatus } from './actions';
 import { fullPassQuery, lockPass, updatePass } from './queries';
 
-const LINK_TOKEN = /^[\w-]{32}$/;
+const LINK_TOKEN = /^[0-9a-f]{32}$/;
 
 export async function findLinkedPass({ db }: Work, token: string) {
   if (!LINK_TOKEN.test(token)) return undefined;

@@ -14,6 +14,7 @@ export function firstIdAt(instant: number): string {
   return v7({ msecs: Math.max(0, instant), seq: 0, random: new Uint8Array(16) });
 }
 
-export const randomToken = (bytes: number): string => randomBytes(bytes).toString('base64url');
+/** Hex, since messaging apps cut a trailing "-" or "_" off a link. */
+export const randomToken = (bytes: number): string => randomBytes(bytes).toString('hex');
 
 export const digest = (text: string): string => hash('sha256', text, 'base64url');

@@ -1,6 +1,8 @@
 import { checkInput, signInInput } from '@estate-pass/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import appIcon from '@/assets/icon.png';
 import { Submit } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { ScrollScreen } from '@/components/shell/Screen';
@@ -10,6 +12,11 @@ import { Text } from '@/components/ui/Text';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useT } from '@/hooks/useWording';
 import { signIn, useSession } from '@/stores/session';
+import { radius } from '@/theme/tokens';
+
+const styles = StyleSheet.create({
+  icon: { width: 72, height: 72, alignSelf: 'center', borderRadius: radius.card },
+});
 
 export function SignInScreen(): ReactElement {
   const t = useT();
@@ -23,6 +30,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <ScrollScreen title={t('signIn.title')}>
+      <Image source={appIcon} aria-hidden style={styles.icon} />
       <Text muted centred>
         {t('signIn.tagline')}
       </Text>

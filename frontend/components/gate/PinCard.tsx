@@ -10,6 +10,7 @@ import { SHIELD_TIME } from '@/components/ui/TapShield';
 import { Text } from '@/components/ui/Text';
 import { minutesAndSeconds, useServerTime } from '@/hooks/useServerTime';
 import { useT } from '@/hooks/useWording';
+import { device } from '@/services/device';
 import { lookUp, typePin, useCheckIn } from '@/stores/check-in';
 import { useLastSaved } from '@/stores/gate';
 import { useSession } from '@/stores/session';
@@ -96,11 +97,12 @@ function PinField(): ReactElement {
     if (isCovered || !isOnScreen) return input.current?.blur();
     const focus = (): void => input.current?.focus();
     focus();
-    // Once more after the result has gone, unless the guard has moved on to another field.
-    const timer = setTimeout(
-      () => TextInput.State.currentlyFocusedField?.() || focus(),
-      SHIELD_TIME,
-    );
+    // A closing result or a double tap can take the keyboard away again.
+    const timer = setTimeout(() => {
+      if (device.isTyping()) return;
+      input.current?.blur();
+      focus();
+    }, SHIELD_TIME);
     return () => clearTimeout(timer);
   }, [isCovered, isOnScreen]);
 

@@ -25,7 +25,7 @@ const NARROW = 360;
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.l, paddingTop: space.xl, paddingBottom: space.m },
   actions: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m },
-  unringed: { outlineWidth: 0 },
+  unringed: { outlineWidth: 0, outlineStyle: 'solid' },
 });
 
 function Result({ verdict }: { verdict: Verdict }): ReactElement {

@@ -39,7 +39,10 @@ function TabBar({
   return (
     <View
       role="navigation"
-      style={[layout.page, { paddingBottom: Math.max(insets.bottom, space.m) }]}
+      style={[
+        layout.page,
+        { paddingTop: space.s, paddingBottom: Math.max(insets.bottom, space.m) },
+      ]}
     >
       <View
         role="tablist"

@@ -11,7 +11,6 @@ export interface InputProps extends TextInputProps {
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 96, textAlignVertical: 'top' },
-  search: { paddingLeft: 40 },
   glass: {
     position: 'absolute',
     left: 12,
@@ -57,7 +56,7 @@ export function SearchInput({ label, ...props }: InputProps & { label: string })
         placeholder={label}
         inputMode="search"
         autoCorrect={false}
-        style={styles.search}
+        style={{ paddingLeft: 40 }}
         {...props}
       />
       <View style={styles.glass}>

@@ -1,0 +1,40 @@
+import { searchForm, type List } from '@estate-pass/contract';
+import { sql } from 'kysely';
+import { nameKey } from '../communities/actions';
+import { newestFirst } from '../platform/paging';
+import type { Work } from '../platform/platform';
+import { found } from '../platform/refusal';
+import { actorQuery, type Actor } from './queries';
+
+/** Residents and guards. Administrators are managed by the operator, not by each other. */
+function people({ db }: Work, communityId: string) {
+  return actorQuery(db)
+    .where('accounts.community_id', '=', communityId)
+    .where('accounts.role', '!=', 'administrator')
+    .where('accounts.status', '!=', 'deleted');
+}
+
+const holds = (column: string, text: string) =>
+  sql<boolean>`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+export function searchPeople(
+  work: Work,
+  communityId: string,
+  query: string,
+  cursor?: string,
+): Promise<List<Actor>> {
+  const matching = people(work, communityId).$if(query !== '', (all) =>
+    all.where(({ or }) =>
+      or([
+        holds('accounts.search_text', searchForm(query)),
+        holds('units.label_key', nameKey(query)),
+        holds('gates.name_key', nameKey(query)),
+      ]),
+    ),
+  );
+  return newestFirst(matching, 'accounts.id', cursor);
+}
+
+export async function readPerson(work: Work, communityId: string, id: string): Promise<Actor> {
+  return found(await people(work, communityId).where('accounts.id', '=', id).executeTakeFirst());
+}

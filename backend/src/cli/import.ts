@@ -1,0 +1,61 @@
+import { readFileSync, statSync } from 'node:fs';
+import { LIMITS } from '@estate-pass/contract';
+import type { Command } from 'commander';
+import type { Work } from '../platform/platform';
+import {
+  entryOfAccount,
+  importRoster,
+  invitationRow,
+  invitationsCsv,
+  notYetJoined,
+  planImport,
+  type RosterInvitation,
+} from '../roster/actions';
+import { readRoster } from '../roster/entries';
+import { tooLarge } from '../roster/sheet';
+import { COMMUNITY, operatorOf, withPlatform } from './provisioning';
+
+interface ImportOptions {
+  community: string;
+  dryRun?: boolean;
+  renew?: boolean;
+}
+
+async function runImport(
+  file: string,
+  { community, dryRun, renew = false }: ImportOptions,
+  command: Command,
+): Promise<void> {
+  if (statSync(file).size > LIMITS.rosterBytes) throw tooLarge();
+  const roster = await readRoster(readFileSync(file));
+
+  async function preview(work: Work): Promise<RosterInvitation[]> {
+    const plan = await planImport(work, await operatorOf(work, { community }), roster);
+    const renewed = renew ? notYetJoined(plan).map(entryOfAccount) : [];
+    return [...plan.newPeople, ...renewed].map((entry) => invitationRow(entry));
+  }
+  const invitations = await withPlatform((platform) =>
+    dryRun
+      ? platform.read(preview)
+      : platform.write(async (work) =>
+          importRoster(work, await operatorOf(work, { community }), roster, renew),
+        ),
+  );
+
+  if (command.optsWithGlobals().json) return console.log(JSON.stringify({ invitations }));
+  process.stdout.write(invitationsCsv(invitations));
+  const unchanged = roster.entries.length - invitations.length;
+  console.error(
+    `Invitations: ${invitations.length}. Left as they were: ${unchanged}.${dryRun ? ' Dry run: nothing was saved.' : ''}`,
+  );
+}
+
+export function addImport(program: Command): void {
+  program
+    .command('import <file>')
+    .description('invite everyone in a CSV roster, and print their links and codes as CSV')
+    .requiredOption(...COMMUNITY)
+    .option('--dry-run', 'check and list, but save nothing')
+    .option('--renew', 'also give new codes to those who have not joined yet')
+    .action(runImport);
+}

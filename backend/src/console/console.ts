@@ -1,0 +1,48 @@
+import cookie from '@fastify/cookie';
+import csrfProtection from '@fastify/csrf-protection';
+import type { FastifyInstance } from 'fastify';
+import { authenticate } from '../accounts/sessions';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { Desk, SESSION_COOKIE } from './desk';
+import { addEntrance, addSignOut } from './entrance';
+import { addImport } from './import';
+import { addLog } from './log';
+import { addPeople } from './people';
+import { addPlaces } from './places';
+import { addRecords } from './records';
+
+export async function adminConsole(
+  app: FastifyInstance,
+  { platform }: { platform: Platform },
+): Promise<void> {
+  const secure = platform.settings.publicUrl.startsWith('https:');
+  const cookieOptions = { path: '/console', httpOnly: true, sameSite: 'lax', secure } as const;
+  await app.register(cookie, { parseOptions: cookieOptions });
+  await app.register(csrfProtection, { cookieOpts: cookieOptions });
+  app.addHook('preHandler', (request, reply, done) => {
+    if (request.method !== 'POST') return done();
+    // A sibling subdomain could plant the token's cookie, but cannot forge this header.
+    const site = request.headers['sec-fetch-site'];
+    if (site === 'cross-site' || site === 'same-site') return done(new Refusal('form_expired'));
+    return app.csrfProtection(request, reply, done);
+  });
+
+  addEntrance(app, platform);
+
+  await app.register(async (signedIn) => {
+    // Before the body is read, so that a stranger cannot send a large one.
+    signedIn.addHook('onRequest', async (request) => {
+      await platform.read((work) => authenticate(work, request.cookies[SESSION_COOKIE], 'console'));
+    });
+    signedIn.setErrorHandler((error, _request, reply) => {
+      if (error instanceof Refusal && error.code === 'unauthenticated')
+        return reply.redirect('/console/sign-in', 303);
+      throw error;
+    });
+    signedIn.get('/', (_request, reply) => reply.redirect('/console/people'));
+    const desk = new Desk(signedIn, platform);
+    for (const add of [addSignOut, addPeople, addPlaces, addRecords, addLog, addImport])
+      await add(desk);
+  });
+}

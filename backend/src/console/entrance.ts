@@ -1,0 +1,108 @@
+import { codeInput, joinInput, signInInput } from '@estate-pass/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { join, previewInvitation } from '../accounts/join';
+import { endSession, openSession } from '../accounts/sessions';
+import { withPassword, type Entrance } from '../accounts/sign-in';
+import { withStatus } from '../http/errors';
+import { credentialFields } from '../pages/forms';
+import { html } from '../pages/html';
+import type { Platform } from '../platform/platform';
+import { invalidField, Refusal, valid } from '../platform/refusal';
+import { SESSION_COOKIE, type Desk } from './desk';
+import { View, type ConsolePage } from './view';
+
+const entranceOf = (request: FastifyRequest): Entrance => ({
+  address: request.ip,
+  roles: ['administrator'],
+});
+const inputOf = (request: FastifyRequest): Record<string, unknown> => ({
+  ...((request.body ?? request.query) as object),
+});
+
+export function addEntrance(app: FastifyInstance, platform: Platform): void {
+  /** A form whose success is a session token. */
+  function entrance(
+    path: string,
+    draw: (view: View, request: FastifyRequest) => Promise<ConsolePage>,
+    enter: (request: FastifyRequest) => Promise<string>,
+  ): void {
+    app.get(path, async (request, reply) => {
+      const view = new View(request, reply, platform.clock());
+      return view.send(await draw(view, request));
+    });
+    app.post(path, async (request, reply) => {
+      try {
+        return reply
+          .setCookie(SESSION_COOKIE, await enter(request))
+          .redirect('/console/people', 303);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const view = new View(
+          request,
+          withStatus(reply, error, platform.clock()),
+          platform.clock(),
+        );
+        view.refusal = error;
+        return view.send(await draw(view, request));
+      }
+    });
+  }
+
+  entrance(
+    '/sign-in',
+    async (view) => ({
+      title: view.t('console.title'),
+      content: view.form({
+        action: 'sign-in',
+        submit: view.t('signIn.title'),
+        fields: credentialFields(view.t),
+      }),
+    }),
+    (request) =>
+      withPassword(
+        platform,
+        entranceOf(request),
+        valid(signInInput, inputOf(request)),
+        openSession,
+      ),
+  );
+
+  entrance(
+    '/join',
+    async (view, request) => {
+      const { t } = view;
+      const { code } = valid(codeInput, inputOf(request));
+      const invited = await previewInvitation(platform, entranceOf(request), code);
+      const fields = (['password', 'repeat'] as const).map((name) => ({
+        name,
+        label: t(`field.${name}`),
+        type: 'password' as const,
+        autocomplete: 'new-password',
+      }));
+      const extra = html`<input type="hidden" name="code" value="${code}" />
+        <p class="muted">${t('join.passwordHint')}</p>`;
+      return {
+        title: invited.community_name,
+        content: html`<p>
+            ${t('join.as', { role: t('role.administrator'), email: invited.email })}
+          </p>
+          ${view.form({ action: 'join', submit: t('join.title'), fields, extra })}`,
+      };
+    },
+    async (request) => {
+      const input = valid(joinInput, inputOf(request));
+      if (input.password !== inputOf(request).repeat)
+        throw invalidField('repeat', 'passwords_differ');
+      return (await join(platform, entranceOf(request), input)).token;
+    },
+  );
+}
+
+export function addSignOut(desk: Desk): void {
+  desk.app.post('/sign-out', async (request, reply) => {
+    await desk.platform.write(async (work) => {
+      await endSession(work, (await desk.open(work, request, reply)).administrator.token_hash);
+    });
+    return reply.clearCookie(SESSION_COOKIE).redirect('/console/sign-in', 303);
+  });
+}

@@ -1,0 +1,132 @@
+import { LIMITS } from '@estate-pass/contract';
+import multipart from '@fastify/multipart';
+import { html } from '../pages/html';
+import {
+  importRoster,
+  invitationsCsv,
+  notYetJoined,
+  planImport,
+  type RosterInvitation,
+} from '../roster/actions';
+import { readRoster, type Roster } from '../roster/entries';
+import { fileRefusal, RosterRefusal } from '../roster/problems';
+import { tooLarge } from '../roster/sheet';
+import type { Desk, Screen } from './desk';
+import { tickBox } from './view';
+
+// The previewed file comes back in the form, as base64, so the server keeps nothing in between.
+const CONFIRMATION_BYTES = Math.ceil((LIMITS.rosterBytes * 4) / 3 / 1024 + 1) * 1024;
+
+const uploadScreen: Screen = async ({ view }) => {
+  const { t, refusal } = view;
+  const problems = refusal instanceof RosterRefusal ? refusal.lines(t) : [];
+  return {
+    title: t('console.import'),
+    content: [
+      problems.length > 0 &&
+        html`<div class="card">
+          <p>${t('roster.refused')}</p>
+          <ul>
+            ${problems.map((line) => html`<li>${line}</li>`)}
+          </ul>
+        </div>`,
+      html`<p>${t('console.importHelp')}</p>`,
+      html`<pre class="card text">
+${'unit,name,email,role,gate\nB-12,Ana Reis,ana@example.com,resident,\n,Sam Okoro,sam@example.com,guard,North Gate'}</pre>`,
+      view.form({
+        action: 'import/preview',
+        submit: t('console.preview'),
+        fields: [{ name: 'roster', label: t('console.file'), type: 'file' }],
+      }),
+    ],
+  };
+};
+
+const previewScreen =
+  (file: Buffer, roster: Roster): Screen =>
+  async ({ work, by, view }) => {
+    const { t } = view;
+    const plan = await planImport(work, by, roster);
+    const number = notYetJoined(plan).length;
+    const counts = { newPeople: plan.newPeople, newUnits: plan.newUnits, known: plan.known };
+    const extra = html`<dl>
+        ${(['newPeople', 'newUnits', 'known'] as const).map(
+          (key) =>
+            html`<dt>${t(`console.${key}`)}</dt>
+              <dd>${counts[key].length}</dd>`,
+        )}
+      </dl>
+      <input type="hidden" name="roster" value="${file.toString('base64url')}" />
+      ${number > 0 && tickBox('renew', t('console.renew', { number }))}`;
+    const rows = plan.newPeople
+      .slice(0, LIMITS.pageSize)
+      .map(({ name, email, role, unit, gate }) => [name, email, t(`role.${role}`), unit ?? gate]);
+    return {
+      title: t('console.preview'),
+      content: [
+        html`<p class="notice info">${t('console.notYetSaved')}</p>`,
+        view.form({ action: 'import', submit: t('console.importNow'), extra }),
+        rows.length > 0 &&
+          view.table(
+            [t('field.name'), t('field.email'), t('console.role'), t('console.place')],
+            rows,
+          ),
+      ],
+    };
+  };
+
+/** Codes are stored hashed, so this page is the only place that the file can come from. */
+const doneScreen =
+  (invitations: RosterInvitation[]): Screen =>
+  async ({ view: { t } }) => {
+    const file = `data:text/csv;base64,${Buffer.from(invitationsCsv(invitations)).toString('base64')}`;
+    return {
+      title: t('console.imported', { count: invitations.length }),
+      content:
+        invitations.length > 0 &&
+        html`<p class="notice wait">${t('console.shownOnce')}</p>
+          <p>
+            <a class="button" download="invitations.csv" href="${file}">${t('console.download')}</a>
+          </p>`,
+    };
+  };
+
+export async function addImport(desk: Desk): Promise<void> {
+  const { app, platform } = desk;
+  await app.register(multipart, {
+    attachFieldsToBody: 'keyValues',
+    limits: { fileSize: LIMITS.rosterBytes, files: 1, fields: 4, fieldSize: 1024 },
+  });
+  desk.page('/import', uploadScreen);
+
+  desk.submission(
+    '/import/preview',
+    uploadScreen,
+    async (request) => {
+      const { roster: file } = request.body as { roster?: unknown };
+      if (!Buffer.isBuffer(file)) throw fileRefusal({ cause: 'required' });
+      return previewScreen(file, await readRoster(file));
+    },
+    {
+      errorHandler(error, request, reply) {
+        if (error.code !== 'FST_REQ_FILE_TOO_LARGE') throw error;
+        return desk.show(uploadScreen, request, reply, tooLarge());
+      },
+    },
+  );
+
+  desk.submission(
+    '/import',
+    uploadScreen,
+    async (request, reply) => {
+      const { roster: encoded, renew } = request.body as { roster?: unknown; renew?: unknown };
+      const roster = await readRoster(Buffer.from(String(encoded), 'base64url'));
+      return doneScreen(
+        await platform.write(async (work) =>
+          importRoster(work, (await desk.open(work, request, reply)).by, roster, Boolean(renew)),
+        ),
+      );
+    },
+    { bodyLimit: CONFIRMATION_BYTES },
+  );
+}

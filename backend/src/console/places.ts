@@ -1,0 +1,72 @@
+import { LIMITS, searchForm } from '@estate-pass/contract';
+import { addGate, addUnit } from '../communities/actions';
+import { renameGate, renameUnit, setGateActive } from '../communities/changes';
+import { gatesOf, unitsOf } from '../communities/queries';
+import { html } from '../pages/html';
+import type { Call, Desk, Screen } from './desk';
+
+const placesScreen: Screen = async ({ work, by, view }) => {
+  const { t } = view;
+  const wanted = searchForm(view.query.q ?? '');
+  const units = (await unitsOf(work, by.communityId)).filter(({ label }) =>
+    searchForm(label).includes(wanted),
+  );
+  const start = Math.max(0, Math.trunc(Number(view.query.cursor)) || 0);
+  const end = start + LIMITS.pageSize;
+  const oneField = (action: string, submit: string, name: string, label: string, value?: string) =>
+    view.form({
+      action: `places/${action}`,
+      submit,
+      look: 'inline',
+      fields: [{ name, label, value }],
+    });
+
+  const gateRows = (await gatesOf(work, by.communityId)).map(({ id, name, active }) => {
+    const toggle = active ? 'deactivate' : 'activate';
+    return html`<div class="inline">
+      ${oneField(`gates/${id}`, t('console.rename'), 'name', t(active ? 'field.gate_id' : 'console.inactive'), name)}
+      ${view.form({ action: `places/gates/${id}/${toggle}`, submit: t(`console.${toggle}`), look: 'inline' })}
+    </div>`;
+  });
+  const unitRows = units
+    .slice(start, end)
+    .map(({ id, label }) =>
+      oneField(`units/${id}`, t('console.rename'), 'label', t('field.unit_id'), label),
+    );
+
+  return {
+    title: t('console.places'),
+    content: html`<div class="columns">
+      <section class="card stack">
+        <h2>${t('console.gates')}</h2>
+        ${oneField('gates', t('console.addGate'), 'name', t('console.newGate'))} ${gateRows}
+      </section>
+      <section class="card stack">
+        <h2>${t('console.units')}</h2>
+        ${oneField('units', t('console.addUnit'), 'label', t('console.newUnit'))}
+        ${view.filters([{ name: 'q', label: t('gate.findUnit'), type: 'search' }], html`<button>${t('console.search')}</button>`)}
+        ${unitRows}
+        ${view.nextPage({ items: [], next_cursor: end < units.length ? String(end) : null })}
+      </section>
+    </div>`,
+  };
+};
+
+const CHANGES: Record<string, (call: Call) => Promise<unknown>> = {
+  gates: ({ work, by, body }) => addGate(work, by, body),
+  'gates/:id': ({ work, by, id, body }) => renameGate(work, by, id, body),
+  'gates/:id/activate': ({ work, by, id }) => setGateActive(work, by, id, true),
+  'gates/:id/deactivate': ({ work, by, id }) => setGateActive(work, by, id, false),
+  units: ({ work, by, body }) => addUnit(work, by, body),
+  'units/:id': ({ work, by, id, body }) => renameUnit(work, by, id, body),
+};
+
+export function addPlaces(desk: Desk): void {
+  desk.page('/places', placesScreen);
+  for (const [path, change] of Object.entries(CHANGES)) {
+    desk.form(`/places/${path}`, placesScreen, async (call) => {
+      await change(call);
+      return 'places';
+    });
+  }
+}

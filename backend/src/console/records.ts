@@ -1,0 +1,129 @@
+import { CLAIM_STATUSES, messageInput } from '@estate-pass/contract';
+import type { TFunction } from 'i18next';
+import { audit } from '../audit/actions';
+import type { Field } from '../pages/forms';
+import { html } from '../pages/html';
+import { valid } from '../platform/refusal';
+import {
+  addClaim,
+  addRequest,
+  listRecords,
+  readRecord,
+  setClaimStatus,
+  type UnitRecord,
+} from '../units/records';
+import { postMessage, type ThreadKind } from '../units/threads';
+import { unitIdFrom, type Desk, type Screen } from './desk';
+
+const KINDS = {
+  claim: {
+    add: addClaim,
+    addLabel: 'console.newClaim',
+    fields: (t: TFunction): Field[] => [{ name: 'title', label: t('console.subject') }],
+  },
+  request: {
+    add: addRequest,
+    addLabel: 'console.newRequest',
+    fields: (t: TFunction): Field[] => [
+      { name: 'tenant_name', label: t('console.tenant') },
+      { name: 'subject', label: t('console.subject') },
+      { name: 'body', label: t('field.body'), type: 'textarea' },
+    ],
+  },
+} as const;
+
+const subjectOf = (record: UnitRecord<ThreadKind>): string =>
+  'title' in record ? record.title : record.subject;
+
+const listScreen =
+  (kind: ThreadKind): Screen =>
+  async ({ work, by, view }) => {
+    const { t, dates } = view;
+    const records = await listRecords(work, kind, by, view.query.cursor);
+    const fields = [{ name: 'unit', label: t('field.unit_id') }, ...KINDS[kind].fields(t)];
+    const rows = records.items.map((record) => [
+      html`<a href="/console/${kind}s/${record.id}">${subjectOf(record)}</a>`,
+      record.unit_label,
+      t(`status.${record.status}`),
+      dates.moment(record.updated_at),
+    ]);
+    return {
+      title: t(`unit.${kind}s`),
+      content: [
+        view.form({ action: `${kind}s`, submit: t(KINDS[kind].addLabel), fields }),
+        view.table(
+          [t('console.subject'), t('field.unit_id'), t('console.status'), t('console.time')],
+          rows,
+        ),
+        view.nextPage(records),
+      ],
+    };
+  };
+
+const detailScreen =
+  (kind: ThreadKind): Screen =>
+  async ({ work, by, id, view }) => {
+    const { t, dates } = view;
+    const record = await readRecord(work, kind, by, id);
+    const said = (who: string, text: string) =>
+      html`<div class="card">
+        <p class="muted">${who}</p>
+        <p class="text">${text}</p>
+      </div>`;
+    const options = CLAIM_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }));
+    const particulars =
+      'subject' in record
+        ? [
+            said(t('unit.from', { name: record.tenant_name }), record.body),
+            record.resident_reply && said(t('unit.answer'), record.resident_reply),
+          ]
+        : view.form({
+            action: `claims/${id}/status`,
+            submit: t('console.setStatus'),
+            look: 'inline',
+            fields: [{ name: 'status', label: t('console.status'), options, value: record.status }],
+          });
+    return {
+      title: subjectOf(record),
+      content: [
+        html`<p>
+          ${t('common.unit', { label: record.unit_label })} · ${t(`status.${record.status}`)}
+        </p>`,
+        particulars,
+        html`<h2>${t('unit.thread')}</h2>`,
+        record.messages.map(({ author_name, at, body }) =>
+          said(`${author_name ?? t('common.formerResident')} · ${dates.moment(at)}`, body),
+        ),
+        view.form({
+          action: `${kind}s/${id}/messages`,
+          submit: t('unit.send'),
+          fields: [{ name: 'body', label: t('field.body'), type: 'textarea' }],
+        }),
+      ],
+    };
+  };
+
+export function addRecords(desk: Desk): void {
+  for (const kind of ['claim', 'request'] as const) {
+    desk.page(`/${kind}s`, listScreen(kind));
+    desk.page(`/${kind}s/:id`, detailScreen(kind));
+    desk.form(`/${kind}s`, listScreen(kind), async (call) => {
+      const unit = await unitIdFrom(call, call.body);
+      return `${kind}s/${await KINDS[kind].add(call.work, call.by, { ...call.body, unit })}`;
+    });
+    desk.form(
+      `/${kind}s/:id/messages`,
+      detailScreen(kind),
+      async ({ work, by, id, body, administrator }) => {
+        const record = await readRecord(work, kind, by, id);
+        await postMessage(work, kind, record, administrator.id, valid(messageInput, body).body);
+        await audit(work, by, 'thread_answered', id);
+        return `${kind}s/${id}`;
+      },
+    );
+  }
+  desk.form('/claims/:id/status', detailScreen('claim'), async ({ work, by, id, body }) => {
+    await setClaimStatus(work, by, id, body);
+    return `claims/${id}`;
+  });
+}

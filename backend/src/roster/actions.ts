@@ -1,0 +1,163 @@
+import type { Role } from '@estate-pass/contract';
+import { drawInvitation, newAccount } from '../accounts/invitations';
+import { actorQuery, IS_LIVE, type Actor } from '../accounts/queries';
+import { audit, type Authority } from '../audit/actions';
+import { nameKey, newUnit } from '../communities/actions';
+import { gatesOf, unitsOf } from '../communities/queries';
+import { inBatches } from '../platform/batches';
+import { toCsv } from '../platform/csv';
+import type { Work } from '../platform/platform';
+import type { Entry, Roster } from './entries';
+import { RosterRefusal } from './problems';
+
+const BATCH = 500;
+
+export type RosterInvitation = Omit<Entry, 'line'> & { code: string | null; link: string | null };
+
+export interface RosterPlan {
+  newPeople: (Entry & { unit_id?: string; gate_id?: string })[];
+  newUnits: ReturnType<typeof newUnit>[];
+  /** People with an account here already, a closed one included. An import never changes them. */
+  known: Actor[];
+}
+
+async function emailsUsedElsewhere({ db }: Work, emails: string[]): Promise<Set<string>> {
+  const used = new Set<string>();
+  for (const batch of inBatches(emails, BATCH)) {
+    const rows = await db
+      .selectFrom('accounts')
+      .select('email')
+      .where('email', 'in', batch)
+      .where(IS_LIVE)
+      .execute();
+    for (const { email } of rows) used.add(email);
+  }
+  return used;
+}
+
+/** Works out what an import would add, or refuses the whole file with every problem in it. */
+export async function planImport(
+  work: Work,
+  { communityId }: Authority,
+  roster: Roster,
+): Promise<RosterPlan> {
+  const members = await actorQuery(work.db)
+    .where('accounts.community_id', '=', communityId)
+    .where('accounts.role', '!=', 'administrator')
+    .orderBy('accounts.id')
+    .execute();
+  const memberOf = new Map(members.map((member) => [member.email, member]));
+  const newcomers = roster.entries.filter(({ email }) => !memberOf.has(email));
+  const taken = await emailsUsedElsewhere(
+    work,
+    newcomers.map(({ email }) => email),
+  );
+  const gates = new Map(
+    (await gatesOf(work, communityId))
+      .filter((gate) => gate.active)
+      .map((gate) => [gate.name_key, gate]),
+  );
+  const units = new Map((await unitsOf(work, communityId)).map((unit) => [unit.label_key, unit]));
+
+  const problems = [...roster.problems];
+  const known = roster.entries.flatMap(({ email }) => memberOf.get(email) ?? []);
+  const plan: RosterPlan = { newPeople: [], newUnits: [], known };
+  for (const entry of newcomers) {
+    const { line } = entry;
+    if (taken.has(entry.email)) problems.push({ line, field: 'email', cause: 'taken' });
+    if (entry.unit) {
+      let unit = units.get(nameKey(entry.unit));
+      if (!unit) {
+        const created = newUnit(work.now, communityId, entry.unit);
+        plan.newUnits.push(created);
+        units.set(created.label_key, (unit = created));
+      }
+      plan.newPeople.push({ ...entry, unit: unit.label, unit_id: unit.id });
+    } else {
+      const gate = gates.get(nameKey(entry.gate ?? ''));
+      if (gate) plan.newPeople.push({ ...entry, gate: gate.name, gate_id: gate.id });
+      else problems.push({ line, field: 'gate', cause: 'not_found' });
+    }
+  }
+  if (problems.length > 0) throw new RosterRefusal(problems);
+  return plan;
+}
+
+export const notYetJoined = (plan: RosterPlan): Actor[] =>
+  plan.known.filter(({ status }) => status === 'invited');
+
+export const invitationRow = (
+  { name, email, role, unit, gate }: Omit<Entry, 'line'>,
+  { code, link }: Pick<RosterInvitation, 'code' | 'link'> = { code: null, link: null },
+): RosterInvitation => ({ name, email, role, unit, gate, code, link });
+
+export const entryOfAccount = (account: Actor): Omit<Entry, 'line'> => ({
+  name: account.display_name,
+  email: account.email,
+  role: account.role as Role,
+  unit: account.unit_label,
+  gate: account.gate_name,
+});
+
+/** `renew` replaces the codes of those who have not joined, for when the file of codes is lost. */
+export async function importRoster(
+  work: Work,
+  by: Authority,
+  roster: Roster,
+  renew: boolean,
+): Promise<RosterInvitation[]> {
+  const { db, now } = work;
+  // Two imports into one community take turns, so the second sees what the first added.
+  await db
+    .selectFrom('communities')
+    .select('id')
+    .where('id', '=', by.communityId)
+    .modifyEnd(work.lock('communities'))
+    .execute();
+  const plan = await planImport(work, by, roster);
+  const added = plan.newPeople.map((entry) => ({
+    entry,
+    account: newAccount(now, by.communityId, entry),
+  }));
+  const renewed = (renew ? notYetJoined(plan) : []).map((account) => ({
+    entry: entryOfAccount(account),
+    account,
+  }));
+  const invited = [...added, ...renewed].map(({ entry, account }) => ({
+    entry,
+    ...drawInvitation(work, account),
+  }));
+
+  for (const batch of inBatches(plan.newUnits, BATCH))
+    await db.insertInto('units').values(batch).execute();
+  for (const batch of inBatches(added, BATCH)) {
+    await db
+      .insertInto('accounts')
+      .values(batch.map(({ account }) => account))
+      .execute();
+  }
+  for (const batch of inBatches(renewed, BATCH)) {
+    await db
+      .deleteFrom('invitations')
+      .where(
+        'account_id',
+        'in',
+        batch.map(({ account }) => account.id),
+      )
+      .execute();
+  }
+  for (const batch of inBatches(invited, BATCH)) {
+    await db
+      .insertInto('invitations')
+      .values(batch.map(({ row }) => row))
+      .execute();
+  }
+  await audit(work, by, 'roster_imported', null);
+  return invited.map(({ entry, invitation }) => invitationRow(entry, invitation));
+}
+
+export function invitationsCsv(invitations: RosterInvitation[]): string {
+  const columns = ['name', 'email', 'role', 'unit', 'gate', 'code', 'link'] as const;
+  const rows = invitations.map((invitation) => columns.map((column) => invitation[column]));
+  return toCsv([[...columns], ...rows], { opensFile: true });
+}

@@ -1,0 +1,157 @@
+import { DAY, HOUR, MINUTE, translator } from '@estate-pass/contract';
+import { addClaim, addRequest } from '../backend/src/units/records';
+import {
+  button,
+  expect,
+  openTab,
+  result,
+  seriousAxeFindings,
+  signIn,
+  test,
+  text,
+} from './support/fixtures';
+
+const LOOKS = {
+  light: { colorScheme: 'light' },
+  dark: { colorScheme: 'dark' },
+  'french-320': { colorScheme: 'dark', locale: 'fr-FR', viewport: { width: 320, height: 640 } },
+};
+
+const overflowingText = () =>
+  [...document.querySelectorAll('[dir=auto], h1, p, dd, button')]
+    .filter((node) => node.checkVisibility() && node.getBoundingClientRect().right > innerWidth + 1)
+    .map((node) => node.textContent);
+
+/** Checks a screen with axe and for overflow, and leaves its picture in test-results/screens. */
+async function inspect(page, look, name) {
+  await page.screenshot({ path: `test-results/screens/${look}/${name}.png` });
+  expect
+    .soft([name, await seriousAxeFindings(page), await page.evaluate(overflowingText)])
+    .toEqual([name, [], []]);
+}
+
+async function busyEvening(server, estate) {
+  const { resident, guard } = estate;
+  const arrived = async (details) => {
+    const pass = await estate.newPass(details);
+    await server.anyone.arrive(pass);
+    return pass;
+  };
+  server.setTime('2027-01-08T15:00Z');
+  const inside = await estate.newPass({ visitor_name: 'Greta Lund', plate: 'TRN 907' });
+  const late = await estate.newPass({ visitor_name: 'Paul Roy', end: server.now() + 3 * HOUR });
+  await guard.checkIn(inside);
+  server.advance(3.5 * HOUR);
+  const unanswered = await arrived({ visitor_name: 'Tomás Vega', party_size: 1 });
+  server.advance(12 * MINUTE);
+  const denied = await arrived({
+    visitor_name: 'Rex Dunn',
+    party_size: 2,
+    start: server.now() - 12 * MINUTE,
+  });
+  await resident.answer(denied, 'deny');
+  await guard.post('/v1/gate/walk-ups', estate.walkUpInput());
+  await guard.post('/v1/gate/notes', { note: 'Barrier arm is slow to rise.' });
+  const start = Date.parse('2027-01-08T19:00Z');
+  return {
+    valid: await estate.newPass({ plate: 'KJA 482', visitor_phone: '+1 555 0142', start }),
+    early: await estate.newPass({ plate: 'KJA 482', start: start + DAY }),
+    waiting: await arrived({ visitor_name: 'Maximiliana Wolfeschlegelsteinhausen', start }),
+    'wrong-gate': await estate.newPass({
+      visitor_name: 'Noor Haddad',
+      gate_id: estate.south,
+      start,
+    }),
+    unknown: { pin: (await estate.unusedPins(1))[0] },
+    late,
+    unanswered,
+    denied,
+    inside,
+  };
+}
+
+for (const [look, options] of Object.entries(LOOKS)) {
+  const t = translator(options.locale ? 'fr' : 'en');
+
+  test(`the guard's screens, ${look}`, async ({ phone, server, estate }) => {
+    const passes = await busyEvening(server, estate);
+    const page = await phone({ as: estate.guard, ...options });
+    const pin = page.getByLabel(t('gate.pinField'));
+    await expect(text(page, 'Tomás Vega')).toBeVisible();
+    await pin.fill('0482');
+    await inspect(page, look, 'expected');
+    for (const [name, pass] of Object.entries(passes)) {
+      await pin.fill(pass.pin);
+      await expect(result(page)).toBeVisible();
+      await inspect(page, look, `result-${name}`);
+      await result(page).getByRole('button').last().click();
+    }
+    for (const wrong of await estate.unusedPins(4)) await estate.guard.lookUp(wrong);
+    await pin.fill(passes.valid.pin);
+    await expect(text(page, t('gate.locked'))).toBeVisible();
+    await inspect(page, look, 'locked');
+
+    for (const [name, tab, opener] of [
+      ['walk-up', 'expected', 'gate.walkUp'],
+      ['note', 'log', 'gate.addNote'],
+    ]) {
+      await openTab(page, t(`tab.${tab}`));
+      await button(page, t(opener)).click();
+      await inspect(page, look, name);
+      await button(page, t('common.back')).click();
+    }
+    for (const tab of ['log', 'settings', 'inside']) {
+      await openTab(page, t(`tab.${tab}`));
+      await inspect(page, look, `guard-${tab}`);
+    }
+    await page.context().setOffline(true);
+    await button(page, t('gate.checkOutName', { name: 'Omar Bello' })).click();
+    await expect(text(page, t('error.no_connection'))).toBeVisible();
+    await inspect(page, look, 'inside-offline');
+  });
+
+  test(`the resident's and the visitor's screens, ${look}`, async ({ phone, server, estate }) => {
+    const { valid, unanswered, early } = await busyEvening(server, estate);
+    const { unit, resident } = estate;
+    const member = (
+      await resident.post('/v1/household', { name: 'Rui Reis', relation: 'Son', plate: 'MBX 215' })
+    ).body;
+    const claim = await estate.act(addClaim, { unit, title: 'Water damage in the garage' });
+    await resident.post(`/v1/unit/claims/${claim}/messages`, { body: 'Friday morning suits me.' });
+    const request = await estate.act(addRequest, {
+      unit,
+      tenant_name: 'Ivo Costa',
+      subject: 'Second parking space',
+      body: 'May I use it from next month?',
+    });
+    const invitation = await estate.invite({ role: 'resident', name: 'Mei Tan', unit });
+    const page = await phone(options);
+
+    async function visit(name, address, words) {
+      await page.goto(new URL(address, server.url).href);
+      await expect(text(page, words)).toBeVisible();
+      await inspect(page, look, name);
+    }
+    await visit('visitor', valid.link, valid.pin);
+    await visit('visitor-waiting', unanswered.link, t('visitor.status.arrived_pending'));
+    await visit('visitor-early', early.link, early.pin);
+    await visit('visitor-unknown', '/p/nothing', t('visitor.unknown'));
+    await visit('deletion-page', '/delete-account', t('deletion.warning'));
+    await visit('join-code', '/join', t('join.intro'));
+    await visit('join', invitation.link, 'Cedar Hills');
+    await visit('sign-in', '/', t('signIn.tagline'));
+    await signIn(page, resident);
+    await expect(page.getByRole('tablist')).toBeVisible();
+    await visit('passes', '/passes', 'Tomás Vega');
+    await visit('pass-new', '/pass/new', 'South Gate');
+    await visit('pass', `/pass/${valid.id}`, valid.pin);
+    await visit('pass-arrived', `/pass/${unanswered.id}`, t('passes.approve'));
+    await visit('household', '/household', 'Rui Reis');
+    await visit('member', `/member/${member.id}`, t('field.relation'));
+    await visit('unit', '/unit', 'Omar Bello');
+    await visit('claim', `/claim/${claim}`, 'Friday morning');
+    await visit('request', `/request/${request}`, t('unit.noMessages'));
+    await visit('settings', '/settings', t('settings.support'));
+    await visit('delete-account', '/account/delete', t('deletion.warning'));
+  });
+}
