@@ -16,11 +16,11 @@ export const NOON = Date.parse('2027-03-03T12:00:00Z');
 export const iso = (instant) => new Date(instant).toISOString();
 
 /** Settings for an empty database: PostgreSQL in that test project, otherwise SQLite. */
-export async function freshEnvironment() {
+export async function freshEnvironment(dataDir = mkdtempSync(join(tmpdir(), 'estate-pass-test-'))) {
   const postgres = process.env.TEST_POSTGRES_URL;
   return {
     PORT: '0',
-    DATA_DIR: mkdtempSync(join(tmpdir(), 'estate-pass-test-')),
+    DATA_DIR: dataDir,
     DATABASE_URL: postgres ? await createDatabase(postgres) : '',
     RATE_LIMIT_PER_MINUTE: '1000000',
   };
@@ -28,7 +28,7 @@ export async function freshEnvironment() {
 
 /** The real server on loopback, on a clock that stands still unless `running` is set. */
 export async function startTestServer({ env = {}, running = false, ...options } = {}) {
-  const environment = { ...(await freshEnvironment()), ...env };
+  const environment = { ...(await freshEnvironment(env.DATA_DIR)), ...env };
   const logs = [];
   let offset = running ? 0 : NOON;
   const server = {

@@ -1,4 +1,5 @@
 import { test as base } from 'vitest';
+import { addConsoleUser } from './console-client';
 import { addEstate, startTestServer } from './estate';
 
 export const test = base.extend({
@@ -11,6 +12,7 @@ export const test = base.extend({
   estate: async ({ server }, provide) => provide(await addEstate(server)),
   resident: async ({ estate }, provide) => provide(estate.resident),
   guard: async ({ estate }, provide) => provide(estate.guard),
+  admin: async ({ server, estate }, provide) => provide(await addConsoleUser(server, estate)),
 });
 
 export const times = (count, make) =>

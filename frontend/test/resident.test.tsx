@@ -13,7 +13,7 @@ async function pick(label, wall) {
   for (const mode of ['date', 'time']) {
     const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
     expect(dialog).toMatchObject({ mode, timeZoneName: 'UTC' });
-    act(() => dialog.onValueChange({}, face));
+    await act(async () => dialog.onValueChange({}, face));
   }
 }
 
@@ -53,7 +53,7 @@ test('an arrival raises a notification that opens the pass to approve', async ()
 
   const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
   expect(request.content.title).toBe('Lucía Díaz is at the gate');
-  act(() => Notifications.state.tap({ notification: { request } }));
+  await act(async () => Notifications.state.tap({ notification: { request } }));
   await press('Approve');
   await see('Approved');
   expect((await estate.guard.lookUp(pass.pin)).body.pass.status).toBe('approved');

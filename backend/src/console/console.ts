@@ -6,7 +6,7 @@ import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import { Desk, SESSION_COOKIE } from './desk';
 import { addEntrance, addSignOut } from './entrance';
-import { addImport } from './import';
+import { rosterImport } from './import';
 import { addLog } from './log';
 import { addPeople } from './people';
 import { addPlaces } from './places';
@@ -42,7 +42,7 @@ export async function adminConsole(
     });
     signedIn.get('/', (_request, reply) => reply.redirect('/console/people'));
     const desk = new Desk(signedIn, platform);
-    for (const add of [addSignOut, addPeople, addPlaces, addRecords, addLog, addImport])
-      await add(desk);
+    for (const add of [addSignOut, addPeople, addPlaces, addRecords, addLog]) add(desk);
+    await signedIn.register(rosterImport, { platform });
   });
 }

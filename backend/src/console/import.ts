@@ -1,6 +1,9 @@
 import { LIMITS } from '@estate-pass/contract';
 import multipart from '@fastify/multipart';
+import type { FastifyError, FastifyInstance } from 'fastify';
 import { html } from '../pages/html';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
 import {
   importRoster,
   invitationsCsv,
@@ -11,7 +14,7 @@ import {
 import { readRoster, type Roster } from '../roster/entries';
 import { fileRefusal, RosterRefusal } from '../roster/problems';
 import { tooLarge } from '../roster/sheet';
-import type { Desk, Screen } from './desk';
+import { Desk, type Screen } from './desk';
 import { tickBox } from './view';
 
 // The previewed file comes back in the form, as base64, so the server keeps nothing in between.
@@ -91,29 +94,29 @@ const doneScreen =
     };
   };
 
-export async function addImport(desk: Desk): Promise<void> {
-  const { app, platform } = desk;
+/** A plugin of its own, so that no other form accepts uploads. */
+export async function rosterImport(
+  app: FastifyInstance,
+  { platform }: { platform: Platform },
+): Promise<void> {
+  const desk = new Desk(app, platform);
   await app.register(multipart, {
     attachFieldsToBody: 'keyValues',
     limits: { fileSize: LIMITS.rosterBytes, files: 1, fields: 4, fieldSize: 1024 },
   });
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    if (error.code === 'FST_REQ_FILE_TOO_LARGE')
+      return desk.show(uploadScreen, request, reply, tooLarge());
+    // The multipart parser's own errors carry no code or status.
+    throw !error.code && request.isMultipart() ? new Refusal('invalid_request') : error;
+  });
   desk.page('/import', uploadScreen);
 
-  desk.submission(
-    '/import/preview',
-    uploadScreen,
-    async (request) => {
-      const { roster: file } = request.body as { roster?: unknown };
-      if (!Buffer.isBuffer(file)) throw fileRefusal({ cause: 'required' });
-      return previewScreen(file, await readRoster(file));
-    },
-    {
-      errorHandler(error, request, reply) {
-        if (error.code !== 'FST_REQ_FILE_TOO_LARGE') throw error;
-        return desk.show(uploadScreen, request, reply, tooLarge());
-      },
-    },
-  );
+  desk.submission('/import/preview', uploadScreen, async (request) => {
+    const { roster: file } = request.body as { roster?: unknown };
+    if (!Buffer.isBuffer(file)) throw fileRefusal({ cause: 'required' });
+    return previewScreen(file, await readRoster(file));
+  });
 
   desk.submission(
     '/import',

@@ -10,6 +10,7 @@ import { html } from '../pages/html';
 import { toCsv } from '../platform/csv';
 import type { Db } from '../platform/database';
 import { firstIdAt } from '../platform/ids';
+import { iso } from '../platform/iso';
 import { newestFirst } from '../platform/paging';
 import { invalidField, Refusal, valid } from '../platform/refusal';
 import { unitIdFrom, type Call, type Desk, type Screen } from './desk';
@@ -67,7 +68,7 @@ function cellWriter(t: TFunction, zone: string): (event: EventRow) => (string | 
   const words = t('event', { returnObjects: true });
   const formerVisitor = t('common.formerVisitor');
   return (event) => [
-    toWallTime(event.at, zone).replace('T', ' '),
+    toWallTime(event.at, zone).replace('T', ' ') + iso(event.at).slice(16, 19),
     event.gate_name,
     event.early ? words.early : words[event.kind],
     event.visitor_name ?? (event.pass_id && formerVisitor),

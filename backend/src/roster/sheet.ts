@@ -56,7 +56,7 @@ export function readSheet(bytes: Uint8Array): Sheet {
   if (bytes.length > LIMITS.rosterBytes) throw tooLarge();
   // A byte-order mark, which every UTF-16 export has, overrides the encoding given here.
   const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').replace(
-    /\r+\n?/g,
+    /\r{1,2}\n|\r/g,
     '\n',
   );
   const { line: headerLine, delimiter, names } = findHeader(text);

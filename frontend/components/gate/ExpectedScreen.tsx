@@ -35,6 +35,7 @@ const Matches = memo(function Matches({ query }: { query: string }): ReactElemen
     <Rows
       list={expectedList}
       empty={t(query ? 'gate.noMatch' : 'gate.noneExpected')}
+      testID={`matches:${query}`}
       data={passes}
       renderItem={renderRow}
       keyExtractor={placeKey}

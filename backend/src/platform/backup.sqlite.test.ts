@@ -1,0 +1,70 @@
+import { copyFileSync, mkdtempSync, readFileSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { COMMAND } from '../../../scripts/build-command';
+import { clientFor, PASSWORD } from '../../test/client';
+import { commandLine } from '../../test/command';
+import { startTestServer } from '../../test/estate';
+import { test } from '../../test/fixtures';
+import { sqliteFile } from './database';
+
+async function serverOn(placeDatabase, onTestFinished) {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'estate-pass-test-'));
+  placeDatabase(sqliteFile(DATA_DIR));
+  const server = await startTestServer({ env: { DATA_DIR } });
+  onTestFinished(server.close);
+  return server;
+}
+
+test('every commit is synced, and the file is private', async ({ server }) => {
+  const { rows } = await sql`pragma synchronous`.execute(server.platform.database.db);
+  expect(rows).toEqual([{ synchronous: 2 }]);
+  expect(statSync(sqliteFile(server.environment.DATA_DIR)).mode & 0o777).toBe(0o600);
+});
+
+test('a backup taken during check-ins restores whole, and its visitor can be checked out', async ({
+  server,
+  estate,
+  guard,
+  onTestFinished,
+}) => {
+  const pass = await estate.newPass();
+  await guard.checkIn(pass);
+  const cli = commandLine(COMMAND, server.environment);
+  const file = join(server.environment.DATA_DIR, 'copy.sqlite');
+  let copied = false;
+  const backup = cli.json('backup', file).finally(() => (copied = true));
+  for (let count = 0; !copied && count < 2000; count += 1)
+    await guard.checkIn(await estate.newPass());
+  await backup;
+  expect((await cli.run('backup', file)).stderr).toContain('already exists');
+
+  const restored = await serverOn((target) => copyFileSync(file, target), onTestFinished);
+  const restoredGuard = clientFor(restored.url, guard.token);
+  expect(await restoredGuard.items('/v1/gate/inside')).toHaveLength(
+    (await restored.rows('gate_events')).length,
+  );
+  expect((await restoredGuard.checkOut(pass)).body.status).toBe('departed');
+});
+
+test('a database of schema version 1 opens whole', async ({ onTestFinished }) => {
+  const dump = readFileSync(join(import.meta.dirname, '../../test/stored/version-1.sql'), 'utf8');
+  const server = await serverOn((target) => new Sqlite(target).exec(dump).close(), onTestFinished);
+  const signIn = async (email) =>
+    clientFor(
+      server.url,
+      (await server.anyone.post('/v1/sessions', { email, password: PASSWORD })).body.token,
+    );
+  const [guard, resident] = [await signIn('sam@example.com'), await signIn('ana@example.com')];
+
+  const lengths = ['passes', 'household', 'unit/claims', 'unit/requests', 'unit/events'].map(
+    async (list) => (await resident.items(`/v1/${list}`)).length,
+  );
+  expect(await Promise.all(lengths)).toEqual([4, 1, 1, 1, 2]);
+  const inside = await guard.items('/v1/gate/inside');
+  expect(inside.map((visit) => visit.visitor_name)).toEqual(['Omar Bello', 'Greta Lund']);
+  for (const visit of inside) expect((await guard.checkOut(visit)).status).toBe(200);
+});
