@@ -1,4 +1,6 @@
 import { DAY, HOUR, MINUTE, translator } from '@estate-pass/contract';
+import { PASSWORD } from '../backend/test/client';
+import { addConsoleUser } from '../backend/test/console-client';
 import { addClaim, addRequest } from '../backend/src/units/records';
 import {
   button,
@@ -153,5 +155,54 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await visit('request', `/request/${request}`, t('unit.noMessages'));
     await visit('settings', '/settings', t('settings.support'));
     await visit('delete-account', '/account/delete', t('deletion.warning'));
+  });
+
+  test(`the console, ${look}`, async ({ phone, server, estate }) => {
+    await busyEvening(server, estate);
+    const claim = await estate.act(addClaim, {
+      unit: estate.unit,
+      title: 'Water damage in the garage',
+    });
+    await estate.resident.post(`/v1/unit/claims/${claim}/messages`, {
+      body: 'Friday morning suits me.',
+    });
+    const { email } = await addConsoleUser(server, estate);
+    const page = await phone({
+      url: `${server.url}/console`,
+      viewport: { width: 1000, height: 740 },
+      ...options,
+    });
+    await inspect(page, look, 'console-sign-in');
+    await page.getByLabel(t('field.email')).fill(email);
+    await page.getByLabel(t('field.password')).fill(PASSWORD);
+    await button(page, t('signIn.title')).click();
+    await page.waitForURL('**/people');
+
+    const paths = { person: `people/${estate.guard.id}`, claim: `claims/${claim}` };
+    for (const name of [
+      'people',
+      'person',
+      'places',
+      'claims',
+      'claim',
+      'requests',
+      'log',
+      'import',
+    ]) {
+      await page.goto(`${server.url}/console/${paths[name] ?? name}`);
+      await inspect(page, look, `console-${name}`);
+    }
+    const buffer = Buffer.from('unit,name,email,role\n007,Mei Tan,mei@example.com,resident');
+    await page
+      .getByLabel(t('console.file'))
+      .setInputFiles({ name: 'roster.csv', mimeType: 'text/csv', buffer });
+    for (const [step, next] of [
+      ['preview', t('console.notYetSaved')],
+      ['importNow', t('console.shownOnce')],
+    ]) {
+      await button(page, t(`console.${step}`)).click();
+      await expect(text(page, next)).toBeVisible();
+      await inspect(page, look, `console-${step}`);
+    }
   });
 }

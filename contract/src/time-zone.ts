@@ -4,8 +4,18 @@ import { DAY, MINUTE } from './limits';
 /** A reading of the community's wall clock, as "2027-11-08T09:00". */
 export type WallTime = string;
 
-const offsetAt = (instant: number, zone: string): number =>
-  tzOffset(zone, new Date(instant)) * MINUTE;
+// Clocks change only on a quarter hour, and asking Intl is the slow part of drawing a row.
+const OFFSET_STEP = 15 * MINUTE;
+const REMEMBERED_OFFSETS = 2000;
+const offsets = new Map<string, number>();
+
+function offsetAt(instant: number, zone: string): number {
+  const key = `${Math.floor(instant / OFFSET_STEP)} ${zone}`;
+  if (offsets.size > REMEMBERED_OFFSETS) offsets.clear();
+  const offset = offsets.get(key) ?? tzOffset(zone, new Date(instant)) * MINUTE;
+  offsets.set(key, offset);
+  return offset;
+}
 
 export function toWallTime(instant: number, zone: string): WallTime {
   return new Date(instant + offsetAt(instant, zone)).toISOString().slice(0, 16);
@@ -35,5 +45,7 @@ export function daySpan(date: string, zone: string): { start: number; end: numbe
 }
 
 export function daysBetween(from: number, to: number, zone: string): number {
-  return (Date.parse(dateIn(to, zone)) - Date.parse(dateIn(from, zone))) / DAY;
+  const dayNumber = (instant: number): number =>
+    Math.floor((instant + offsetAt(instant, zone)) / DAY);
+  return dayNumber(to) - dayNumber(from);
 }

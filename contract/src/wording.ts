@@ -28,7 +28,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const translator = (language: Language): TFunction => i18n.getFixedT(language);
+const TRANSLATORS = Object.fromEntries(
+  LANGUAGES.map((language) => [language, i18n.getFixedT(language)]),
+);
+
+export const translator = (language: Language): TFunction => TRANSLATORS[language] as TFunction;
 
 export const causeText = (t: TFunction, problem: Omit<FieldProblem, 'field'>): string =>
   t(`cause.${problem.cause}`, { limit: problem.limit });

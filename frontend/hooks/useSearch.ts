@@ -1,5 +1,5 @@
 import { searchForm, searchIndex } from '@estate-pass/contract';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 const indexes = new WeakMap<object, string>();
 
@@ -16,9 +16,9 @@ export function useSearch<Row extends object>(
   fieldsOf: (row: Row) => (string | null)[],
 ): Row[] {
   // Indexed when the rows arrive, so that the first keystroke is as quick as the rest.
-  useEffect(() => rows.forEach((row) => indexOf(row, fieldsOf)), [rows, fieldsOf]);
+  const indexed = useMemo(() => rows.map((row) => indexOf(row, fieldsOf)), [rows, fieldsOf]);
   return useMemo(() => {
     const wanted = searchForm(query);
-    return wanted ? rows.filter((row) => indexOf(row, fieldsOf).includes(wanted)) : rows;
-  }, [rows, query, fieldsOf]);
+    return wanted ? rows.filter((_row, place) => indexed[place]?.includes(wanted)) : rows;
+  }, [rows, indexed, query]);
 }

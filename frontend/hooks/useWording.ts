@@ -1,36 +1,52 @@
-import { datesFor, i18n, LANGUAGES, type Dates, type Language } from '@estate-pass/contract';
+import {
+  datesFor,
+  i18n,
+  LANGUAGES,
+  translator,
+  type Dates,
+  type Language,
+} from '@estate-pass/contract';
 import { useLocales } from 'expo-localization';
 import type { TFunction } from 'i18next';
-import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 import { serverNow } from '@/services/clock';
 import { device } from '@/services/device';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 
-export const useT = (): TFunction => useTranslation(undefined, { i18n, useSuspense: false }).t;
-
-export const useZone = (): string =>
-  useSession((session) => session.account?.community.time_zone ?? 'UTC');
-
-export function useDates(): Dates {
-  useT();
-  const language = i18n.language as Language;
-  const zone = useZone();
-  return useMemo(() => datesFor(language, zone, serverNow), [language, zone]);
+interface Wording {
+  t: TFunction;
+  dates: Dates;
+  zone: string;
 }
 
+const wordingFor = (language: Language, zone: string): Wording => ({
+  t: translator(language),
+  dates: datesFor(language, zone, serverNow),
+  zone,
+});
+
+/** One context for all of it, since every row of a long list reads these. */
+export const WordingContext = createContext(wordingFor('en', 'UTC'));
+
+export const useT = (): TFunction => useContext(WordingContext).t;
+export const useDates = (): Dates => useContext(WordingContext).dates;
+export const useZone = (): string => useContext(WordingContext).zone;
+
 /** The chosen language, else the phone's first that the app has, else the community's. */
-export function useChosenLanguage(): void {
+export function useChosenWording(): Wording {
   const choice = usePreferences((preferences) => preferences.locale);
-  const fallback = useSession((session) => session.account?.community.default_locale ?? 'en');
+  const community = useSession((session) => session.account?.community);
   const system = useLocales()
     .map(({ languageCode }) => LANGUAGES.find((language) => language === languageCode))
     .find(Boolean);
-  const language = choice === 'system' ? (system ?? fallback) : choice;
+  const language = choice === 'system' ? (system ?? community?.default_locale ?? 'en') : choice;
+  const zone = community?.time_zone ?? 'UTC';
 
   useEffect(() => {
+    // Stores and services word their notices through the shared instance.
     void i18n.changeLanguage(language);
     device.setLanguage(language);
   }, [language]);
+  return useMemo(() => wordingFor(language, zone), [language, zone]);
 }

@@ -13,12 +13,21 @@ import { clearFailure, save, settleDoubts, useWrites, type Intent } from './writ
 interface CheckInState {
   digits: string;
   looking: boolean;
+  /** The look-up has taken long enough to be worth a word on the screen. */
+  isSlow: boolean;
   /** Why the digits have no verdict. */
   trouble: Failure | 'not_a_pin' | null;
   verdict: Verdict | null;
 }
 
-const READY: CheckInState = { digits: '', looking: false, trouble: null, verdict: null };
+const READY: CheckInState = {
+  digits: '',
+  looking: false,
+  isSlow: false,
+  trouble: null,
+  verdict: null,
+};
+const NOTICEABLE_WAIT = 150;
 export const REFUSAL_PULSES = [200, 200, 200];
 
 export const useCheckIn = create<CheckInState>(() => READY);
@@ -57,7 +66,9 @@ export async function lookUp(): Promise<void> {
   const key = unanswered?.pin === pin ? unanswered.key : nanoid();
   const reply = request('lookUpPin', { body: { pin } }, key);
   setState({ looking: true, trouble: null });
+  const patience = setTimeout(() => setState({ isSlow: true }), NOTICEABLE_WAIT);
   const outcome = await reply;
+  clearTimeout(patience);
   unanswered = !outcome.ok && leavesDoubt(outcome.failure) ? { pin, key } : null;
   if (!getState().looking || (!outcome.ok && lockIfTold(outcome.failure))) return;
 
@@ -67,7 +78,7 @@ export async function lookUp(): Promise<void> {
   const trouble = outcome.ok || verdict ? null : outcome.failure;
   const intent = verdict && intentOf(verdict);
   if (intent) clearFailure(intent.id);
-  setState({ looking: false, verdict, trouble });
+  setState({ looking: false, isSlow: false, verdict, trouble });
   if (trouble) alarm(trouble);
 }
 

@@ -15,6 +15,10 @@ export const unitList = createListStore('listUnits');
 export const useLastSaved = create<{ summary: string | null }>(() => ({ summary: null }));
 holdsAccountData({ reset: () => useLastSaved.setState({ summary: null }) });
 
+export const useExpectedSearch = create<{ query: string }>(() => ({ query: '' }));
+export const setSearch = (query: string): void => useExpectedSearch.setState({ query });
+holdsAccountData({ reset: () => setSearch('') });
+
 type Party = Pick<Visit, 'id' | 'visitor_name'>;
 
 export const visitorName = (party: Pick<Visit, 'visitor_name'>): string =>
@@ -37,6 +41,8 @@ function acknowledge(summary: string): void {
 export function showEntry(visit: Visit): void {
   expectedList.remove(visit.id);
   insideList.put(visit);
+  // A search for this car would hide the next one.
+  setSearch('');
   acknowledge(entrySummary(visit));
 }
 

@@ -10,6 +10,7 @@ import {
   type SqliteDatabase,
 } from 'kysely';
 import type { Database } from './database';
+import { groupCommits } from './group-commit';
 import type { Tables } from './tables';
 
 const CACHED_STATEMENTS = 500;
@@ -47,6 +48,8 @@ export function openSqlite(file: string): Database {
     'synchronous = FULL',
     'foreign_keys = ON',
     'secure_delete = ON',
+    // Savepoint journals need no file: a crash undoes the whole transaction anyway.
+    'temp_store = MEMORY',
   ]) {
     handle.pragma(pragma);
   }
@@ -58,7 +61,7 @@ export function openSqlite(file: string): Database {
   return {
     db,
     idType: 'text',
-    transact: (job) => db.transaction().execute(job),
+    transact: groupCommits(db),
     // BEGIN IMMEDIATE has already shut every other writer out.
     rowLock: () => NOTHING,
     lockSchema: async () => undefined,

@@ -1,14 +1,3 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-import { ResultScreen } from '@/components/gate/ResultScreen';
+export { GateShell as default } from '@/components/gate/GateShell';
 
 export const unstable_settings = { anchor: '(tabs)' };
-
-export default function GuardLayout(): ReactElement {
-  return (
-    <>
-      <Stack screenOptions={{ headerShown: false }} />
-      <ResultScreen />
-    </>
-  );
-}

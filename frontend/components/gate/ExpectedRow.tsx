@@ -1,4 +1,5 @@
 import { hostWaitLeft, statusAt, timingOf, type GatePass } from '@estate-pass/contract';
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -10,8 +11,7 @@ import { useDates, useT } from '@/hooks/useWording';
 import { visitorName } from '@/stores/gate';
 import { space } from '@/theme/tokens';
 
-export function useHostLine(pass: GatePass): string {
-  const t = useT();
+export function hostLine(t: TFunction, pass: GatePass): string {
   return dotted(
     pass.host_name ?? t('common.formerResident'),
     t('common.unit', { label: pass.unit_label }),
@@ -32,7 +32,7 @@ export const ExpectedRow = memo(function ExpectedRow({ pass }: { pass: GatePass 
     <Card tone={status === 'denied' ? 'stop' : undefined} testID="expected-row">
       <StatusLine status={status}>{visitorName(pass)}</StatusLine>
       <Text variant="small" muted>
-        {`${useHostLine(pass)}\n${dotted(window, t('common.people', { count: pass.party_size }), pass.plate)}`}
+        {`${hostLine(t, pass)}\n${dotted(window, t('common.people', { count: pass.party_size }), pass.plate)}`}
       </Text>
       {isUnanswered && (
         <View style={{ marginTop: space.s }}>

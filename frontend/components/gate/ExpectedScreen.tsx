@@ -1,7 +1,7 @@
 import type { GatePass } from '@estate-pass/contract';
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
-import { View, type ListRenderItem } from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Platform, useWindowDimensions, View, type ListRenderItem } from 'react-native';
 import { ListTop, Rows } from '@/components/shell/ListParts';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
@@ -9,10 +9,14 @@ import { SearchInput } from '@/components/ui/Input';
 import { layout } from '@/components/ui/Layout';
 import { useSearch } from '@/hooks/useSearch';
 import { useT } from '@/hooks/useWording';
-import { expectedList } from '@/stores/gate';
+import { expectedList, setSearch, useExpectedSearch } from '@/stores/gate';
 import { useSession } from '@/stores/session';
 import { ExpectedRow } from './ExpectedRow';
 import { PinCard } from './PinCard';
+
+const TYPING_PAUSE = 350;
+const SHORTEST_ROW = 100;
+const CONTROLS_HEIGHT = 330;
 
 const searchedFields = (pass: GatePass): (string | null)[] => [
   pass.visitor_name,
@@ -24,13 +28,31 @@ const renderRow: ListRenderItem<GatePass> = ({ item }) => <ExpectedRow pass={ite
 // Keyed by place, so a search rewrites the rows on the screen instead of building new ones.
 const placeKey = (_pass: GatePass, index: number): string => String(index);
 
-const Matches = memo(function Matches({ query }: { query: string }): ReactElement {
+function Matches(): ReactElement {
   const t = useT();
-  const passes = useSearch(
+  const query = useExpectedSearch((search) => search.query);
+  const matches = useSearch(
     expectedList.use((list) => list.items),
     query,
     searchedFields,
   );
+  const screenful = Math.max(
+    3,
+    Math.ceil((useWindowDimensions().height - CONTROLS_HEIGHT) / SHORTEST_ROW),
+  );
+
+  // Between keystrokes only the rows in view are drawn. The rest follow when typing pauses.
+  const [settledQuery, setSettledQuery] = useState(query);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledQuery(query), TYPING_PAUSE);
+    return () => clearTimeout(timer);
+  }, [query]);
+  const isTyping = query !== settledQuery;
+  const passes = useMemo(
+    () => (isTyping ? matches.slice(0, screenful) : matches),
+    [isTyping, matches, screenful],
+  );
+
   return (
     <Rows
       list={expectedList}
@@ -39,32 +61,35 @@ const Matches = memo(function Matches({ query }: { query: string }): ReactElemen
       data={passes}
       renderItem={renderRow}
       keyExtractor={placeKey}
-      keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
-      initialNumToRender={6}
+      // On the web any scroll counts as a drag, and would take the focus from the PIN field.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      initialNumToRender={screenful}
       maxToRenderPerBatch={4}
       windowSize={3}
     />
   );
-});
+}
 
-const pinCard = <PinCard />;
+function Search(): ReactElement {
+  const query = useExpectedSearch((search) => search.query);
+  return <SearchInput label={useT()('gate.search')} value={query} onChangeText={setSearch} />;
+}
 
 export function ExpectedScreen(): ReactElement {
   const t = useT();
   const gateName = useSession((session) => session.account?.gate?.name ?? '');
-  const [query, setQuery] = useState('');
   return (
     <Screen title={gateName}>
       <ListTop list={expectedList}>
-        {pinCard}
+        <PinCard />
         <View style={layout.row}>
           <View style={layout.fill}>
-            <SearchInput label={t('gate.search')} value={query} onChangeText={setQuery} />
+            <Search />
           </View>
           <Button kind="outline" label={t('gate.walkUp')} onPress={() => router.push('/walk-up')} />
         </View>
       </ListTop>
-      <Matches query={useDeferredValue(query)} />
+      <Matches />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@estate-pass/contract';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +17,7 @@ import { useSession } from '@/stores/session';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius, size, space } from '@/theme/tokens';
 
+const AFTER_RESULT_IS_DRAWN = 100;
 const SLOTS = Array.from({ length: LIMITS.pinLength }, (_, index) => index);
 
 const styles = StyleSheet.create({
@@ -65,7 +66,7 @@ function LockedCard({ until }: { until: number }): ReactElement {
 function Caption(): ReactElement {
   const t = useT();
   const { ink } = useTheme().tones.go;
-  const looking = useCheckIn((state) => state.looking);
+  const isSlow = useCheckIn((state) => state.isSlow);
   const saved = useLastSaved((state) => state.summary);
   return (
     <View role="status" style={[layout.row, styles.status]}>
@@ -77,15 +78,36 @@ function Caption(): ReactElement {
           </Text>
         </>
       ) : (
-        <Text variant="label">{t(looking ? 'gate.checking' : 'gate.checkIn')}</Text>
+        <Text variant="label">{t(isSlow ? 'gate.checking' : 'gate.checkIn')}</Text>
       )}
     </View>
   );
 }
 
+const Slot = memo(function Slot({
+  digit,
+  isNext,
+}: {
+  digit?: string;
+  isNext: boolean;
+}): ReactElement {
+  const theme = useTheme();
+  return (
+    <View
+      style={[
+        styles.slot,
+        { borderColor: isNext ? theme.accent : theme.muted, borderWidth: isNext ? 2 : 1 },
+      ]}
+    >
+      <Text variant="figure" figures centred maxFontSizeMultiplier={1.4}>
+        {digit}
+      </Text>
+    </View>
+  );
+});
+
 function PinField(): ReactElement {
   const t = useT();
-  const theme = useTheme();
   const digits = useCheckIn((state) => state.digits);
   const isCovered = useCheckIn((state) => state.verdict !== null);
   const isOnScreen = useIsFocused();
@@ -93,14 +115,18 @@ function PinField(): ReactElement {
   const [hasFocus, setHasFocus] = useState(false);
 
   useEffect(() => {
-    // The number pad would cover the result's button.
-    if (isCovered || !isOnScreen) return input.current?.blur();
     const focus = (): void => input.current?.focus();
+    const blur = (): void => input.current?.blur();
+    if (isCovered || !isOnScreen) {
+      // The number pad would cover the result's button.
+      const leaving = setTimeout(blur, isCovered ? AFTER_RESULT_IS_DRAWN : 0);
+      return () => clearTimeout(leaving);
+    }
     focus();
-    // A closing result or a double tap can take the keyboard away again.
+    // The second tap of a double tap can take the keyboard away again.
     const timer = setTimeout(() => {
       if (device.isTyping()) return;
-      input.current?.blur();
+      blur();
       focus();
     }, SHIELD_TIME);
     return () => clearTimeout(timer);
@@ -109,22 +135,9 @@ function PinField(): ReactElement {
   return (
     <View>
       <View style={styles.slots} aria-hidden>
-        {SLOTS.map((slot) => {
-          const isNext = hasFocus && slot === digits.length;
-          return (
-            <View
-              key={slot}
-              style={[
-                styles.slot,
-                { borderColor: isNext ? theme.accent : theme.muted, borderWidth: isNext ? 2 : 1 },
-              ]}
-            >
-              <Text variant="figure" figures centred maxFontSizeMultiplier={1.4}>
-                {digits[slot]}
-              </Text>
-            </View>
-          );
-        })}
+        {SLOTS.map((slot) => (
+          <Slot key={slot} digit={digits[slot]} isNext={hasFocus && slot === digits.length} />
+        ))}
       </View>
       <TextInput
         ref={input}

@@ -8,7 +8,7 @@ import { useDates, useT } from '@/hooks/useWording';
 import { recheck } from '@/stores/check-in';
 import { visitorName } from '@/stores/gate';
 import { space } from '@/theme/tokens';
-import { useHostLine } from './ExpectedRow';
+import { hostLine } from './ExpectedRow';
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.m },
@@ -29,27 +29,29 @@ export function HostCountdown({ pass }: { pass: GatePass }): ReactElement {
   );
 }
 
-export function ResultFacts({ pass }: { pass: GatePass }): ReactElement {
+/** With no pass it draws the usual facts empty, ready to be filled in. */
+export function ResultFacts({ pass }: { pass?: GatePass }): ReactElement {
   const t = useT();
   const dates = useDates();
   return (
     <>
-      <Text variant="figure">{visitorName(pass)}</Text>
+      <Text variant="figure">{pass && visitorName(pass)}</Text>
       <View style={styles.pair}>
-        <Fact label={t('fact.plate')} value={pass.plate} large />
-        <Fact label={t('fact.party')} value={pass.party_size} large />
+        <Fact label={t('fact.plate')} value={pass ? pass.plate : ''} large />
+        <Fact label={t('fact.party')} value={pass?.party_size ?? ''} large />
       </View>
-      <Fact label={t('fact.host')} value={useHostLine(pass)} />
-      <Fact label={t('fact.window')} value={dates.window(pass.window_start, pass.window_end)} />
+      <Fact label={t('fact.host')} value={pass ? hostLine(t, pass) : ''} />
       <Fact
-        label={t('fact.entered')}
-        value={pass.checked_in_at && dates.moment(pass.checked_in_at)}
+        label={t('fact.window')}
+        value={pass ? dates.window(pass.window_start, pass.window_end) : ''}
       />
-      <Fact
-        label={t('fact.left')}
-        value={pass.checked_out_at && dates.moment(pass.checked_out_at)}
-      />
-      <Fact label={t('fact.description')} value={pass.vehicle_desc} />
+      {pass?.checked_in_at && (
+        <Fact label={t('fact.entered')} value={dates.moment(pass.checked_in_at)} />
+      )}
+      {pass?.checked_out_at && (
+        <Fact label={t('fact.left')} value={dates.moment(pass.checked_out_at)} />
+      )}
+      {pass?.vehicle_desc && <Fact label={t('fact.description')} value={pass.vehicle_desc} />}
     </>
   );
 }

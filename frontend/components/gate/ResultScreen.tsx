@@ -1,5 +1,13 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import {
+  BackHandler,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBar } from '@/components/shell/Notices';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
@@ -18,120 +26,147 @@ import { useWrites } from '@/stores/writes';
 import { useTheme } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 import { HostCountdown, ResultFacts } from './ResultFacts';
-import { lookOf } from './verdict-look';
+import { BLANK_LOOK, lookOf } from './verdict-look';
 
 const NARROW = 360;
 
 const styles = StyleSheet.create({
+  // A browser keeps the layout of what is merely invisible, which saves it a frame.
+  hidden: (Platform.OS === 'web' ? { visibility: 'hidden' } : { display: 'none' }) as ViewStyle,
   content: { paddingHorizontal: space.l, paddingTop: space.xl, paddingBottom: space.m },
   actions: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m },
-  unringed: { outlineWidth: 0, outlineStyle: 'solid' },
 });
 
-function Result({ verdict }: { verdict: Verdict }): ReactElement {
+function Advice({ verdict, step }: { verdict: Verdict; step: string }): ReactElement {
   const t = useT();
-  const now = serverNow();
-  const look = lookOf(verdict, { t, dates: useDates(), zone: useZone(), now });
-  const { ink, tint } = useTheme().tones[look.tone];
-  const { top, bottom } = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW;
-  const pin = useCheckIn((state) => state.digits);
-  const write = useWrites((writes) => writes[intentOf(verdict)?.id ?? '']);
-  const busy = write?.stage === 'sending';
-  const button = useRef<View>(null);
-  const { kind, action, pass, triesLeft } = verdict;
-
-  const signal = useEffectEvent((_verdict: Verdict) => {
-    device.vibrate(look.pulses);
-    device.announce(dotted(look.title, pass?.visitor_name, look.step));
-  });
-  useEffect(() => signal(verdict), [verdict]);
-
+  const { kind, pass } = verdict;
   return (
-    <Modal
-      animationType="none"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={look.title}
-      onRequestClose={busy ? () => undefined : nextVisitor}
-    >
-      <View
-        testID="result"
-        style={[layout.fill, { backgroundColor: tint, paddingTop: top, paddingBottom: bottom }]}
-      >
-        {/* First to take the focus, so an Enter typed after the digits admits nobody. */}
-        <ScrollView
-          tabIndex={0}
-          style={styles.unringed}
-          contentContainerStyle={[layout.page, layout.roomy, styles.content]}
-        >
-          <Icon name={look.icon} colour={ink} size={isNarrow ? 44 : 60} />
-          <View role="alert">
-            <Text
-              variant={isNarrow ? 'figure' : 'result'}
-              role="heading"
-              colour={ink}
-              maxFontSizeMultiplier={1.3}
-            >
-              {look.title}
-            </Text>
-          </View>
-          {kind === 'awaiting_host' && pass && <HostCountdown pass={pass} />}
-          {kind === 'unanswered' && pass && isLate(pass, now) && (
-            <Banner tone="wait" icon="time" text={t('result.title.late')} />
-          )}
-          {look.step && (
-            <Card>
-              <Text variant="label">{t('result.whatToDo')}</Text>
-              <Text variant="strong">{look.step}</Text>
-            </Card>
-          )}
-          {pass ? <ResultFacts pass={pass} /> : <Fact label={t('passes.pin')} value={pin} large />}
-          {triesLeft !== undefined && (
-            <Text variant="title">{t('result.triesLeft', { count: triesLeft })}</Text>
-          )}
-        </ScrollView>
-        <View style={[layout.page, layout.column, styles.actions]}>
-          {write?.failure ? <FailureBanner failure={write.failure} /> : <OfflineBar />}
-          <Button
-            ref={button}
-            label={look.button}
-            tone={look.tone}
-            busy={busy}
-            onPress={action ? confirm : nextVisitor}
-          />
-          {action && (
-            <Button
-              kind="plain"
-              tone="quiet"
-              label={t('common.back')}
-              disabled={busy}
-              onPress={nextVisitor}
-            />
-          )}
-        </View>
-        <TapShield after={verdict} fromStart onLift={() => button.current?.focus()} />
-      </View>
-    </Modal>
+    <>
+      {kind === 'awaiting_host' && pass && <HostCountdown pass={pass} />}
+      {kind === 'unanswered' && pass && isLate(pass, serverNow()) && (
+        <Banner tone="wait" icon="time" text={t('result.title.late')} />
+      )}
+      <Card>
+        <Text variant="label">{t('result.whatToDo')}</Text>
+        <Text variant="strong">{step}</Text>
+      </Card>
+    </>
   );
 }
 
-/** Covers the guard's screens from the sixth digit until the next car. */
-export function ResultScreen(): ReactElement {
-  const verdict = useCheckIn((state) => state.verdict);
-  // The second tap of a double tap must not land on the tab bar that was under the button.
-  const [closings, setClosings] = useState(0);
-  useEffect(
-    () =>
-      useCheckIn.subscribe(
-        (state, before) => before.verdict && !state.verdict && setClosings((count) => count + 1),
-      ),
-    [],
-  );
+function TypedPin({ triesLeft }: Verdict): ReactElement {
+  const t = useT();
   return (
     <>
-      {verdict && <Result verdict={verdict} />}
-      <TapShield after={closings} />
+      <Fact label={t('passes.pin')} value={useCheckIn((state) => state.digits)} large />
+      {triesLeft !== undefined && (
+        <Text variant="title">{t('result.triesLeft', { count: triesLeft })}</Text>
+      )}
     </>
+  );
+}
+
+/**
+ * Stays built between cars, blank and hidden. Filling it in takes a fraction of the time that
+ * building it would, and that time falls between the sixth digit and the answer.
+ */
+export function ResultScreen({
+  verdict,
+  onSettled,
+}: {
+  verdict: Verdict | null;
+  onSettled(): void;
+}): ReactElement {
+  const t = useT();
+  const wording = { t, dates: useDates(), zone: useZone(), now: serverNow() };
+  const look = verdict ? lookOf(verdict, wording) : BLANK_LOOK;
+  const { ink, tint } = useTheme().tones[look.tone];
+  const { top, bottom } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW;
+  const write = useWrites((writes) => writes[(verdict && intentOf(verdict)?.id) ?? '']);
+  const busy = write?.stage === 'sending';
+  const button = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
+  const mayAct = !verdict || verdict.action !== undefined;
+
+  const signal = useEffectEvent(({ pass }: Verdict) => {
+    device.vibrate(look.pulses);
+    device.announce(dotted(look.title, pass?.visitor_name, look.step));
+  });
+  useEffect(() => {
+    if (verdict) signal(verdict);
+    else scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [verdict]);
+
+  useEffect(() => {
+    if (!verdict || Platform.OS !== 'android') return undefined;
+    return BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!busy) nextVisitor();
+      return true;
+    }).remove;
+  }, [verdict, busy]);
+
+  // The button takes the focus only now, so an Enter typed straight after the digits admits nobody.
+  function settle(): void {
+    button.current?.focus();
+    onSettled();
+  }
+
+  return (
+    <View
+      testID={verdict ? 'result' : undefined}
+      role="dialog"
+      aria-modal={verdict !== null}
+      aria-label={look.title}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: tint, paddingTop: top, paddingBottom: bottom },
+        !verdict && styles.hidden,
+      ]}
+    >
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        contentContainerStyle={[layout.page, layout.roomy, styles.content]}
+      >
+        <Icon name={look.icon} colour={ink} size={isNarrow ? 44 : 60} />
+        <View role={verdict ? 'alert' : undefined}>
+          <Text
+            variant={isNarrow ? 'figure' : 'result'}
+            role="heading"
+            colour={ink}
+            maxFontSizeMultiplier={1.3}
+          >
+            {look.title}
+          </Text>
+        </View>
+        {verdict && look.step && <Advice verdict={verdict} step={look.step} />}
+        {verdict && !verdict.pass ? (
+          <TypedPin {...verdict} />
+        ) : (
+          <ResultFacts pass={verdict?.pass} />
+        )}
+      </ScrollView>
+      <View style={[layout.page, layout.column, styles.actions]}>
+        {write?.failure ? <FailureBanner failure={write.failure} /> : verdict && <OfflineBar />}
+        <Button
+          ref={button}
+          label={look.button}
+          tone={look.tone}
+          busy={busy}
+          onPress={mayAct ? confirm : nextVisitor}
+        />
+        {mayAct && (
+          <Button
+            kind="plain"
+            tone="quiet"
+            label={t('common.back')}
+            disabled={busy}
+            onPress={nextVisitor}
+          />
+        )}
+      </View>
+      {verdict && <TapShield after={verdict} fromStart onLift={settle} />}
+    </View>
   );
 }

@@ -19,6 +19,8 @@ const WAIT = { tone: 'wait', icon: 'time', pulses: [100, 100] } as const;
 const STOP = { tone: 'stop', icon: 'close-circle', pulses: REFUSAL_PULSES } as const;
 const LEAVING = { tone: 'info', icon: 'exit', pulses: WAIT.pulses } as const;
 
+export const BLANK_LOOK: VerdictLook = { ...GO, title: '', button: '' };
+
 const SIGNALS: Record<VerdictKind, Pick<VerdictLook, 'tone' | 'icon' | 'pulses'>> = {
   valid: GO,
   approved: GO,

@@ -4,7 +4,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationTheme } from
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useChosenLanguage } from '@/hooks/useWording';
+import { useChosenWording, WordingContext } from '@/hooks/useWording';
 import { ToastHost } from '@/services/toast';
 import { restorePreferences } from '@/stores/preferences';
 import { restoreSession, useSession } from '@/stores/session';
@@ -18,7 +18,6 @@ function Navigation(): ReactElement {
   const { scheme, background } = useTheme();
   const token = useSession((session) => session.token);
   const role = useSession((session) => session.account?.role);
-  useChosenLanguage();
   useEffect(() => (token && role ? startSync(token, role) : undefined), [token, role]);
   useEffect(() => SplashScreen.hide(), []);
 
@@ -47,6 +46,7 @@ function Navigation(): ReactElement {
 /** Draws nothing until the saved theme and session are known, so the first screen is the right one. */
 export function AppShell(): ReactElement | null {
   const [fontsLoaded, fontFault] = useFonts({ ...FONTS, ...Ionicons.font });
+  const wording = useChosenWording();
   const [restored, setRestored] = useState(false);
   useEffect(() => {
     void Promise.allSettled([restorePreferences(), restoreSession()]).then(() => setRestored(true));
@@ -55,7 +55,9 @@ export function AppShell(): ReactElement | null {
   if (!restored || !(fontsLoaded || fontFault)) return null;
   return (
     <ThemeProvider>
-      <Navigation />
+      <WordingContext value={wording}>
+        <Navigation />
+      </WordingContext>
     </ThemeProvider>
   );
 }

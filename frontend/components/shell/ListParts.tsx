@@ -103,6 +103,8 @@ export function Rows<Row extends { id: string }>({
       contentContainerStyle={[layout.page, layout.column, styles.rows]}
       keyboardShouldPersistTaps="handled"
       windowSize={5}
+      // Without this, a change to any prop draws every row again.
+      {...{ strictMode: true }}
       ListEmptyComponent={<EmptyList list={list} text={empty} />}
       ListFooterComponent={<ShowMore list={list} />}
       {...props}

@@ -1,5 +1,5 @@
 import type { Tone } from '@estate-pass/contract';
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius, size, space } from '@/theme/tokens';
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.5 },
 });
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   kind = 'filled',
@@ -70,4 +70,4 @@ export function Button({
       {busy && <ActivityIndicator color={ink} style={StyleSheet.absoluteFill} aria-hidden />}
     </Touchable>
   );
-}
+});

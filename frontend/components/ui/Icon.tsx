@@ -1,10 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** Always beside words, so screen readers skip it. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   colour,
   size = 20,
@@ -14,4 +14,4 @@ export function Icon({
   size?: number;
 }): ReactElement {
   return <Ionicons name={name} color={colour} size={size} aria-hidden />;
-}
+});

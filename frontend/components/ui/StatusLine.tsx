@@ -1,5 +1,5 @@
 import type { Tone, Translation } from '@estate-pass/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '@/hooks/useWording';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -37,6 +37,16 @@ const styles = StyleSheet.create({
   },
 });
 
+const StatusChip = memo(function StatusChip({ status }: { status: Status }): ReactElement {
+  const t = useT();
+  const { ink } = useTheme().tones[TONES[status]];
+  return (
+    <Text variant="label" colour={ink} style={[styles.chip, { borderColor: ink }]}>
+      {t(`status.${status}`)}
+    </Text>
+  );
+});
+
 /** A card's first line: a name with its status. */
 export function StatusLine({
   status,
@@ -45,16 +55,12 @@ export function StatusLine({
   status: Status;
   children: ReactNode;
 }): ReactElement {
-  const t = useT();
-  const { ink } = useTheme().tones[TONES[status]];
   return (
     <View style={layout.spread}>
       <Text variant="strong" style={layout.shrink}>
         {children}
       </Text>
-      <Text variant="label" colour={ink} style={[styles.chip, { borderColor: ink }]}>
-        {t(`status.${status}`)}
-      </Text>
+      <StatusChip status={status} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
 import { space, typeScale } from '@/theme/tokens';
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
 });
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   colour,
   muted,
@@ -43,7 +43,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 export function GroupHeading({ children }: { children: string }): ReactElement {
   return (

@@ -1,0 +1,40 @@
+import { Stack } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { layout } from '@/components/ui/Layout';
+import { TapShield } from '@/components/ui/TapShield';
+import { useCheckIn } from '@/stores/check-in';
+import { ResultScreen } from './ResultScreen';
+
+function Overlay({ onSettled }: { onSettled(): void }): ReactElement {
+  return <ResultScreen verdict={useCheckIn((state) => state.verdict)} onSettled={onSettled} />;
+}
+
+const screens = <Stack screenOptions={{ headerShown: false }} />;
+
+/** The guard's screens, with the result over them from the sixth digit until the next car. */
+export function GateShell(): ReactElement {
+  // Set a moment after the result shows, since taking every screen out of reach is slow.
+  const [isCovered, setIsCovered] = useState(false);
+  const [closings, setClosings] = useState(0);
+  useEffect(
+    () =>
+      useCheckIn.subscribe(({ verdict }, before) => {
+        if (verdict || !before.verdict) return;
+        setIsCovered(false);
+        setClosings((count) => count + 1);
+      }),
+    [],
+  );
+
+  return (
+    <>
+      <View style={layout.fill} aria-hidden={isCovered} {...{ inert: isCovered }}>
+        {screens}
+      </View>
+      <Overlay onSettled={() => setIsCovered(true)} />
+      {/* The second tap of a double tap must not land on the tab bar that was under the button. */}
+      <TapShield after={closings} />
+    </>
+  );
+}
