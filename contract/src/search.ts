@@ -1,7 +1,7 @@
 /** Drops what a search ignores: case, accents, spaces and hyphens. */
 export function searchForm(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f\s\u2010-\u2015-]/g, '')
     .toLowerCase();
 }

@@ -24,6 +24,10 @@ export interface ListStore<Item> {
   remove(id: string): void;
 }
 
+type Change<Item> = (rows: Item[]) => Item[];
+
+const holds = (rows: { id: string }[], id: string): boolean => rows.some((row) => row.id === id);
+
 /** Unchanged rows keep their identity, so that a refetch redraws only what changed. */
 function reuseRows<Item extends { id: string }>(before: Item[], after: Item[]): Item[] {
   const known = new Map(before.map((row) => [row.id, row]));
@@ -46,9 +50,10 @@ export function createListStore<Name extends ListRoute>(
   const EMPTY: ListState<Item> = { items: [], hasMore: false, loadedAt: null, failure: null };
   const use = create<ListState<Item>>(() => EMPTY);
   let pages = 1;
+  let resets = 0;
   let loading: Promise<void> | null = null;
   let wantsAnother = false;
-  let localChanges = 0;
+  let changesWhileLoading: Change<Item>[] = [];
 
   function keep(state: Partial<ListState<Item>>): void {
     use.setState(state);
@@ -69,21 +74,23 @@ export function createListStore<Name extends ListRoute>(
   async function load(): Promise<void> {
     do {
       wantsAnother = false;
-      const changesAtStart = localChanges;
+      changesWhileLoading = [];
+      const resetsAtStart = resets;
       const outcome = await fetchPages();
-      if (!outcome.ok) {
-        if (outcome.failure.code !== 'unauthenticated') use.setState({ failure: outcome.failure });
-      } else if (changesAtStart !== localChanges) {
-        // The reply is older than what the screen knows, and would undo it.
-        wantsAnother = true;
-      } else {
-        const items = reuseRows(use.getState().items, outcome.value.items);
+      // It was asked for by the last account, or for the guard's last gate.
+      if (resets !== resetsAtStart) continue;
+      if (outcome.ok) {
+        // The reply may be older than what the screen knows, and must not undo that.
+        const fresh = changesWhileLoading.reduce((rows, apply) => apply(rows), outcome.value.items);
+        const items = reuseRows(use.getState().items, fresh);
         keep({
           items,
           hasMore: outcome.value.next_cursor !== null,
           loadedAt: serverNow(),
           failure: null,
         });
+      } else if (outcome.failure.code !== 'unauthenticated') {
+        use.setState({ failure: outcome.failure });
       }
     } while (wantsAnother);
     loading = null;
@@ -94,16 +101,18 @@ export function createListStore<Name extends ListRoute>(
     return (loading ??= load());
   }
 
-  function change(items: Item[]): void {
-    localChanges += 1;
-    keep({ items });
+  function change(apply: Change<Item>): void {
+    if (loading) changesWhileLoading.push(apply);
+    const { items } = use.getState();
+    const changed = apply(items);
+    if (changed !== items) keep({ items: changed });
   }
 
   holdsAccountData({
     restore: async () => use.setState((await accountCache.load<ListState<Item>>(name)) ?? EMPTY),
     reset() {
       pages = 1;
-      localChanges += 1;
+      resets += 1;
       use.setState(EMPTY);
     },
   });
@@ -115,15 +124,13 @@ export function createListStore<Name extends ListRoute>(
       if (!loading && !use.getState().failure) pages += 1;
       return refresh();
     },
-    put(item) {
-      const { items } = use.getState();
-      const isKnown = items.some((row) => row.id === item.id);
-      change(isKnown ? items.map((row) => (row.id === item.id ? item : row)) : [item, ...items]);
-    },
-    remove(id) {
-      const { items } = use.getState();
-      if (loading || items.some((row) => row.id === id))
-        change(items.filter((row) => row.id !== id));
-    },
+    put: (item) =>
+      change((rows) =>
+        holds(rows, item.id)
+          ? rows.map((row) => (row.id === item.id ? item : row))
+          : [item, ...rows],
+      ),
+    remove: (id) =>
+      change((rows) => (holds(rows, id) ? rows.filter((row) => row.id !== id) : rows)),
   };
 }

@@ -9,8 +9,8 @@ interface Residence {
   unit_id: string | null;
 }
 
-function hostedBy({ db }: Work, { id, unit_id }: Residence) {
-  return db.selectFrom('passes').where('unit_id', '=', unit_id).where('host_id', '=', id);
+function hostedBy({ db }: Work, { id }: Residence) {
+  return db.selectFrom('passes').where('host_id', '=', id);
 }
 
 /** Replies kept for idempotency repeat names, in the guards' and neighbours' records too. */
@@ -54,7 +54,6 @@ async function erase(work: Work, communityId: string, person: Residence): Promis
       vehicle_desc: null,
       link_token: null,
     })
-    .where('unit_id', '=', person.unit_id)
     .where('host_id', '=', person.id)
     .execute();
   await eraseStoredReplies(work, communityId, person);

@@ -49,7 +49,7 @@ export async function retire(
   await work.db.updateTable('accounts').set({ status }).where('id', '=', account.id).execute();
   if (account.unit_id) {
     await endTenancyIfVacant(work, account, account.unit_id);
-    await withdrawPassesOf(work, account.unit_id, account.id);
+    await withdrawPassesOf(work, account.id);
   }
 }
 

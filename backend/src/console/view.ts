@@ -35,13 +35,15 @@ const STYLES = `
 header.wide{padding:16px 16px 0}
 h2{font-size:1.125rem}
 nav,.inline{display:flex;flex-flow:row wrap;align-items:end;gap:8px}
+nav{gap:0;font-size:.875rem}
+.inline input{width:11rem}
 .top{align-items:center;justify-content:space-between}
-nav a,.button{display:inline-block;padding:13px 12px;border-radius:12px;font-weight:600;text-decoration:none}
+nav a,.button{display:inline-block;padding:14px 10px;border-radius:12px;font-weight:600;text-decoration:none}
 nav a[aria-current],.button{background:var(--card);box-shadow:inset 0 0 0 1px var(--accent)}
 .inline button{background:none;color:var(--accent);box-shadow:inset 0 0 0 1px var(--accent)}
 .columns{display:grid;grid-template-columns:repeat(auto-fit,minmax(min(18rem,100%),1fr));gap:16px;align-items:start}
 .scroll{overflow-x:auto;padding:0}
-table{width:100%;border-collapse:collapse}
+table{width:100%;font-size:.875rem;border-collapse:collapse}
 th,td{padding:12px;text-align:start;vertical-align:top}
 td{border-top:1px solid var(--hairline)}
 .tick{display:flex;gap:12px;align-items:center}

@@ -19,9 +19,7 @@ export async function expectedToday(work: Work, guard: Guard): Promise<GatePass[
     .where('passes.status', 'in', [...OPEN_STATUSES, 'denied'])
     .where('passes.window_end', '>', today.start - LATE_ALLOWANCE)
     .where('passes.window_start', '<', today.end + EARLY_ALLOWANCE)
-    .orderBy(
-      sql`case passes.status when 'arrived_pending' then 0 when 'approved' then 1 else 2 end`,
-    )
+    .orderBy(sql`case passes.status when 'arrived_pending' then 0 else 1 end`)
     .orderBy('passes.window_start')
     .orderBy('passes.id')
     .execute();

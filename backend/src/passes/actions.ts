@@ -119,11 +119,10 @@ export async function settlePass(
 }
 
 /** A leaving host's unused passes are cancelled, or expired where already approved. */
-export async function withdrawPassesOf(work: Work, unitId: string, hostId: string): Promise<void> {
+export async function withdrawPassesOf(work: Work, hostId: string): Promise<void> {
   const unused = await work.db
     .selectFrom('passes')
     .select(['id', 'unit_id', 'gate_id', 'status', 'window_end'])
-    .where('unit_id', '=', unitId)
     .where(IS_CURRENT)
     .where('host_id', '=', hostId)
     .modifyEnd(work.lock('passes'))

@@ -8,6 +8,8 @@ import type { Tables } from './tables';
 const MIGRATION_LOCK = 7_301_942;
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
+const MOST_NAMED_STATEMENTS = 500;
+const MOST_NAMED_VALUES = 24;
 // Lost connections, exhausted resources and shutdowns, as SQLSTATE classes or socket errors.
 const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|ENOENT)/;
 const OUTAGE_TEXT = /connection (terminated|error)|timeout exceeded|read timeout/i;
@@ -34,9 +36,26 @@ function openAdapterPool(connectionString: string): pg.Pool {
   return pool;
 }
 
+/** Planning a query cost more than running it. A named statement is planned once per connection. */
+function withNamedStatements(pool: pg.Pool): pg.Pool {
+  const names = new Map<string, string>();
+  function nameOf(text: string, values: unknown[]): string | undefined {
+    // Long lists of values make a new statement each time, which would only fill the server's memory.
+    const isWorthNaming = values.length > 0 && values.length <= MOST_NAMED_VALUES;
+    if (isWorthNaming && !names.has(text) && names.size < MOST_NAMED_STATEMENTS)
+      names.set(text, `q${names.size}`);
+    return names.get(text);
+  }
+  return pool.on('connect', (client) => {
+    const query = client.query.bind(client);
+    client.query = ((text: string, values: unknown[] = []) =>
+      query({ name: nameOf(text, values), text, values })) as typeof query;
+  });
+}
+
 export function openPostgres(connectionString: string): Database {
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: openPool(connectionString, 16) }),
+    dialect: new PostgresDialect({ pool: withNamedStatements(openPool(connectionString, 16)) }),
   });
 
   async function transact<Result>(job: (db: Db) => Promise<Result>): Promise<Result> {

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -72,7 +72,11 @@ export function openSqlite(file: string): Database {
     async backUp(target) {
       writeFileSync(target, '', { flag: 'wx', mode: 0o600 });
       // One read snapshot, so the copy is consistent and a busy server cannot make it start over.
-      await sql`vacuum into ${target}`.execute(db);
+      await sql`vacuum into ${target}`.execute(db).catch((error: unknown) => {
+        // Half a backup must not pass for one.
+        rmSync(target);
+        throw error;
+      });
     },
   };
 }

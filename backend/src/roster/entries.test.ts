@@ -112,6 +112,11 @@ test('each bad row is reported by line and cause', async () => {
 test.for([
   ['an empty file', '', 'No row names the columns'],
   ['a workbook', 'PK\x03\x04\0\0"\xff', 'No row names the columns'],
+  [
+    'a terminal code',
+    `${HEADER}\n1,\x1b[2JA,a@example.com,resident,`,
+    'Line 2, name: This holds a character',
+  ],
   ['a header alone', HEADER, 'There are no rows under the header.'],
   ['a column twice', `${HEADER},Email\n1`, 'Line 1, email: This appears more than once.'],
   [

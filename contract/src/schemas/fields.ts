@@ -8,8 +8,8 @@ function uncast<Field extends Schema>(field: Field, tidy = (text: string): unkno
   return field.transform((_cast, raw) => (typeof raw === 'string' ? tidy(raw) : raw));
 }
 
-// PostgreSQL cannot store NUL, and a lone surrogate cannot be stored as UTF-8 at all.
-const UNSTORABLE = /[\0\p{Cs}]/u;
+// Control codes would act on a terminal, and PostgreSQL cannot store NUL. The rest is broken text.
+const UNSTORABLE = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ufffd\p{Cs}]/u;
 
 function text(max: number, tidy: (text: string) => string | null) {
   return uncast(string(), tidy)

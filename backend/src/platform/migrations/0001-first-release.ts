@@ -115,6 +115,7 @@ create table passes (
   unique (community_id, pin)
 );
 create index passes_by_gate on passes (status, gate_id, window_end);
+create index passes_by_host on passes (host_id);
 create index passes_by_unit on passes (unit_id, tenancy, id);
 create index passes_current_by_unit on passes (unit_id, tenancy)
   where status in ('arrived_pending', 'approved', 'expected', 'inside');
