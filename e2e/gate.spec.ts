@@ -168,12 +168,13 @@ test('a walk-up finds its unit among 2,000; notes and overdue marks show', async
   await estate.guard.checkIn(await estate.newPass());
   server.advance(2 * HOUR + MINUTE);
   const page = await phone({ as: estate.guard });
-  await button(page, 'Walk-up').click();
+  await button(page, 'Walk-up').dblclick();
   await field(page, 'Visitor name').fill('Omar Bello');
   await field(page, 'Search units').fill('c 1742');
   await page.getByRole('radio', { name: 'C-1742' }).click();
   await field(page, 'Reason').fill('Plumber');
   await button(page, 'Save and admit').dblclick();
+  await expect(text(page, 'Omar Bello checked in')).toBeVisible();
   await openTab(page, 'Inside');
   await expect(rows(page, 'inside')).toHaveText([/Omar Bello.*C-1742/, /Lucía Díaz.*Overdue/]);
 

@@ -8,8 +8,9 @@ const commands = {
   now: server.now,
   advance: server.advance,
   async addEstate(details) {
-    const { resident, guard, north, south, unit } = await addEstate(server, details);
-    return { resident, guard, north, south, unit };
+    const { resident, guard, north, south, unit, invite } = await addEstate(server, details);
+    const invitation = await invite({ role: 'resident', name: 'Mei Tan', unit });
+    return { resident, guard, north, south, invitation };
   },
 };
 

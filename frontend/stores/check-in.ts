@@ -66,7 +66,7 @@ export async function lookUp(): Promise<void> {
   const key = unanswered?.pin === pin ? unanswered.key : nanoid();
   const reply = request('lookUpPin', { body: { pin } }, key);
   setState({ looking: true, trouble: null });
-  const patience = setTimeout(() => setState({ isSlow: true }), NOTICEABLE_WAIT);
+  const patience = setTimeout(() => setState({ isSlow: getState().looking }), NOTICEABLE_WAIT);
   const outcome = await reply;
   clearTimeout(patience);
   unanswered = !outcome.ok && leavesDoubt(outcome.failure) ? { pin, key } : null;

@@ -65,8 +65,10 @@ export const type = async (label, text) =>
 export const see = async (words) =>
   expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
 
-export function launch() {
-  return render(<ExpoRoot context={getMockContext(join(__dirname, '../app'))} location="/" />);
+export function launch(location = '/') {
+  return render(
+    <ExpoRoot context={getMockContext(join(__dirname, '../app'))} location={location} />,
+  );
 }
 
 export async function openAs({ email }) {

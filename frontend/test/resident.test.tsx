@@ -3,7 +3,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Alert, Platform, Share } from 'react-native';
-import { newEstate, openAs, press, see, server, type } from './harness';
+import { PASSWORD } from '../../backend/test/client';
+import { launch, newEstate, openAs, press, see, server, type } from './harness';
 
 async function pick(label, wall) {
   const face = new Date(`${wall}Z`);
@@ -70,4 +71,14 @@ test('with notifications refused the hint shows, and a pass can be cancelled', a
   await press('Cancel pass');
   await see('Cancelled');
   expect((await estate.guard.lookUp(pass.pin)).code).toBe('pass_cancelled');
+});
+
+test('an invitation link opens Join with the code filled in', async () => {
+  const { invitation } = await newEstate();
+  launch(`/join?code=${invitation.code}`);
+  await type('Password', PASSWORD);
+  expect(screen.getByLabelText('Invitation code')).toHaveDisplayValue(invitation.code);
+  await type('Repeat password', PASSWORD);
+  await press('Join');
+  await see('No passes yet — invite your first visitor.');
 });

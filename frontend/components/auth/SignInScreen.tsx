@@ -62,7 +62,7 @@ export function SignInScreen(): ReactElement {
       <Button
         kind="outline"
         label={t('signIn.haveInvitation')}
-        onPress={() => router.push('/join')}
+        onPress={() => router.navigate('/join')}
       />
       <Button kind="plain" label={t('signIn.lostAccess')} onPress={() => setShowsHelp(true)} />
       {showsHelp && (

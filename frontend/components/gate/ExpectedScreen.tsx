@@ -86,7 +86,11 @@ export function ExpectedScreen(): ReactElement {
           <View style={layout.fill}>
             <Search />
           </View>
-          <Button kind="outline" label={t('gate.walkUp')} onPress={() => router.push('/walk-up')} />
+          <Button
+            kind="outline"
+            label={t('gate.walkUp')}
+            onPress={() => router.navigate('/walk-up')}
+          />
         </View>
       </ListTop>
       <Matches />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { layout } from '@/components/ui/Layout';
 import { TapShield } from '@/components/ui/TapShield';
 import { useCheckIn } from '@/stores/check-in';
+import { useLastSaved } from '@/stores/gate';
 import { ResultScreen } from './ResultScreen';
 
 function Overlay({ onSettled }: { onSettled(): void }): ReactElement {
@@ -24,6 +25,11 @@ export function GateShell(): ReactElement {
         setIsCovered(false);
         setClosings((count) => count + 1);
       }),
+    [],
+  );
+  // A saved walk-up closes its form in the same way.
+  useEffect(
+    () => useLastSaved.subscribe(({ summary }) => summary && setClosings((count) => count + 1)),
     [],
   );
 

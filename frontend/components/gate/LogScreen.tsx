@@ -13,7 +13,7 @@ export function LogScreen(): ReactElement {
   return (
     <Screen title={t('tab.log')}>
       <ListTop list={logList}>
-        <Button kind="outline" label={t('gate.addNote')} onPress={() => router.push('/note')} />
+        <Button kind="outline" label={t('gate.addNote')} onPress={() => router.navigate('/note')} />
       </ListTop>
       <Rows
         list={logList}

@@ -15,7 +15,7 @@ export function HouseholdScreen(): ReactElement {
   return (
     <Screen title={t('tab.household')}>
       <ListTop list={householdList}>
-        <Button label={t('household.add')} onPress={() => router.push('/member/new')} />
+        <Button label={t('household.add')} onPress={() => router.navigate('/member/new')} />
       </ListTop>
       <Rows
         list={householdList}

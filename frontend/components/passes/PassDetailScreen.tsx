@@ -133,7 +133,7 @@ function PassDetail({ pass }: { pass: Pass }): ReactElement {
         <Button
           kind="outline"
           label={t('common.edit')}
-          onPress={() => router.push(`/pass/${pass.id}/edit`)}
+          onPress={() => router.navigate(`/pass/${pass.id}/edit`)}
         />
       )}
       {mayCancel && (

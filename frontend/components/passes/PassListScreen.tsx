@@ -50,7 +50,7 @@ export function PassListScreen(): ReactElement {
   return (
     <Screen title={t('tab.passes')}>
       <ListTop list={passList}>
-        <Button label={t('passes.new')} onPress={() => router.push('/pass/new')} />
+        <Button label={t('passes.new')} onPress={() => router.navigate('/pass/new')} />
       </ListTop>
       <Rows
         list={passList}

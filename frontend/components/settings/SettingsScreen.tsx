@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactElement {
           kind="plain"
           tone="stop"
           label={t('deletion.title')}
-          onPress={() => router.push('/account/delete')}
+          onPress={() => router.navigate('/account/delete')}
         />
       )}
     </ScrollScreen>
