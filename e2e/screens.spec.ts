@@ -142,12 +142,17 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await visit('join-code', '/join', t('join.intro'));
     await visit('join', invitation.link, 'Cedar Hills');
     await visit('sign-in', '/', t('signIn.tagline'));
+    await button(page, t('signIn.lostAccess')).click();
+    await expect(text(page, t('signIn.lostAccessNote'))).toBeVisible();
+    await inspect(page, look, 'lost-access');
     await signIn(page, resident);
     await expect(page.getByRole('tablist')).toBeVisible();
     await visit('passes', '/passes', 'Tomás Vega');
     await visit('pass-new', '/pass/new', 'South Gate');
     await visit('pass', `/pass/${valid.id}`, valid.pin);
     await visit('pass-arrived', `/pass/${unanswered.id}`, t('passes.approve'));
+    await visit('pass-edit', `/pass/${valid.id}/edit`, 'South Gate');
+    await visit('not-found', '/nowhere', t('common.pageMissing'));
     await visit('household', '/household', 'Rui Reis');
     await visit('member', `/member/${member.id}`, t('field.relation'));
     await visit('unit', '/unit', 'Omar Bello');

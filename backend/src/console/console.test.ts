@@ -238,3 +238,25 @@ test('an export longer than one batch has every event once', async ({ server, es
   const notes = (await exported(await addConsoleUser(server, estate))).map((row) => row.Note);
   expect(notes).toEqual(Array.from({ length: 520 }, (_, index) => `Note ${index}`));
 });
+
+test('a unit is added, and a resident and a guard are invited by code', async ({
+  server,
+  estate,
+  admin,
+}) => {
+  await admin.post('places/units', { label: 'C-7' });
+  for (const [form, fields, account] of [
+    ['residents', { unit: 'c-7' }, { role: 'resident', unit: { label: 'C-7' } }],
+    ['guards', { gate: estate.south }, { role: 'guard', gate: { name: 'South Gate' } }],
+  ]) {
+    const { text } = await admin.post(`people/${form}`, {
+      name: 'Mei Tan',
+      email: `${form}@example.com`,
+      ...fields,
+    });
+    const code = /id="code">(\w{8})</.exec(text)[1];
+    expect(
+      (await server.anyone.post('/v1/join', { code, password: PASSWORD })).body.account,
+    ).toMatchObject(account);
+  }
+});

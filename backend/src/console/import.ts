@@ -20,6 +20,10 @@ import { tickBox } from './view';
 // The previewed file comes back in the form, as base64, so the server keeps nothing in between.
 const CONFIRMATION_BYTES = Math.ceil((LIMITS.rosterBytes * 4) / 3 / 1024 + 1) * 1024;
 
+const SAMPLE = `unit,name,email,role,gate
+B-12,Ana Reis,ana@example.com,resident,
+,Sam Okoro,sam@example.com,guard,North Gate`;
+
 const uploadScreen: Screen = async ({ view }) => {
   const { t, refusal } = view;
   const problems = refusal instanceof RosterRefusal ? refusal.lines(t) : [];
@@ -34,8 +38,7 @@ const uploadScreen: Screen = async ({ view }) => {
           </ul>
         </div>`,
       html`<p>${t('console.importHelp')}</p>`,
-      html`<pre class="card text">
-${'unit,name,email,role,gate\nB-12,Ana Reis,ana@example.com,resident,\n,Sam Okoro,sam@example.com,guard,North Gate'}</pre>`,
+      html`<pre class="card text">${SAMPLE}</pre>`,
       view.form({
         action: 'import/preview',
         submit: t('console.preview'),
