@@ -1,10 +1,11 @@
 import { addAdministrator } from '../src/accounts/lifecycle';
 import { PASSWORD } from './client';
 
-/** A browser without scripts: it keeps cookies and sends the last page's CSRF token. */
+/** A browser without scripts: it keeps cookies and sends the last page's hidden fields. */
 export function consoleClient(baseUrl) {
   const cookies = new Map();
   let csrf = '';
+  let listed = '';
   const cookieHeader = () => [...cookies].map((pair) => pair.join('=')).join('; ');
 
   async function send(path, { headers, ...init } = {}) {
@@ -17,6 +18,7 @@ export function consoleClient(baseUrl) {
       cookies.set(...line.split(';')[0].split('='));
     const text = await response.text();
     csrf = /name="_csrf" value="([^"]+)"/.exec(text)?.[1] ?? csrf;
+    listed = /name="listed" value="([^"]+)"/.exec(text)?.[1] ?? listed;
     return {
       status: response.status,
       headers: response.headers,
@@ -33,7 +35,7 @@ export function consoleClient(baseUrl) {
       send(path, {
         method: 'POST',
         headers,
-        body: new URLSearchParams({ _csrf: csrf, ...fields }),
+        body: new URLSearchParams({ _csrf: csrf, listed, ...fields }),
       }),
     upload(content) {
       const body = new FormData();

@@ -1,12 +1,15 @@
-import { audit } from '../audit/actions';
+import { audit, type Authority } from '../audit/actions';
 import { announcePass } from '../passes/actions';
 import type { Work } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { readPerson } from './directory';
 import { retire } from './lifecycle';
 import type { Actor } from './queries';
 
 interface Residence {
   id: string;
   unit_id: string | null;
+  tenancy: number | null;
 }
 
 function hostedBy({ db }: Work, { id }: Residence) {
@@ -68,29 +71,37 @@ async function erase(work: Work, communityId: string, person: Residence): Promis
     .where('id', '=', person.id)
     .execute();
 
-  const onGuardLists = hostedBy(work, person).select(['id', 'unit_id', 'gate_id']);
+  const onGuardLists = hostedBy(work, person).select(['id', 'unit_id', 'tenancy', 'gate_id']);
   for (const pass of await onGuardLists.where('status', '=', 'inside').execute()) {
     announcePass(work, 'lists:changed', pass);
   }
+  work.announce({ event: 'lists:changed', household: person });
+}
+
+/** The same person may have had an earlier account here, closed when they moved unit. */
+async function eraseClosedAccountsOf(work: Work, by: Authority, person: Actor): Promise<void> {
+  const residences = await work.db
+    .selectFrom('accounts')
+    .select(['id', 'unit_id', 'tenancy'])
+    .where('community_id', '=', by.communityId)
+    .where('email', '=', person.email)
+    .where('role', '=', 'resident')
+    .where('status', '=', 'closed')
+    .execute();
+  for (const residence of residences) await erase(work, by.communityId, residence);
+  await audit(work, by, 'deleted', person.id);
 }
 
 /** An empty account row stays, so that passes and events can read "former resident". */
 export async function deleteResident(work: Work, resident: Actor): Promise<void> {
-  await retire(work, resident, 'deleted');
-  // The same person may have had an earlier account here, closed when they moved unit.
-  const residences = await work.db
-    .selectFrom('accounts')
-    .select(['id', 'unit_id'])
-    .where('community_id', '=', resident.community_id)
-    .where('email', '=', resident.email)
-    .where('role', '=', 'resident')
-    .execute();
-  for (const residence of residences) await erase(work, resident.community_id, residence);
-  work.announce({ event: 'lists:changed', unitId: resident.unit_id ?? undefined });
-  await audit(
-    work,
-    { communityId: resident.community_id, actorId: resident.id },
-    'deleted',
-    resident.id,
-  );
+  await retire(work, resident);
+  const by = { communityId: resident.community_id, actorId: resident.id };
+  await eraseClosedAccountsOf(work, by, resident);
+}
+
+/** A closed resident cannot sign in to delete their data, so the administrator does it. */
+export async function eraseResident(work: Work, by: Authority, id: string): Promise<void> {
+  const person = await readPerson(work, by.communityId, id);
+  if (person.role !== 'resident' || person.status !== 'closed') throw new Refusal('not_erasable');
+  await eraseClosedAccountsOf(work, by, person);
 }

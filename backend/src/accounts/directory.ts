@@ -4,11 +4,15 @@ import { nameKey } from '../communities/actions';
 import { newestFirst } from '../platform/paging';
 import type { Work } from '../platform/platform';
 import { found } from '../platform/refusal';
+import { STANDING } from './households';
 import { actorQuery, type Actor } from './queries';
 
+export type Person = Actor & { standing: Actor['status'] | 'shut_out' };
+
 /** Residents and guards. Administrators are managed by the operator, not by each other. */
-function people({ db }: Work, communityId: string) {
+export function people({ db }: Work, communityId: string) {
   return actorQuery(db)
+    .select(STANDING.as('standing'))
     .where('accounts.community_id', '=', communityId)
     .where('accounts.role', '!=', 'administrator')
     .where('accounts.status', '!=', 'deleted');
@@ -22,7 +26,7 @@ export function searchPeople(
   communityId: string,
   query: string,
   cursor?: string,
-): Promise<List<Actor>> {
+): Promise<List<Person>> {
   const matching = people(work, communityId).$if(query !== '', (all) =>
     all.where(({ or }) =>
       or([
@@ -35,6 +39,6 @@ export function searchPeople(
   return newestFirst(matching, 'accounts.id', cursor);
 }
 
-export async function readPerson(work: Work, communityId: string, id: string): Promise<Actor> {
+export async function readPerson(work: Work, communityId: string, id: string): Promise<Person> {
   return found(await people(work, communityId).where('accounts.id', '=', id).executeTakeFirst());
 }

@@ -3,7 +3,7 @@ import { DAY, fields, ROLES, searchIndex } from '@estate-pass/contract';
 import type { Insertable } from 'kysely';
 import { object } from 'yup';
 import { audit, type Authority } from '../audit/actions';
-import { findActiveGate, findUnit } from '../communities/queries';
+import { findActiveGate, findUnit, lockUnit } from '../communities/queries';
 import { digest, newId } from '../platform/ids';
 import type { Work } from '../platform/platform';
 import { invalidField, valid } from '../platform/refusal';
@@ -25,6 +25,7 @@ export interface Invitee {
   name: string;
   email: string;
   unit_id?: string | null;
+  tenancy?: number;
   gate_id?: string | null;
 }
 
@@ -69,6 +70,7 @@ export function newAccount(now: number, communityId: string, invitee: Invitee) {
     email: invitee.email,
     search_text: searchIndex([invitee.name, invitee.email]),
     unit_id: invitee.unit_id ?? null,
+    tenancy: invitee.tenancy ?? null,
     gate_id: invitee.gate_id ?? null,
     status: 'invited',
   } satisfies Insertable<Tables['accounts']>;
@@ -102,5 +104,6 @@ export async function invite(work: Work, by: Authority, input: unknown): Promise
   if (unit && gate) throw invalidField(isResident ? 'gate' : 'unit', 'not_for_role');
   const place = await (isResident ? findUnit : findActiveGate)(work, by.communityId, id);
   if (!place) throw invalidField(field, 'not_found');
-  return addInvitee(work, by, { ...person, unit_id: unit, gate_id: gate });
+  const household = unit ? await lockUnit(work, unit) : {};
+  return addInvitee(work, by, { ...person, ...household, unit_id: unit, gate_id: gate });
 }

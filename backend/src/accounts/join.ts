@@ -1,5 +1,7 @@
+import { lockUnit } from '../communities/queries';
 import type { Platform, Work } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
+import { IS_SHUT_OUT, moveIn } from './households';
 import { codeHash } from './invitations';
 import { hashPassword } from './passwords';
 import { actorQuery, holdLiveAccount, IS_LIVE, type Actor } from './queries';
@@ -15,6 +17,7 @@ function findInvited({ db, now }: Work, code: string, roles: Entrance['roles']) 
     .where('invitations.expires_at', '>', now)
     .where('accounts.role', 'in', roles)
     .where(IS_LIVE)
+    .where(({ not }) => not(IS_SHUT_OUT))
     .executeTakeFirst();
 }
 
@@ -40,14 +43,17 @@ export async function join(
 
   return platform.write(async (work) => {
     await forgetFailures(work, signInsForEmail(invited.email));
-    const account = await holdLiveAccount(work, invited.community_id, invited.id);
-    const used = await work.db
+    await holdLiveAccount(work, invited.community_id, invited.id);
+    if (invited.unit_id) await lockUnit(work, invited.unit_id);
+    // The code may have been used, or the unit taken, while the password was being hashed.
+    const account = await findInvited(work, code, entrance.roles);
+    if (!account) throw new Refusal('invitation_invalid');
+    if (account.unit_id) await moveIn(work, account.unit_id, account.id);
+    await work.db
       .updateTable('invitations')
       .set({ used_at: work.now })
       .where('code_hash', '=', codeHash(code))
-      .where('used_at', 'is', null)
-      .executeTakeFirst();
-    if (!account || used.numUpdatedRows === 0n) throw new Refusal('invitation_invalid');
+      .execute();
     await work.db
       .updateTable('accounts')
       .set({ status: 'active', password_hash: passwordHash })

@@ -3,8 +3,9 @@ import { findActiveGate, lockUnit } from '../communities/queries';
 import { withdrawPassesOf } from '../passes/actions';
 import type { Work } from '../platform/platform';
 import { found, invalidField, valid } from '../platform/refusal';
+import { endHousehold, moveIn, occupantsOf } from './households';
 import { addInvitee, issueInvitation, personInput, type Invitation } from './invitations';
-import { findLiveAccount, holdLiveAccount, IS_LIVE, type Actor } from './queries';
+import { findLiveAccount, holdLiveAccount, type Actor } from './queries';
 
 async function endAccess({ db }: Work, accountId: string): Promise<void> {
   await db
@@ -16,47 +17,66 @@ async function endAccess({ db }: Work, accountId: string): Promise<void> {
   await db.deleteFrom('invitations').where('account_id', '=', accountId).execute();
 }
 
+/** A new code also vouches that its holder belongs to the unit's current household. */
 export async function reissue(work: Work, by: Authority, accountId: string): Promise<Invitation> {
   const account = found(await holdLiveAccount(work, by.communityId, accountId));
   await endAccess(work, account.id);
+  if (account.unit_id) {
+    await lockUnit(work, account.unit_id);
+    await moveIn(work, account.unit_id, account.id);
+  }
   await audit(work, by, 'reissued', account.id);
   return issueInvitation(work, account);
 }
 
-/** Someone invited who has not joined yet counts as a later resident, and inherits nothing. */
-async function endTenancyIfVacant(work: Work, leaver: Actor, unitId: string): Promise<void> {
-  await lockUnit(work, unitId);
-  const remaining = await work.db
-    .selectFrom('accounts')
-    .select('status')
-    .where('unit_id', '=', unitId)
-    .where(IS_LIVE)
-    .execute();
-  if (remaining.some(({ status }) => status === 'active' || leaver.status === 'invited')) return;
-  await work.db
-    .updateTable('units')
-    .set((row) => ({ tenancy: row('tenancy', '+', 1) }))
-    .where('id', '=', unitId)
-    .execute();
-}
-
-export async function retire(
-  work: Work,
-  account: Actor,
-  status: 'closed' | 'deleted',
-): Promise<void> {
+export async function retire(work: Work, account: Actor): Promise<void> {
   await endAccess(work, account.id);
-  await work.db.updateTable('accounts').set({ status }).where('id', '=', account.id).execute();
-  if (account.unit_id) {
-    await endTenancyIfVacant(work, account, account.unit_id);
-    await withdrawPassesOf(work, account.id);
+  await work.db
+    .updateTable('accounts')
+    .set({ status: 'closed' })
+    .where('id', '=', account.id)
+    .execute();
+  if (!account.unit_id) return;
+  const { tenancy } = await lockUnit(work, account.unit_id);
+  const remaining = await occupantsOf(work, [account.unit_id]);
+  // Someone left over from an earlier household has no part in this one, and cannot end it.
+  if (account.tenancy === tenancy && !remaining.some(({ standing }) => standing === 'active')) {
+    await endHousehold(work, account.unit_id);
   }
+  await withdrawPassesOf(work, account.id);
 }
 
 export async function closeAccount(work: Work, by: Authority, id: string): Promise<{ id: string }> {
-  await retire(work, found(await holdLiveAccount(work, by.communityId, id)), 'closed');
+  await retire(work, found(await holdLiveAccount(work, by.communityId, id)));
   await audit(work, by, 'closed', id);
   return { id };
+}
+
+/** The administrator's word on a unit's people, when someone comes or goes. */
+export interface HouseholdAnswer {
+  movingOut: boolean;
+  /** Emails. When the household moves out, everyone else is closed. */
+  staying: string[];
+}
+
+export async function settleHousehold(
+  work: Work,
+  by: Authority,
+  unitId: string,
+  { movingOut, staying }: HouseholdAnswer,
+): Promise<void> {
+  await lockUnit(work, unitId);
+  const occupants = await occupantsOf(work, [unitId]);
+  const stayers = occupants.filter(({ email }) => staying.includes(email));
+  if (stayers.length < new Set(staying).size) throw invalidField('stays', 'not_in_unit');
+  if (movingOut) {
+    for (const { id } of occupants.filter((occupant) => !stayers.includes(occupant))) {
+      await closeAccount(work, by, id);
+    }
+    await endHousehold(work, unitId);
+    await audit(work, by, 'household_moved_out', unitId);
+  }
+  for (const { id } of stayers) await moveIn(work, unitId, id);
 }
 
 export async function moveGuard(

@@ -21,6 +21,7 @@ export function actorQuery(db: Db) {
       'accounts.display_name',
       'accounts.email',
       'accounts.unit_id',
+      'accounts.tenancy',
       'accounts.gate_id',
       'accounts.theme',
       'accounts.locale',
@@ -29,7 +30,6 @@ export function actorQuery(db: Db) {
       'communities.time_zone',
       'communities.default_locale',
       'units.label as unit_label',
-      'units.tenancy',
       'gates.name as gate_name',
     ]);
 }

@@ -19,6 +19,8 @@ export type AuditAction =
   | 'reissued'
   | 'closed'
   | 'deleted'
+  | 'household_moved_out'
+  | 'record_handed_over'
   | 'guard_moved'
   | 'pin_locked'
   | 'roster_imported'

@@ -4,15 +4,16 @@ import type { Command } from 'commander';
 import type { Work } from '../platform/platform';
 import {
   entryOfAccount,
+  housematesOf,
   importRoster,
   invitationRow,
   invitationsCsv,
   notYetJoined,
   planImport,
-  type RosterInvitation,
 } from '../roster/actions';
 import { readRoster } from '../roster/entries';
 import { tooLarge } from '../roster/sheet';
+import { occupantLine } from './households';
 import { COMMUNITY, operatorOf, withPlatform } from './provisioning';
 
 interface ImportOptions {
@@ -29,12 +30,15 @@ async function runImport(
   if (statSync(file).size > LIMITS.rosterBytes) throw tooLarge();
   const roster = await readRoster(readFileSync(file));
 
-  async function preview(work: Work): Promise<RosterInvitation[]> {
+  async function preview(work: Work): ReturnType<typeof importRoster> {
     const plan = await planImport(work, await operatorOf(work, { community }), roster);
     const renewed = renew ? notYetJoined(plan).map(entryOfAccount) : [];
-    return [...plan.newPeople, ...renewed].map((entry) => invitationRow(entry));
+    return {
+      invitations: [...plan.newPeople, ...renewed].map((entry) => invitationRow(entry)),
+      housemates: await housematesOf(work, plan),
+    };
   }
-  const invitations = await withPlatform((platform) =>
+  const { invitations, housemates } = await withPlatform((platform) =>
     dryRun
       ? platform.read(preview)
       : platform.write(async (work) =>
@@ -42,8 +46,10 @@ async function runImport(
         ),
   );
 
-  if (command.optsWithGlobals().json) return console.log(JSON.stringify({ invitations }));
+  const others = housemates.map((one) => `${one.unit}: ${occupantLine(one)}`);
+  if (command.optsWithGlobals().json) return console.log(JSON.stringify({ invitations, others }));
   process.stdout.write(invitationsCsv(invitations));
+  for (const line of others) console.error(`Already in unit ${line}`);
   const unchanged = roster.entries.length - invitations.length;
   console.error(
     `Invitations: ${invitations.length}. Left as they were: ${unchanged}.${dryRun ? ' Dry run: nothing was saved.' : ''}`,

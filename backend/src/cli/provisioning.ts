@@ -3,9 +3,8 @@ import { dirname } from 'node:path';
 import { fields } from '@estate-pass/contract';
 import type { Command } from 'commander';
 import { object } from 'yup';
-import { invite } from '../accounts/invitations';
-import { addAdministrator, closeAccount, reissue } from '../accounts/lifecycle';
-import { findLiveAccount } from '../accounts/queries';
+import { addAdministrator } from '../accounts/lifecycle';
+import { findLiveAccount, type Actor } from '../accounts/queries';
 import type { Authority } from '../audit/actions';
 import { addCommunity, addGate, addUnit } from '../communities/actions';
 import { findCommunity } from '../communities/queries';
@@ -13,8 +12,9 @@ import { openDatabase, sqliteFile } from '../platform/database';
 import { Platform, type Work } from '../platform/platform';
 import { invalidField, valid } from '../platform/refusal';
 import { readSettings, SetupError } from '../platform/settings';
+import { closeCommand, inviteCommand, reissueCommand, type HouseholdOptions } from './households';
 
-export type Options = Record<string, string | undefined>;
+type Options = HouseholdOptions & { community?: string; timeZone?: string };
 
 export async function withPlatform<Result>(
   job: (platform: Platform) => Promise<Result>,
@@ -37,23 +37,25 @@ export async function operatorOf(work: Work, options: Options): Promise<Authorit
 type Action = (work: Work, options: Options) => Promise<object>;
 
 const inCommunity =
-  (act: (work: Work, by: Authority, input: unknown) => Promise<object>): Action =>
+  (act: (work: Work, by: Authority, options: Options) => Promise<object>): Action =>
   async (work, options) =>
     act(work, await operatorOf(work, options), options);
 
 const onAccount =
-  (act: (work: Work, by: Authority, accountId: string) => Promise<object>): Action =>
+  (act: (work: Work, by: Authority, account: Actor, options: Options) => Promise<object>): Action =>
   async (work, options) => {
     const account = await findLiveAccount(
       work,
       valid(object({ email: fields.email() }), options).email,
     );
     if (!account) throw invalidField('email', 'not_found');
-    return act(work, { communityId: account.community_id, actorId: null }, account.id);
+    return act(work, { communityId: account.community_id, actorId: null }, account, options);
   };
 
 function print(result: object, command: Command): void {
-  const lines = Object.entries(result).map(([name, value]) => `${name}: ${value}`);
+  const lines = Object.entries(result).flatMap(([name, value]) =>
+    [value].flat().map((one) => `${name}: ${one}`),
+  );
   console.log(command.optsWithGlobals().json ? JSON.stringify(result) : lines.join('\n'));
 }
 
@@ -75,6 +77,11 @@ async function backUp(file: string, _options: Options, command: Command): Promis
 export const COMMUNITY = ['--community <id>', 'the id that "community add" printed'] as const;
 const NAME = ['--name <name>', 'the name to show'] as const;
 const EMAIL = ['--email <email>', 'the email that the person signs in with'] as const;
+const MOVING_OUT = [
+  '--moving-out',
+  "close the unit's other residents and hide its records from those who follow",
+] as const;
+const STAYS = ['--stays <email...>', 'who stays in the unit; see --moving-out'] as const;
 
 export function addProvisioning(program: Command): void {
   const add = (noun: string, description: string): Command =>
@@ -115,19 +122,23 @@ export function addProvisioning(program: Command): void {
     .requiredOption(...EMAIL)
     .option('--unit <id>', "a resident's unit")
     .option('--gate <id>', "a guard's gate")
-    .action(run(inCommunity(invite)));
+    .option(...MOVING_OUT)
+    .option(...STAYS)
+    .action(run(inCommunity(inviteCommand)));
 
   program
     .command('reissue')
     .description("end a person's password and sessions, and give them a new code")
     .requiredOption(...EMAIL)
-    .action(run(onAccount(reissue)));
+    .action(run(onAccount(reissueCommand)));
 
   program
     .command('close')
     .description('close an account; its gate records stay')
     .requiredOption(...EMAIL)
-    .action(run(onAccount(closeAccount)));
+    .option(...MOVING_OUT)
+    .option(...STAYS)
+    .action(run(onAccount(closeCommand)));
 
   program
     .command('backup <file>')

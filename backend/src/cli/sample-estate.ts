@@ -16,7 +16,7 @@ import type { Platform, Work } from '../platform/platform';
 import { found } from '../platform/refusal';
 import type { AccountRole } from '../platform/tables';
 import { addMember } from '../units/household';
-import { addClaim, addRequest } from '../units/records';
+import { addClaim, addRequest, readRecord } from '../units/records';
 import { postMessage } from '../units/threads';
 
 export interface SampleEstate {
@@ -85,7 +85,7 @@ async function seedUnitRecords(
   await postMessage(
     work,
     'claim',
-    { id, unit_id: unit },
+    await readRecord(work, 'claim', by, id),
     administrator.id,
     'An inspector can come on Friday. Does that suit you?',
   );

@@ -61,6 +61,7 @@ export const newUnit = (now: number, communityId: string, label: string) => ({
   community_id: communityId,
   label,
   label_key: nameKey(label),
+  tenancy: 1,
 });
 
 export async function addUnit(work: Work, by: Authority, input: unknown): Promise<{ id: string }> {

@@ -16,7 +16,7 @@ export async function gatesOf({ db }: Work, communityId: string) {
 export async function unitsOf({ db }: Work, communityId: string) {
   const units = db
     .selectFrom('units')
-    .select(['id', 'label', 'label_key'])
+    .select(['id', 'label', 'label_key', 'tenancy'])
     .where('community_id', '=', communityId);
   return sortedBy(await units.execute(), (unit) => unit.label);
 }
@@ -49,11 +49,11 @@ export function findUnit(work: Work, communityId: string, id: string) {
 }
 
 /** Makes changes to one unit's residents and passes take turns. */
-export async function lockUnit(work: Work, id: string): Promise<void> {
-  await work.db
+export function lockUnit(work: Work, id: string): Promise<{ tenancy: number }> {
+  return work.db
     .selectFrom('units')
-    .select('id')
+    .select('tenancy')
     .where('id', '=', id)
     .modifyEnd(work.lock('units'))
-    .execute();
+    .executeTakeFirstOrThrow();
 }

@@ -5,6 +5,7 @@ import { html } from '../pages/html';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import {
+  housematesOf,
   importRoster,
   invitationsCsv,
   notYetJoined,
@@ -15,6 +16,7 @@ import { readRoster, type Roster } from '../roster/entries';
 import { fileRefusal, RosterRefusal } from '../roster/problems';
 import { tooLarge } from '../roster/sheet';
 import { Desk, type Screen } from './desk';
+import { describeOccupant } from './household-question';
 import { tickBox } from './view';
 
 // The previewed file comes back in the form, as base64, so the server keeps nothing in between.
@@ -54,6 +56,9 @@ const previewScreen =
     const { t } = view;
     const plan = await planImport(work, by, roster);
     const number = notYetJoined(plan).length;
+    const housemates = (await housematesOf(work, plan)).map(
+      (occupant) => html`<li>${occupant.unit}: ${describeOccupant(t, occupant)}</li>`,
+    );
     const counts = { newPeople: plan.newPeople, newUnits: plan.newUnits, known: plan.known };
     const extra = html`<dl>
         ${(['newPeople', 'newUnits', 'known'] as const).map(
@@ -71,6 +76,13 @@ const previewScreen =
       title: t('console.preview'),
       content: [
         html`<p class="notice info">${t('console.notYetSaved')}</p>`,
+        housemates.length > 0 &&
+          html`<div class="card stack">
+            <p class="notice wait">${t('move.rosterNote')}</p>
+            <ul>
+              ${housemates}
+            </ul>
+          </div>`,
         view.form({ action: 'import', submit: t('console.importNow'), extra }),
         rows.length > 0 &&
           view.table(
@@ -127,11 +139,10 @@ export async function rosterImport(
     async (request, reply) => {
       const { roster: encoded, renew } = request.body as { roster?: unknown; renew?: unknown };
       const roster = await readRoster(Buffer.from(String(encoded), 'base64url'));
-      return doneScreen(
-        await platform.write(async (work) =>
-          importRoster(work, (await desk.open(work, request, reply)).by, roster, Boolean(renew)),
-        ),
+      const { invitations } = await platform.write(async (work) =>
+        importRoster(work, (await desk.open(work, request, reply)).by, roster, Boolean(renew)),
       );
+      return doneScreen(invitations);
     },
     { bodyLimit: CONFIRMATION_BYTES },
   );

@@ -1,20 +1,22 @@
 import { fields } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
 import { object } from 'yup';
-import { readPerson, searchPeople } from '../accounts/directory';
-import { invite, type Invitation } from '../accounts/invitations';
-import { closeAccount, moveGuard, reissue } from '../accounts/lifecycle';
-import type { Actor } from '../accounts/queries';
-import { gatesOf } from '../communities/queries';
+import { eraseResident } from '../accounts/deletion';
+import { readPerson, searchPeople, type Person } from '../accounts/directory';
+import { othersInUnit } from '../accounts/households';
+import { invite, personInput, type Invitation } from '../accounts/invitations';
+import { closeAccount, moveGuard, reissue, settleHousehold } from '../accounts/lifecycle';
+import { gatesOf, lockUnit } from '../communities/queries';
 import type { Field } from '../pages/forms';
 import { html } from '../pages/html';
 import { valid } from '../platform/refusal';
 import { unitIdFrom, type Call, type Desk, type Screen } from './desk';
+import { householdQuestion, readAnswer } from './household-question';
 import { tickBox } from './view';
 
 const searchInput = object({ q: fields.optionalText() });
 const moveInput = object({ gate: fields.recordId() });
-const closeInput = object({ confirmed: fields.requiredText() });
+const confirmedInput = object({ confirmed: fields.requiredText() });
 
 async function gateField({ work, by, view }: Call, value?: string | null): Promise<Field> {
   const gates = (await gatesOf(work, by.communityId)).filter((gate) => gate.active);
@@ -22,11 +24,11 @@ async function gateField({ work, by, view }: Call, value?: string | null): Promi
   return { name: 'gate', label: view.t('field.gate_id'), options, value: value ?? undefined };
 }
 
-const describe = (t: TFunction, person: Actor): string[] => [
+const describe = (t: TFunction, person: Person): string[] => [
   person.email,
   t(`role.${person.role}`),
   person.unit_label ?? person.gate_name ?? '',
-  t(`console.${person.status === 'deleted' ? 'closed' : person.status}`),
+  t(`console.${person.standing === 'deleted' ? 'closed' : person.standing}`),
 ];
 
 const peopleScreen: Screen = async (call) => {
@@ -76,11 +78,21 @@ const personScreen: Screen = async (call) => {
   const { t } = view;
   const person = await readPerson(work, by.communityId, id);
   const name = person.display_name;
-  const forms = [
+  const others = await othersInUnit(work, person);
+  const erasure = view.form({
+    action: `people/${id}/erase`,
+    submit: t('move.erase'),
+    danger: true,
+    extra: html`<p>${t('move.eraseNote')}</p>
+      ${tickBox('confirmed', t('move.eraseConfirm', { name }), true)}`,
+  });
+  const changes = [
     view.form({
       action: `people/${id}/reissue`,
       submit: t('console.reissue'),
-      extra: html`<p>${t('console.reissueNote')}</p>`,
+      extra: html`<p>
+        ${t(person.standing === 'shut_out' ? 'move.shutOutNote' : 'console.reissueNote')}
+      </p>`,
     }),
     person.role === 'guard' &&
       view.form({
@@ -93,13 +105,15 @@ const personScreen: Screen = async (call) => {
       submit: t('console.close'),
       danger: true,
       extra: html`<p>${t('console.closeNote')}</p>
+        ${others.length > 0 && householdQuestion(t, others)}
         ${tickBox('confirmed', t('console.closeConfirm', { name }), true)}`,
     }),
   ];
+  const forms = person.status === 'closed' ? person.role === 'resident' && erasure : changes;
   return {
     title: name,
     content: html`<p>${describe(t, person).join(' · ')}</p>
-      ${person.status !== 'closed' && html`<div class="columns">${forms}</div>`}`,
+      <div class="columns">${forms}</div>`,
   };
 };
 
@@ -116,15 +130,58 @@ const invitationScreen =
       </dl>`,
   });
 
+/** The second step of inviting a resident, when the unit has people already. */
+const newcomerScreen: Screen = async (call) => {
+  const { work, body, view } = call;
+  const { t } = view;
+  const others = await othersInUnit(work, { unit_id: await unitIdFrom(call, body) });
+  const fields: Field[] = [
+    { name: 'name', label: t('field.name'), value: String(body.name) },
+    { name: 'email', label: t('field.email'), type: 'email', value: String(body.email) },
+  ];
+  return {
+    title: t('move.inviteTo', { label: body.unit }),
+    content: view.form({
+      action: 'people/newcomers',
+      submit: t('console.inviteResident'),
+      fields,
+      extra: html`<input type="hidden" name="unit" value="${String(body.unit)}" />
+        ${others.length > 0 && householdQuestion(t, others)}`,
+    }),
+  };
+};
+
+async function inviteResident(call: Call, hasAnswered: boolean): Promise<Screen> {
+  const { work, by, body } = call;
+  const unit = await unitIdFrom(call, body);
+  const person = valid(personInput, body);
+  await lockUnit(work, unit);
+  const others = await othersInUnit(work, { unit_id: unit });
+  if (others.length > 0) {
+    if (!hasAnswered) return newcomerScreen;
+    await settleHousehold(work, by, unit, readAnswer(body, others));
+  }
+  const invitation = await invite(work, by, { ...person, role: 'resident', unit });
+  return invitationScreen(person.name, invitation);
+}
+
+async function close({ work, by, id, body }: Call): Promise<string> {
+  const person = await readPerson(work, by.communityId, id);
+  valid(confirmedInput, body);
+  if (person.unit_id) await lockUnit(work, person.unit_id);
+  const others = await othersInUnit(work, person);
+  const answer = others.length > 0 && readAnswer(body, others);
+  await closeAccount(work, by, id);
+  if (person.unit_id && answer) await settleHousehold(work, by, person.unit_id, answer);
+  return `people/${id}`;
+}
+
 export function addPeople(desk: Desk): void {
   desk.page('/people', peopleScreen);
   desk.page('/people/:id', personScreen);
 
-  desk.form('/people/residents', peopleScreen, async (call) => {
-    const { work, by, body } = call;
-    const unit = await unitIdFrom(call, body);
-    return invitationScreen(body.name, await invite(work, by, { ...body, role: 'resident', unit }));
-  });
+  desk.form('/people/residents', peopleScreen, (call) => inviteResident(call, false));
+  desk.form('/people/newcomers', newcomerScreen, (call) => inviteResident(call, true));
   desk.form('/people/guards', peopleScreen, async ({ work, by, body }) =>
     invitationScreen(body.name, await invite(work, by, { ...body, role: 'guard' })),
   );
@@ -136,10 +193,10 @@ export function addPeople(desk: Desk): void {
     await moveGuard(work, by, id, valid(moveInput, body).gate);
     return `people/${id}`;
   });
-  desk.form('/people/:id/close', personScreen, async ({ work, by, id, body }) => {
-    await readPerson(work, by.communityId, id);
-    valid(closeInput, body);
-    await closeAccount(work, by, id);
-    return `people/${id}`;
+  desk.form('/people/:id/close', personScreen, close);
+  desk.form('/people/:id/erase', personScreen, async ({ work, by, id, body }) => {
+    valid(confirmedInput, body);
+    await eraseResident(work, by, id);
+    return 'people';
   });
 }

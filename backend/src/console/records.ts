@@ -7,6 +7,7 @@ import { valid } from '../platform/refusal';
 import {
   addClaim,
   addRequest,
+  handOver,
   listRecords,
   readRecord,
   setClaimStatus,
@@ -43,7 +44,7 @@ const listScreen =
     const fields = [{ name: 'unit', label: t('field.unit_id') }, ...KINDS[kind].fields(t)];
     const rows = records.items.map((record) => [
       html`<a href="/console/${kind}s/${record.id}">${subjectOf(record)}</a>`,
-      record.unit_label,
+      record.is_former ? `${record.unit_label} · ${t('move.former')}` : record.unit_label,
       t(`status.${record.status}`),
       dates.moment(record.updated_at),
     ]);
@@ -62,7 +63,7 @@ const listScreen =
 
 const detailScreen =
   (kind: ThreadKind): Screen =>
-  async ({ work, by, id, view }) => {
+  async ({ work, by, id, view, body }) => {
     const { t, dates } = view;
     const record = await readRecord(work, kind, by, id);
     const said = (who: string, text: string) =>
@@ -83,22 +84,33 @@ const detailScreen =
             look: 'inline',
             fields: [{ name: 'status', label: t('console.status'), options, value: record.status }],
           });
+    const nextStep = record.is_former
+      ? view.form({
+          action: `${kind}s/${id}/hand-over`,
+          submit: t('move.handOver'),
+          extra: html`<p>${t('move.handOverNote')}</p>`,
+        })
+      : view.form({
+          action: `${kind}s/${id}/messages`,
+          submit: t('unit.send'),
+          fields: [{ name: 'body', label: t('field.body'), type: 'textarea' }],
+        });
+    // The household may have left while the reply was being written.
+    const unsent = record.is_former && view.refusal && typeof body.body === 'string' && body.body;
     return {
       title: subjectOf(record),
       content: [
         html`<p>
           ${t('common.unit', { label: record.unit_label })} · ${t(`status.${record.status}`)}
         </p>`,
+        record.is_former && html`<p class="notice wait">${t('move.formerNote')}</p>`,
         particulars,
         html`<h2>${t('unit.thread')}</h2>`,
-        record.messages.map(({ author_name, at, body }) =>
-          said(`${author_name ?? t('common.formerResident')} · ${dates.moment(at)}`, body),
+        record.messages.map(({ author_name, at, body: words }) =>
+          said(`${author_name ?? t('common.formerResident')} · ${dates.moment(at)}`, words),
         ),
-        view.form({
-          action: `${kind}s/${id}/messages`,
-          submit: t('unit.send'),
-          fields: [{ name: 'body', label: t('field.body'), type: 'textarea' }],
-        }),
+        unsent && said(t('move.unsent'), unsent),
+        nextStep,
       ],
     };
   };
@@ -121,6 +133,10 @@ export function addRecords(desk: Desk): void {
         return `${kind}s/${id}`;
       },
     );
+    desk.form(`/${kind}s/:id/hand-over`, detailScreen(kind), async ({ work, by, id }) => {
+      await handOver(work, by, kind, id);
+      return `${kind}s/${id}`;
+    });
   }
   desk.form('/claims/:id/status', detailScreen('claim'), async ({ work, by, id, body }) => {
     await setClaimStatus(work, by, id, body);

@@ -46,6 +46,9 @@ nav a[aria-current],.button{background:var(--card);box-shadow:inset 0 0 0 1px va
 table{width:100%;font-size:.875rem;border-collapse:collapse}
 th,td{padding:12px;text-align:start;vertical-align:top}
 td{border-top:1px solid var(--hairline)}
+fieldset{min-width:0;margin:0;padding:0;border:0}
+legend{padding:0;font-weight:600}
+ul{margin:0;overflow-wrap:anywhere}
 .tick{display:flex;gap:12px;align-items:center}
 .tick input{flex:none;width:24px}
 .text{white-space:pre-wrap;overflow-wrap:anywhere}`;

@@ -1,7 +1,8 @@
 import { decidePass, type Visit, type WalkUpInput } from '@estate-pass/contract';
 import type { Selectable } from 'kysely';
+import { IS_OCCUPIED, NOBODY } from '../accounts/households';
 import type { Guard } from '../accounts/queries';
-import { findActiveGate, findUnit } from '../communities/queries';
+import { findActiveGate, unitQuery } from '../communities/queries';
 import { announcePass } from '../passes/actions';
 import { gatePassQuery, updatePass, type GatePassRow } from '../passes/queries';
 import { newId } from '../platform/ids';
@@ -73,7 +74,7 @@ async function checkOutWalkUp(work: Work, guard: Guard, walkUp: WalkUpRow): Prom
   const exit = { exited_at: work.now };
   await work.db.updateTable('walk_ups').set(exit).where('id', '=', walkUp.id).execute();
   await recordEvent(work, guard, 'check_out', { walkUp });
-  work.announce({ event: 'lists:changed', unitId: walkUp.unit_id, gateIds: [guard.gate_id] });
+  work.announce({ event: 'lists:changed', household: walkUp, gateIds: [guard.gate_id] });
   return walkUpVisit({ ...walkUp, ...exit });
 }
 
@@ -94,13 +95,16 @@ export async function admitWalkUp(work: Work, guard: Guard, input: WalkUpInput):
   if (!(await findActiveGate(work, guard.community_id, guard.gate_id))) {
     throw new Refusal('gate_inactive');
   }
-  const unit = await findUnit(work, guard.community_id, input.unit_id);
+  const unit = await unitQuery(work, guard.community_id)
+    .select(IS_OCCUPIED.as('is_occupied'))
+    .where('id', '=', input.unit_id)
+    .executeTakeFirst();
   if (!unit) throw invalidField('unit_id', 'not_found');
   const walkUp = {
     ...input,
     id: newId(work.now),
     plate: input.plate ?? null,
-    tenancy: unit.tenancy,
+    tenancy: unit.is_occupied ? unit.tenancy : NOBODY,
     gate_id: guard.gate_id,
     guard_id: guard.id,
     entered_at: work.now,
@@ -108,6 +112,6 @@ export async function admitWalkUp(work: Work, guard: Guard, input: WalkUpInput):
   };
   await work.db.insertInto('walk_ups').values(walkUp).execute();
   await recordEvent(work, guard, 'walk_up', { walkUp });
-  work.announce({ event: 'lists:changed', unitId: unit.id, gateIds: [guard.gate_id] });
+  work.announce({ event: 'lists:changed', household: walkUp, gateIds: [guard.gate_id] });
   return walkUpVisit({ ...walkUp, unit_label: unit.label });
 }

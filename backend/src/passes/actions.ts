@@ -15,7 +15,7 @@ import {
 import type { Resident } from '../accounts/queries';
 import { findActiveGate, lockUnit } from '../communities/queries';
 import { newId, randomToken } from '../platform/ids';
-import type { Work } from '../platform/platform';
+import type { Household, Work } from '../platform/platform';
 import { found, invalidFields, Refusal } from '../platform/refusal';
 import { insertWithFreePin } from './pins';
 import {
@@ -32,9 +32,9 @@ const LINK_TOKEN_BYTES = 16;
 export function announcePass(
   work: Work,
   event: RealtimeEvent,
-  pass: { id: string; unit_id: string; gate_id: string },
+  pass: Household & { id: string; gate_id: string },
 ): void {
-  work.announce({ event, passId: pass.id, unitId: pass.unit_id, gateIds: [pass.gate_id] });
+  work.announce({ event, passId: pass.id, household: pass, gateIds: [pass.gate_id] });
 }
 
 export function nextStatus(pass: PassTiming, action: PassAction, now: number): PassStatus {
@@ -101,7 +101,7 @@ export async function editPass(
   await checkPlan(work, host, plan, pass.window_start);
   await updatePass(work, id, { ...body, ...plan, revision: pass.revision + 1 });
   const gateIds = [pass.gate_id, plan.gate_id];
-  work.announce({ event: 'lists:changed', passId: id, unitId: pass.unit_id, gateIds });
+  work.announce({ event: 'lists:changed', passId: id, household: pass, gateIds });
 }
 
 /** Any resident of the unit may do this, and the first answer wins. */
@@ -122,7 +122,7 @@ export async function settlePass(
 export async function withdrawPassesOf(work: Work, hostId: string): Promise<void> {
   const unused = await work.db
     .selectFrom('passes')
-    .select(['id', 'unit_id', 'gate_id', 'status', 'window_end'])
+    .select(['id', 'unit_id', 'tenancy', 'gate_id', 'status', 'window_end'])
     .where(IS_CURRENT)
     .where('host_id', '=', hostId)
     .modifyEnd(work.lock('passes'))
@@ -145,7 +145,7 @@ export async function expireLapsedPasses(work: Work): Promise<void> {
     .set({ status: 'expired' })
     .where('status', 'in', OPEN_STATUSES)
     .where('window_end', '<=', work.now - LATE_ALLOWANCE)
-    .returning(['id', 'unit_id', 'gate_id'])
+    .returning(['id', 'unit_id', 'tenancy', 'gate_id'])
     .execute();
   for (const pass of expired) announcePass(work, 'lists:changed', pass);
 }

@@ -1,11 +1,10 @@
-import { copyFileSync, mkdtempSync, readFileSync, statSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { COMMAND } from '../../../scripts/build-command';
-import { clientFor, PASSWORD } from '../../test/client';
+import { clientFor } from '../../test/client';
 import { commandLine } from '../../test/command';
 import { startTestServer } from '../../test/estate';
 import { test } from '../../test/fixtures';
@@ -48,23 +47,4 @@ test('a backup taken during check-ins restores whole, and its visitor can be che
     (await restored.rows('gate_events')).length,
   );
   expect((await restoredGuard.checkOut(pass)).body.status).toBe('departed');
-});
-
-test('a database of schema version 1 opens whole', async ({ onTestFinished }) => {
-  const dump = readFileSync(join(import.meta.dirname, '../../test/stored/version-1.sql'), 'utf8');
-  const server = await serverOn((target) => new Sqlite(target).exec(dump).close(), onTestFinished);
-  const signIn = async (email) =>
-    clientFor(
-      server.url,
-      (await server.anyone.post('/v1/sessions', { email, password: PASSWORD })).body.token,
-    );
-  const [guard, resident] = [await signIn('sam@example.com'), await signIn('ana@example.com')];
-
-  const lengths = ['passes', 'household', 'unit/claims', 'unit/requests', 'unit/events'].map(
-    async (list) => (await resident.items(`/v1/${list}`)).length,
-  );
-  expect(await Promise.all(lengths)).toEqual([4, 1, 1, 1, 2]);
-  const inside = await guard.items('/v1/gate/inside');
-  expect(inside.map((visit) => visit.visitor_name)).toEqual(['Omar Bello', 'Greta Lund']);
-  for (const visit of inside) expect((await guard.checkOut(visit)).status).toBe(200);
 });

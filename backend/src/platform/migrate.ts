@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import type { Database, Db } from './database';
 import { firstRelease } from './migrations/0001-first-release';
+import { households } from './migrations/0002-households';
 import { SetupError } from './settings';
 
 /** Append only. A database's version is the number of these that it has had. */
-const MIGRATIONS = [firstRelease];
+const MIGRATIONS = [firstRelease, households];
 
 async function storedVersion(db: Db, database: Database): Promise<number> {
   const found = await database.findTable('schema_version').execute(db);
@@ -31,9 +32,14 @@ export async function migrate(database: Database): Promise<void> {
     await database.lockSchema(db);
     const version = await storedVersion(db, database);
     await sql`create table if not exists schema_version (version integer primary key)`.execute(db);
+    async function run(statements: string): Promise<void> {
+      for (const statement of statements.replaceAll(/\bID\b/g, database.idType).split(';')) {
+        await sql.raw(statement).execute(db);
+      }
+    }
     for (const [index, migration] of MIGRATIONS.entries()) {
       if (index < version) continue;
-      await migration(db, database.idType);
+      await migration({ db, run });
       await sql`insert into schema_version values (${index + 1})`.execute(db);
     }
   });

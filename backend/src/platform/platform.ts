@@ -7,10 +7,15 @@ import type { Tables } from './tables';
 
 export type Clock = () => number;
 
-/** News for the phones of a unit and of gates, sent once the transaction has committed. */
+export interface Household {
+  unit_id: string | null;
+  tenancy: number | null;
+}
+
+/** News for the phones of a household and of gates, sent once the transaction has committed. */
 export interface Signal {
   event: RealtimeEvent;
-  unitId?: string;
+  household?: Household;
   gateIds?: string[];
   passId?: string;
 }
@@ -58,7 +63,12 @@ export class Platform {
         now: this.clock(),
         publicUrl: this.settings.publicUrl,
         lock: (table, mode = 'exclusive') => this.database.rowLock(table, mode),
-        announce: (signal) => signals.push(signal),
+        announce: ({ household, ...signal }) =>
+          signals.push({
+            ...signal,
+            // Callers give whole records, whose names must not be left in `waiting_signals`.
+            household: household && { unit_id: household.unit_id, tenancy: household.tenancy },
+          }),
       }).catch((error: unknown) => {
         if (error instanceof RecordedRefusal) return error;
         throw error;

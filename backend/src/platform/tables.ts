@@ -18,7 +18,7 @@ type Flag = 0 | 1;
 export type AccountRole = Role | 'administrator';
 export type AccountStatus = 'invited' | 'active' | 'closed' | 'deleted';
 
-/** A unit's `tenancy` rises when its last resident goes. Residents see only the current one. */
+/** A unit's `tenancy` numbers its households. A resident sees only the records of their own. */
 interface UnitRecord {
   id: string;
   unit_id: string;
@@ -49,6 +49,7 @@ export interface Tables {
     email: string;
     search_text: string;
     unit_id: string | null;
+    tenancy: number | null;
     gate_id: string | null;
     status: AccountStatus;
     password_hash: string | null;

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Work } from '../platform/platform';
+import type { Household, Work } from '../platform/platform';
 
 export interface PushPayload {
   event: 'pass:arrived';
@@ -18,13 +18,14 @@ export const loggingPush = (log: FastifyBaseLogger): PushService => ({
 export async function pushArrival(
   { db }: Work,
   push: PushService,
-  unitId: string,
+  { unit_id, tenancy }: Household,
   passId: string,
 ): Promise<void> {
   const residents = await db
     .selectFrom('accounts')
     .select('push_token')
-    .where('unit_id', '=', unitId)
+    .where('unit_id', '=', unit_id)
+    .where('tenancy', '=', tenancy)
     .execute();
   for (const { push_token } of residents) {
     if (push_token) await push.send(push_token, { event: 'pass:arrived', pass_id: passId });

@@ -3,7 +3,7 @@ import { SECOND } from '@estate-pass/contract';
 import { Server, type Socket } from 'socket.io';
 import { authenticate, liveSessions } from '../accounts/sessions';
 import { inBatches } from '../platform/batches';
-import type { Platform, Signal } from '../platform/platform';
+import type { Household, Platform, Signal } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import { pushArrival, type PushService } from './push';
 
@@ -18,8 +18,10 @@ export interface Realtime {
   close(): Promise<void>;
 }
 
-const roomOf = (account: { unit_id: string | null; gate_id: string | null }): string =>
-  account.gate_id ? `gate:${account.gate_id}` : `unit:${account.unit_id}`;
+const householdRoom = ({ unit_id, tenancy }: Household): string => `unit:${unit_id}:${tenancy}`;
+
+const roomOf = (account: Household & { gate_id: string | null }): string =>
+  account.gate_id ? `gate:${account.gate_id}` : householdRoom(account);
 
 const seatOf = (socket: Socket): Seat => socket.data as Seat;
 
@@ -28,7 +30,7 @@ async function dropStaleSockets(platform: Platform, sockets: Socket[]): Promise<
     const sessions = await platform.read((work) =>
       liveSessions(work)
         .clearSelect()
-        .select(['sessions.token_hash', 'accounts.unit_id', 'accounts.gate_id'])
+        .select(['sessions.token_hash', 'accounts.unit_id', 'accounts.tenancy', 'accounts.gate_id'])
         .where(
           'sessions.token_hash',
           'in',
@@ -85,12 +87,13 @@ export async function attachRealtime(
   });
   io.on('connection', (socket) => void socket.join(seatOf(socket).room));
 
-  platform.deliver = ({ event, unitId, gateIds = [], passId }) => {
-    const rooms = [...gateIds.map((id) => `gate:${id}`), ...(unitId ? [`unit:${unitId}`] : [])];
+  platform.deliver = ({ event, household, gateIds = [], passId }) => {
+    const rooms = gateIds.map((id) => `gate:${id}`);
+    if (household) rooms.push(householdRoom(household));
     // With no room, Socket.IO would send to everyone.
     if (rooms.length > 0) io.to(rooms).emit(event, { pass_id: passId });
-    if (event === 'pass:arrived' && unitId && passId) {
-      platform.read((work) => pushArrival(work, push, unitId, passId)).catch(report);
+    if (event === 'pass:arrived' && household && passId) {
+      platform.read((work) => pushArrival(work, push, household, passId)).catch(report);
     }
   };
 

@@ -1,6 +1,8 @@
 import type { Role } from '@estate-pass/contract';
+import { people, type Person } from '../accounts/directory';
+import { occupantsOf, type Occupant } from '../accounts/households';
 import { drawInvitation, newAccount } from '../accounts/invitations';
-import { actorQuery, IS_LIVE, type Actor } from '../accounts/queries';
+import { IS_LIVE, type Actor } from '../accounts/queries';
 import { audit, type Authority } from '../audit/actions';
 import { nameKey, newUnit } from '../communities/actions';
 import { gatesOf, unitsOf } from '../communities/queries';
@@ -14,11 +16,13 @@ const BATCH = 500;
 
 export type RosterInvitation = Omit<Entry, 'line'> & { code: string | null; link: string | null };
 
+export type Housemate = Occupant & { unit: string };
+
 export interface RosterPlan {
-  newPeople: (Entry & { unit_id?: string; gate_id?: string })[];
+  newPeople: (Entry & { unit_id?: string; tenancy?: number; gate_id?: string })[];
   newUnits: ReturnType<typeof newUnit>[];
   /** People with an account here already, a closed one included. An import never changes them. */
-  known: Actor[];
+  known: Person[];
 }
 
 async function emailsUsedElsewhere({ db }: Work, emails: string[]): Promise<Set<string>> {
@@ -41,11 +45,7 @@ export async function planImport(
   { communityId }: Authority,
   roster: Roster,
 ): Promise<RosterPlan> {
-  const members = await actorQuery(work.db)
-    .where('accounts.community_id', '=', communityId)
-    .where('accounts.role', '!=', 'administrator')
-    .orderBy('accounts.id')
-    .execute();
+  const members = await people(work, communityId).orderBy('accounts.id').execute();
   const memberOf = new Map(members.map((member) => [member.email, member]));
   const newcomers = roster.entries.filter(({ email }) => !memberOf.has(email));
   const taken = await emailsUsedElsewhere(
@@ -72,7 +72,7 @@ export async function planImport(
         plan.newUnits.push(created);
         units.set(created.label_key, (unit = created));
       }
-      plan.newPeople.push({ ...entry, unit: unit.label, unit_id: unit.id });
+      plan.newPeople.push({ ...entry, unit: unit.label, unit_id: unit.id, tenancy: unit.tenancy });
     } else {
       const gate = gates.get(nameKey(entry.gate ?? ''));
       if (gate) plan.newPeople.push({ ...entry, gate: gate.name, gate_id: gate.id });
@@ -84,7 +84,20 @@ export async function planImport(
 }
 
 export const notYetJoined = (plan: RosterPlan): Actor[] =>
-  plan.known.filter(({ status }) => status === 'invited');
+  plan.known.filter(({ standing }) => standing === 'invited');
+
+/** Those who are already in the units that the plan adds people to. */
+export async function housematesOf(
+  work: Work,
+  { newPeople, newUnits }: RosterPlan,
+): Promise<Housemate[]> {
+  const labels = new Map(
+    newPeople.flatMap(({ unit_id, unit }) => (unit_id && unit ? [[unit_id, unit]] : [])),
+  );
+  for (const { id } of newUnits) labels.delete(id);
+  const occupants = await occupantsOf(work, [...labels.keys()]);
+  return occupants.map((occupant) => ({ ...occupant, unit: labels.get(occupant.unit_id) ?? '' }));
+}
 
 export const invitationRow = (
   { name, email, role, unit, gate }: Omit<Entry, 'line'>,
@@ -105,7 +118,7 @@ export async function importRoster(
   by: Authority,
   roster: Roster,
   renew: boolean,
-): Promise<RosterInvitation[]> {
+): Promise<{ invitations: RosterInvitation[]; housemates: Housemate[] }> {
   const { db, now } = work;
   // Two imports into one community take turns, so the second sees what the first added.
   await db
@@ -115,6 +128,7 @@ export async function importRoster(
     .modifyEnd(work.lock('communities'))
     .execute();
   const plan = await planImport(work, by, roster);
+  const housemates = await housematesOf(work, plan);
   const added = plan.newPeople.map((entry) => ({
     entry,
     account: newAccount(now, by.communityId, entry),
@@ -153,7 +167,8 @@ export async function importRoster(
       .execute();
   }
   await audit(work, by, 'roster_imported', null);
-  return invited.map(({ entry, invitation }) => invitationRow(entry, invitation));
+  const invitations = invited.map(({ entry, invitation }) => invitationRow(entry, invitation));
+  return { invitations, housemates };
 }
 
 export function invitationsCsv(invitations: RosterInvitation[]): string {

@@ -37,7 +37,7 @@ export async function addMember(
     .insertInto('household_members')
     .values({ ...input, id, unit_id, tenancy, created_by: resident.id })
     .execute();
-  work.announce({ event: 'lists:changed', unitId: unit_id });
+  work.announce({ event: 'lists:changed', household: resident });
   return readMember(work, resident, id);
 }
 
@@ -53,7 +53,7 @@ export async function editMember(
     .set({ name, relation, plate })
     .where('id', '=', id)
     .execute();
-  work.announce({ event: 'lists:changed', unitId: resident.unit_id });
+  work.announce({ event: 'lists:changed', household: resident });
   return member;
 }
 
@@ -68,5 +68,5 @@ export async function removeMember(work: Work, resident: Resident, id: string): 
     )
     .where('subject_id', '=', id)
     .execute();
-  work.announce({ event: 'lists:changed', unitId: resident.unit_id });
+  work.announce({ event: 'lists:changed', household: resident });
 }

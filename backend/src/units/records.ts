@@ -9,23 +9,32 @@ import {
 } from '@estate-pass/contract';
 import { object } from 'yup';
 import { audit, type Authority } from '../audit/actions';
-import { findUnit } from '../communities/queries';
+import { findUnit, lockUnit } from '../communities/queries';
 import { newId } from '../platform/ids';
 import { iso } from '../platform/iso';
 import { mapList, newestFirst } from '../platform/paging';
 import type { Work } from '../platform/platform';
 import { found, invalidField, Refusal, valid } from '../platform/refusal';
-import { messagesOf, recordsQuery, type Reach, type ThreadKind } from './threads';
+import { messagesOf, recordsQuery, TABLE_OF, type Reach, type ThreadKind } from './threads';
 
 /** A claim or a tenant request: the two kinds of unit record that carry a thread. */
 export type UnitRecord<Kind extends ThreadKind> = { claim: Claim; request: TenantRequest }[Kind] & {
   id: string;
   unit_id: string;
   unit_label: string;
+  tenancy: number;
+  /** Its household has left, so no resident sees it. */
+  is_former: boolean;
 };
 
-const recordView = <Kind extends ThreadKind>(row: { updated_at: number }): UnitRecord<Kind> =>
-  ({ ...row, updated_at: iso(row.updated_at) }) as unknown as UnitRecord<Kind>;
+function recordView<Kind extends ThreadKind>(row: {
+  updated_at: number;
+  tenancy: number;
+  unit_tenancy: number;
+}): UnitRecord<Kind> {
+  const is_former = row.tenancy !== row.unit_tenancy;
+  return { ...row, is_former, updated_at: iso(row.updated_at) } as unknown as UnitRecord<Kind>;
+}
 
 export async function listRecords<Kind extends ThreadKind>(
   work: Work,
@@ -63,7 +72,7 @@ export async function answerRequest(
     .where('status', '=', 'pending')
     .executeTakeFirst();
   if (answered.numUpdatedRows === 0n) throw new Refusal('already_answered');
-  work.announce({ event: 'lists:changed', unitId: request.unit_id });
+  work.announce({ event: 'lists:changed', household: request });
 }
 
 const claimInput = object({ unit: fields.recordId(), title: fields.requiredText() });
@@ -80,8 +89,9 @@ async function newRecord(work: Work, by: Authority, kind: ThreadKind, unitId: st
   if (!unit) throw invalidField('unit', 'not_found');
   const id = newId(work.now);
   await audit(work, by, `${kind}_added`, id);
-  work.announce({ event: 'lists:changed', unitId });
-  return { id, unit_id: unit.id, tenancy: unit.tenancy, updated_at: work.now };
+  const household = { unit_id: unit.id, tenancy: unit.tenancy };
+  work.announce({ event: 'lists:changed', household });
+  return { ...household, id, updated_at: work.now };
 }
 
 export async function addClaim(work: Work, by: Authority, input: unknown): Promise<string> {
@@ -118,5 +128,23 @@ export async function setClaimStatus(
     .where('id', '=', id)
     .execute();
   await audit(work, by, 'claim_status_set', id);
-  work.announce({ event: 'lists:changed', unitId: claim.unit_id });
+  work.announce({ event: 'lists:changed', household: claim });
+}
+
+/** Shows a former household's record, thread and all, to the unit's current one. */
+export async function handOver(
+  work: Work,
+  by: Authority,
+  kind: ThreadKind,
+  id: string,
+): Promise<void> {
+  const { unit_id } = await readRecord(work, kind, by, id);
+  const { tenancy } = await lockUnit(work, unit_id);
+  await work.db
+    .updateTable(TABLE_OF[kind])
+    .set({ tenancy, updated_at: work.now })
+    .where('id', '=', id)
+    .execute();
+  await audit(work, by, 'record_handed_over', id);
+  work.announce({ event: 'lists:changed', household: { unit_id, tenancy } });
 }

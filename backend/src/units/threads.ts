@@ -1,11 +1,12 @@
 import type { Message } from '@estate-pass/contract';
 import { newId } from '../platform/ids';
 import { iso } from '../platform/iso';
-import type { Work } from '../platform/platform';
+import type { Household, Work } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
 
 export type ThreadKind = 'claim' | 'request';
 
-const TABLE_OF = { claim: 'unit_claims', request: 'tenant_requests' } as const;
+export const TABLE_OF = { claim: 'unit_claims', request: 'tenant_requests' } as const;
 
 /** A resident reaches the present tenancy of one unit; an administrator, the whole community. */
 export type Reach = { unit_id: string; tenancy: number } | { communityId: string };
@@ -30,10 +31,11 @@ export async function messagesOf({ db }: Work, parentId: string): Promise<Messag
 export async function postMessage(
   work: Work,
   kind: ThreadKind,
-  parent: { id: string; unit_id: string },
+  parent: Household & { id: string; is_former: boolean },
   authorId: string,
   body: string,
 ): Promise<void> {
+  if (parent.is_former) throw new Refusal('former_household');
   const { db, now } = work;
   await db
     .insertInto('thread_messages')
@@ -51,7 +53,7 @@ export async function postMessage(
     .set({ updated_at: now })
     .where('id', '=', parent.id)
     .execute();
-  work.announce({ event: 'lists:changed', unitId: parent.unit_id });
+  work.announce({ event: 'lists:changed', household: parent });
 }
 
 export function recordsQuery({ db }: Work, kind: ThreadKind, reach: Reach) {
@@ -60,7 +62,7 @@ export function recordsQuery({ db }: Work, kind: ThreadKind, reach: Reach) {
     .selectFrom(`${TABLE_OF[kind] as 'unit_claims'} as record`)
     .innerJoin('units', 'units.id', 'record.unit_id')
     .selectAll('record')
-    .select('units.label as unit_label');
+    .select(['units.label as unit_label', 'units.tenancy as unit_tenancy']);
   return 'communityId' in reach
     ? records.where('units.community_id', '=', reach.communityId)
     : records

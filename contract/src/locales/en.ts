@@ -330,6 +330,7 @@ export const en = {
     importNow: 'Import',
     imported_one: '{{count}} invitation is ready.',
     imported_other: '{{count}} invitations are ready.',
+    shut_out: 'Needs a new code',
   },
   roster: {
     refused: 'Nothing was imported. Correct the file and try again.',
@@ -372,6 +373,7 @@ export const en = {
     repeated: 'This appears more than once.',
     not_a_role: 'Write resident or guard.',
     not_a_date: 'Enter a date as YYYY-MM-DD.',
+    not_in_unit: 'This person is not in that unit.',
   },
   error: {
     no_connection: 'No connection — action not saved',
@@ -410,6 +412,32 @@ export const en = {
     rate_limited: 'More than {{limit}} requests in a minute. Wait a moment.',
     internal: 'The server ran into a fault. Try again.',
     unavailable: 'The server cannot reach its database. Try again shortly.',
+    former_household: 'Not sent: this belongs to a former household.',
+    household_changed: 'The people in this unit have changed. Check the list and answer again.',
+    not_erasable: 'Only a closed resident’s data can be erased.',
+  },
+  move: {
+    inviteTo: 'Invite to unit {{label}}',
+    others: 'Also in this unit',
+    question: 'Is this household moving out?',
+    no: 'No. These people stay and share the unit’s records.',
+    yes: 'Yes. Close their accounts now and hide the unit’s records.',
+    whoStays: 'If yes, who stays?',
+    whoStaysNote:
+      'They keep their account, and only the passes and household entries that they made.',
+    shutOutNote:
+      'This person was invited before the unit’s last household left, so their code does not work. Reissue it only if they live there now: they will see the current household’s records.',
+    rosterNote:
+      'These people are already in units that this file adds to, and newcomers join their household. If they are moving out, close their accounts first.',
+    former: 'Former household',
+    formerNote: 'This belongs to a former household. No resident can see it.',
+    unsent: 'Not sent',
+    handOver: 'Hand to the current household',
+    handOverNote: 'The unit’s residents will see everything on this page, the replies included.',
+    erase: 'Erase personal data',
+    eraseNote:
+      'Removes their name, email, household entries and visitors’ details, as deleting their own account would. It cannot be undone.',
+    eraseConfirm: 'Yes, erase the data of {{name}}',
   },
 };
 

@@ -335,6 +335,7 @@ export const es: Translation = {
     importNow: 'Importar',
     imported_one: '{{count}} invitación lista.',
     imported_other: '{{count}} invitaciones listas.',
+    shut_out: 'Necesita un código nuevo',
   },
   roster: {
     refused: 'No se importó nada. Corrija el archivo y vuelva a intentarlo.',
@@ -377,6 +378,7 @@ export const es: Translation = {
     repeated: 'Aparece más de una vez.',
     not_a_role: 'Escriba residente o guardia.',
     not_a_date: 'Escriba una fecha como AAAA-MM-DD.',
+    not_in_unit: 'Esta persona no está en esa unidad.',
   },
   error: {
     no_connection: 'Sin conexión — acción no guardada',
@@ -415,5 +417,32 @@ export const es: Translation = {
     rate_limited: 'Más de {{limit}} solicitudes en un minuto. Espere un momento.',
     internal: 'El servidor tuvo un fallo. Vuelva a intentarlo.',
     unavailable: 'El servidor no puede acceder a su base de datos. Reintente en breve.',
+    former_household: 'No se envió: esto pertenece a un hogar anterior.',
+    household_changed:
+      'Las personas de esta unidad han cambiado. Revise la lista y responda de nuevo.',
+    not_erasable: 'Solo se pueden borrar los datos de un residente con la cuenta cerrada.',
+  },
+  move: {
+    inviteTo: 'Invitar a la unidad {{label}}',
+    others: 'También en esta unidad',
+    question: '¿Se muda este hogar?',
+    no: 'No. Estas personas se quedan y comparten los registros de la unidad.',
+    yes: 'Sí. Cerrar sus cuentas ahora y ocultar los registros de la unidad.',
+    whoStays: 'En ese caso, ¿quién se queda?',
+    whoStaysNote: 'Conservan su cuenta y solo los pases y miembros del hogar que crearon.',
+    shutOutNote:
+      'Se invitó a esta persona antes de que se fuera el hogar anterior, por lo que su código no funciona. Renuévelo solo si vive allí ahora: verá los registros del hogar actual.',
+    rosterNote:
+      'Estas personas ya están en unidades a las que este archivo añade gente, y los nuevos se unirán a su hogar. Si se mudan, cierre antes sus cuentas.',
+    former: 'Hogar anterior',
+    formerNote: 'Esto pertenece a un hogar anterior. Ningún residente puede verlo.',
+    unsent: 'No enviado',
+    handOver: 'Pasar al hogar actual',
+    handOverNote:
+      'Los residentes de la unidad verán todo lo de esta página, incluidas las respuestas.',
+    erase: 'Borrar datos personales',
+    eraseNote:
+      'Borra su nombre, su correo, los miembros del hogar que añadió y los datos de sus visitantes, como si eliminara su cuenta. No se puede deshacer.',
+    eraseConfirm: 'Sí, borrar los datos de {{name}}',
   },
 };

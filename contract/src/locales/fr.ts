@@ -337,6 +337,7 @@ export const fr: Translation = {
     importNow: 'Importer',
     imported_one: '{{count}} invitation est prête.',
     imported_other: '{{count}} invitations sont prêtes.',
+    shut_out: 'Nouveau code nécessaire',
   },
   roster: {
     refused: 'Rien n’a été importé. Corrigez le fichier et réessayez.',
@@ -379,6 +380,7 @@ export const fr: Translation = {
     repeated: 'Cela apparaît plusieurs fois.',
     not_a_role: 'Écrivez résident ou gardien.',
     not_a_date: 'Saisissez une date au format AAAA-MM-JJ.',
+    not_in_unit: 'Cette personne n’est pas dans ce logement.',
   },
   error: {
     no_connection: 'Pas de connexion — action non enregistrée',
@@ -417,5 +419,32 @@ export const fr: Translation = {
     rate_limited: 'Plus de {{limit}} requêtes en une minute. Patientez un instant.',
     internal: 'Le serveur a rencontré une erreur. Réessayez.',
     unavailable: 'Le serveur n’accède pas à sa base de données. Réessayez bientôt.',
+    former_household: 'Non envoyé : ceci appartient à un ancien foyer.',
+    household_changed:
+      'Les occupants de ce logement ont changé. Vérifiez la liste et répondez à nouveau.',
+    not_erasable: 'Seules les données d’un résident au compte fermé peuvent être effacées.',
+  },
+  move: {
+    inviteTo: 'Inviter au logement {{label}}',
+    others: 'Aussi dans ce logement',
+    question: 'Ce foyer déménage-t-il ?',
+    no: 'Non. Ces personnes restent et partagent les données du logement.',
+    yes: 'Oui. Fermer leurs comptes maintenant et masquer les données du logement.',
+    whoStays: 'Si oui, qui reste ?',
+    whoStaysNote:
+      'Ces personnes gardent leur compte, et seulement les pass et les membres du foyer qu’elles ont créés.',
+    shutOutNote:
+      'Cette personne a été invitée avant le départ du foyer précédent, son code ne fonctionne donc pas. Renouvelez-le seulement si elle y habite : elle verra les données du foyer actuel.',
+    rosterNote:
+      'Ces personnes occupent déjà des logements que ce fichier complète, et les nouveaux rejoindront leur foyer. Si elles déménagent, fermez d’abord leurs comptes.',
+    former: 'Ancien foyer',
+    formerNote: 'Ceci appartient à un ancien foyer. Aucun résident ne peut le voir.',
+    unsent: 'Non envoyé',
+    handOver: 'Transmettre au foyer actuel',
+    handOverNote: 'Les résidents du logement verront toute cette page, réponses comprises.',
+    erase: 'Effacer les données personnelles',
+    eraseNote:
+      'Efface son nom, son e-mail, les membres du foyer ajoutés et les données de ses visiteurs, comme si la personne supprimait son compte. C’est irréversible.',
+    eraseConfirm: 'Oui, effacer les données de {{name}}',
   },
 };

@@ -332,6 +332,7 @@ export const pt: Translation = {
     importNow: 'Importar',
     imported_one: '{{count}} convite pronto.',
     imported_other: '{{count}} convites prontos.',
+    shut_out: 'Precisa de um novo código',
   },
   roster: {
     refused: 'Nada foi importado. Corrija o arquivo e tente de novo.',
@@ -374,6 +375,7 @@ export const pt: Translation = {
     repeated: 'Aparece mais de uma vez.',
     not_a_role: 'Escreva morador ou porteiro.',
     not_a_date: 'Digite uma data como AAAA-MM-DD.',
+    not_in_unit: 'Esta pessoa não está nessa unidade.',
   },
   error: {
     no_connection: 'Sem conexão — ação não salva',
@@ -412,5 +414,31 @@ export const pt: Translation = {
     rate_limited: 'Mais de {{limit}} solicitações em um minuto. Aguarde um momento.',
     internal: 'O servidor teve uma falha. Tente de novo.',
     unavailable: 'O servidor não consegue acessar o banco de dados. Tente em instantes.',
+    former_household: 'Não enviado: isto pertence a uma família anterior.',
+    household_changed: 'As pessoas desta unidade mudaram. Confira a lista e responda de novo.',
+    not_erasable: 'Só é possível apagar os dados de um morador com a conta encerrada.',
+  },
+  move: {
+    inviteTo: 'Convidar para a unidade {{label}}',
+    others: 'Também nesta unidade',
+    question: 'Esta família está de mudança?',
+    no: 'Não. Estas pessoas ficam e compartilham os registros da unidade.',
+    yes: 'Sim. Encerrar as contas agora e ocultar os registros da unidade.',
+    whoStays: 'Nesse caso, quem fica?',
+    whoStaysNote:
+      'Essas pessoas mantêm a conta e apenas os passes e membros da família que criaram.',
+    shutOutNote:
+      'Esta pessoa foi convidada antes da saída da família anterior, por isso o código não funciona. Reemita só se ela mora lá agora: ela verá os registros da família atual.',
+    rosterNote:
+      'Estas pessoas já estão em unidades que recebem gente deste arquivo, e os novos entram na família delas. Se estão de mudança, encerre as contas antes.',
+    former: 'Família anterior',
+    formerNote: 'Isto pertence a uma família anterior. Nenhum morador pode ver.',
+    unsent: 'Não enviado',
+    handOver: 'Passar para a família atual',
+    handOverNote: 'Os moradores da unidade verão tudo nesta página, inclusive as respostas.',
+    erase: 'Apagar dados pessoais',
+    eraseNote:
+      'Apaga o nome, o e-mail, os membros da família que adicionou e os dados dos visitantes, como se a pessoa excluísse a conta. Não pode ser desfeito.',
+    eraseConfirm: 'Sim, apagar os dados de {{name}}',
   },
 };

@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
-import type { Db } from '../database';
+import type { Migration } from './migration';
 
-// ID stands for the dialect's type for a UUID. Times are milliseconds since 1970.
+// Times are milliseconds since 1970.
 const STATEMENTS = `
 create table communities (
   id ID primary key,
@@ -211,8 +210,4 @@ create table waiting_signals (
   signal text not null
 )`;
 
-export async function firstRelease(db: Db, idType: string): Promise<void> {
-  for (const statement of STATEMENTS.replaceAll(/\bID\b/g, idType).split(';')) {
-    await sql.raw(statement).execute(db);
-  }
-}
+export const firstRelease: Migration = ({ run }) => run(STATEMENTS);

@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+import { inBatches } from '../platform/batches';
+import type { Work } from '../platform/platform';
+import type { AccountStatus } from '../platform/tables';
+import { IS_LIVE } from './queries';
+
+/** The tenancy of what belongs to no household, and so is shown to no resident. */
+export const NOBODY = 0;
+
+/** For a query on `units`: its current household has a member, joined or invited. */
+export const IS_OCCUPIED = sql<boolean>`exists (
+  select 1 from accounts as member
+  where member.unit_id = units.id and member.tenancy = units.tenancy
+    and member.status in ('invited', 'active'))`;
+
+/**
+ * For a query on `accounts` and `units`. Someone who had not joined when a household ended may be
+ * its last member or the next one's first. Their code works only while nobody else has the unit.
+ */
+export const IS_SHUT_OUT = sql<boolean>`(accounts.tenancy is not null
+  and accounts.tenancy != units.tenancy and ${IS_OCCUPIED})`;
+
+export const STANDING = sql<AccountStatus | 'shut_out'>`
+  case when ${IS_LIVE} and ${IS_SHUT_OUT} then 'shut_out' else accounts.status end`;
+
+export interface Occupant {
+  id: string;
+  unit_id: string;
+  name: string;
+  email: string;
+  standing: 'active' | 'invited' | 'shut_out';
+}
+
+/** Everyone who lives in these units or holds an invitation to one. */
+export async function occupantsOf({ db }: Work, unitIds: string[]): Promise<Occupant[]> {
+  const occupants: Occupant[] = [];
+  for (const batch of inBatches(unitIds, 500)) {
+    const rows = await db
+      .selectFrom('accounts')
+      .innerJoin('units', 'units.id', 'accounts.unit_id')
+      .select(['accounts.id', 'units.id as unit_id', 'display_name as name', 'email'])
+      .select(STANDING.$castTo<Occupant['standing']>().as('standing'))
+      .where('accounts.unit_id', 'in', batch)
+      .where(IS_LIVE)
+      .orderBy('accounts.id')
+      .execute();
+    occupants.push(...rows);
+  }
+  return occupants;
+}
+
+export async function othersInUnit(
+  work: Work,
+  { id, unit_id }: { id?: string; unit_id: string | null },
+): Promise<Occupant[]> {
+  const occupants = await occupantsOf(work, unit_id ? [unit_id] : []);
+  return occupants.filter((occupant) => occupant.id !== id);
+}
+
+/** Hides all that the unit holds. The caller holds the unit's row, here and in `moveIn`. */
+export async function endHousehold({ db }: Work, unitId: string): Promise<void> {
+  await db
+    .updateTable('units')
+    .set((unit) => ({ tenancy: unit('tenancy', '+', 1) }))
+    .where('id', '=', unitId)
+    .execute();
+}
+
+/** Puts a resident in the unit's current household, with what they made and nothing else. */
+export async function moveIn({ db }: Work, unitId: string, accountId: string): Promise<void> {
+  const tenancy = db.selectFrom('units').select('tenancy').where('id', '=', unitId);
+  const moved = await db
+    .updateTable('accounts')
+    .set({ tenancy })
+    .where('id', '=', accountId)
+    .where('tenancy', '!=', tenancy)
+    .executeTakeFirst();
+  if (moved.numUpdatedRows === 0n) return;
+
+  await db.updateTable('passes').set({ tenancy }).where('host_id', '=', accountId).execute();
+  await db
+    .updateTable('gate_events')
+    .set({ tenancy })
+    .where('unit_id', '=', unitId)
+    .where('pass_id', 'in', db.selectFrom('passes').select('id').where('host_id', '=', accountId))
+    .execute();
+  await db
+    .updateTable('household_members')
+    .set({ tenancy })
+    .where('unit_id', '=', unitId)
+    .where('created_by', '=', accountId)
+    .execute();
+}
