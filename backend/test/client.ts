@@ -42,6 +42,10 @@ export function clientFor(baseUrl, token = undefined) {
     checkIn: ({ pin, revision }, extra, options) =>
       post('/v1/gate/check-ins', { pin, revision, ...extra }, options),
     checkOut: ({ id }, options) => post('/v1/gate/check-outs', { visit_id: id }, options),
+    exit: (body, options) => post('/v1/gate/check-outs', body, options),
+    undo: ({ event_id }, options) => post('/v1/gate/corrections', { event_id }, options),
+    turnAway: ({ pin }, reason = 'No ID', options = undefined) =>
+      post('/v1/gate/refusals', { pin, reason }, options),
     answer: ({ id }, action) => post(`/v1/passes/${id}/${action}`),
     arrive: ({ link }) => post(`${new URL(link).pathname}/arrive`),
 

@@ -12,6 +12,8 @@ export const test = base.extend({
   estate: async ({ server }, provide) => provide(await addEstate(server)),
   resident: async ({ estate }, provide) => provide(estate.resident),
   guard: async ({ estate }, provide) => provide(estate.guard),
+  southGuard: async ({ estate }, provide) =>
+    provide(await estate.addGuard({ name: 'Lena Park', gate: estate.south })),
   admin: async ({ server, estate }, provide) => provide(await addConsoleUser(server, estate)),
 });
 

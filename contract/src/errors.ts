@@ -1,5 +1,5 @@
 import type { FieldProblem } from './input';
-import type { GatePass } from './schemas/passes';
+import type { ShownPass } from './schemas/gate';
 
 export const ERROR_STATUS = {
   invalid_input: 400,
@@ -23,6 +23,8 @@ export const ERROR_STATUS = {
   too_late: 409,
   pass_changed: 409,
   not_inside: 409,
+  too_late_to_undo: 409,
+  not_undoable: 409,
   not_editable: 409,
   not_arrived: 409,
   already_approved: 409,
@@ -47,7 +49,7 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 export interface ErrorDetails {
   fields?: FieldProblem[];
   /** Only for a pass of the guard's own gate. */
-  pass?: GatePass;
+  pass?: ShownPass;
   tries_left?: number;
   retry_at?: string;
   limit?: number;

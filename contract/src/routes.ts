@@ -1,5 +1,6 @@
 import type { AnyObjectSchema, InferType } from 'yup';
 import * as accounts from './schemas/accounts';
+import { gateEvent } from './schemas/events';
 import { done, labelled, listOf, named, pageQuery } from './schemas/fields';
 import * as gate from './schemas/gate';
 import * as passes from './schemas/passes';
@@ -18,6 +19,8 @@ export interface Route {
   reply: AnyObjectSchema;
   /** What an Idempotency-Key replays. A look-up is always decided afresh, unless its PIN was wrong. */
   replays?: 'result' | 'wrong_pin';
+  /** The reply's field that names whose details it holds, if not `id`. A deletion goes by it. */
+  subject?: 'pass_id';
 }
 
 // prettier-ignore
@@ -83,14 +86,14 @@ export const routes = {
     summary: 'Accept a tenant request' },
   declineRequest: { method: 'POST', path: '/v1/unit/requests/:id/decline', role: 'resident', body: units.answerInput, reply: units.requestDetail, replays: 'result',
     summary: 'Decline a tenant request' },
-  listUnitEvents: { method: 'GET', path: '/v1/unit/events', role: 'resident', query: pageQuery, reply: listOf(gate.gateEvent),
+  listUnitEvents: { method: 'GET', path: '/v1/unit/events', role: 'resident', query: pageQuery, reply: listOf(gateEvent),
     summary: "The unit's gate history, newest first" },
 
   listExpected: { method: 'GET', path: '/v1/gate/expected', role: 'guard', reply: listOf(passes.gatePass),
     summary: "Today's passes at the guard's gate" },
-  listInside: { method: 'GET', path: '/v1/gate/inside', role: 'guard', reply: listOf(gate.visit),
-    summary: 'Parties that entered here and have not left' },
-  listLog: { method: 'GET', path: '/v1/gate/log', role: 'guard', query: pageQuery, reply: listOf(gate.gateEvent),
+  listInside: { method: 'GET', path: '/v1/gate/inside', role: 'guard', reply: gate.insideList,
+    summary: "This gate's parties, other gates' walk-ups, and a count of the rest" },
+  listLog: { method: 'GET', path: '/v1/gate/log', role: 'guard', query: pageQuery, reply: listOf(gateEvent),
     summary: "The gate's log, newest first" },
   listUnits: { method: 'GET', path: '/v1/gate/units', role: 'guard', reply: listOf(labelled),
     summary: 'Units that a walk-up can visit' },
@@ -98,11 +101,17 @@ export const routes = {
     summary: 'Decide what a PIN allows' },
   checkIn: { method: 'POST', path: '/v1/gate/check-ins', role: 'guard', body: gate.checkInInput, reply: gate.visit, replays: 'result',
     summary: 'Decide again and record the entry' },
-  checkOut: { method: 'POST', path: '/v1/gate/check-outs', role: 'guard', body: gate.checkOutInput, reply: gate.visit, replays: 'result',
-    summary: 'Record a departure' },
+  checkOut: { method: 'POST', path: '/v1/gate/check-outs', role: 'guard', body: gate.checkOutInput, reply: gate.departure, replays: 'result',
+    summary: 'Record a departure, by visit_id or, at any gate, by PIN' },
+  closeOverdue: { method: 'POST', path: '/v1/gate/overdue-check-outs', role: 'guard', reply: gate.closedVisits, replays: 'result',
+    summary: "Close as unseen this gate's parties that are more than a day overdue" },
+  undoEvent: { method: 'POST', path: '/v1/gate/corrections', role: 'guard', body: gate.correctionInput, reply: gateEvent, replays: 'result', subject: 'pass_id',
+    summary: "Undo a party's latest check-in, check-out or walk-up" },
+  turnAway: { method: 'POST', path: '/v1/gate/refusals', role: 'guard', body: gate.refusalInput, reply: gateEvent, replays: 'result', subject: 'pass_id',
+    summary: 'Record that a visitor was turned away, and leave the pass as it is' },
   logWalkUp: { method: 'POST', path: '/v1/gate/walk-ups', role: 'guard', body: gate.walkUpInput, reply: gate.visit, replays: 'result',
     summary: 'Admit a visitor who has no pass' },
-  addNote: { method: 'POST', path: '/v1/gate/notes', role: 'guard', body: gate.noteInput, reply: gate.gateEvent, replays: 'result',
+  addNote: { method: 'POST', path: '/v1/gate/notes', role: 'guard', body: gate.noteInput, reply: gateEvent, replays: 'result',
     summary: 'Add a note to the log' },
 } as const satisfies Record<string, Route>;
 

@@ -14,6 +14,7 @@ test('a deletion leaves no marker in any table, and the visitor inside can still
   server,
   estate,
   guard,
+  admin,
   resident: housemate,
 }) => {
   const person = { name: 'MARKER Host', email: 'marker@example.com' };
@@ -31,7 +32,10 @@ test('a deletion leaves no marker in any table, and the visitor inside can still
   const [inside, cancelled, unused] = await Promise.all(
     [1, 2, 3].map(() => estate.newPass({ host, ...marks })),
   );
+  await guard.turnAway(inside, 'MARKER Guest was rude');
+  await guard.undo((await guard.checkIn(inside)).body);
   await guard.checkIn(inside);
+  await guard.undo((await guard.checkOut(inside)).body);
   await housemate.answer(cancelled, 'cancel');
   for (const action of ['patch', 'delete']) {
     const member = (
@@ -59,10 +63,9 @@ test('a deletion leaves no marker in any table, and the visitor inside can still
     pass: { host_name: null },
   });
   expect((await guard.checkOut(inside)).status).toBe(200);
-  expect(await guard.items('/v1/gate/log')).toMatchObject([
-    { former_resident: true },
-    { former_resident: true },
-  ]);
+  await guard.turnAway(unused);
+  expect(await guard.items('/v1/gate/log')).toMatchObject(Array(8).fill({ former_resident: true }));
+  expect((await admin.get('log?q=marker')).text).toContain('Nothing matches that search.');
   expect((await housemate.get(thread)).body.messages).toMatchObject([
     { author_name: null },
     { author_name: 'Ana Reis' },

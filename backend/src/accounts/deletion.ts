@@ -59,6 +59,12 @@ async function erase(work: Work, communityId: string, person: Residence): Promis
     })
     .where('host_id', '=', person.id)
     .execute();
+  // A guard's reason for turning someone away may name them too.
+  await db
+    .updateTable('visits')
+    .set({ visitor_name: null, plate: null, reason: null, search_text: '' })
+    .where('pass_id', 'in', hostedBy(work, person).select('id'))
+    .execute();
   await eraseStoredReplies(work, communityId, person);
   await db
     .deleteFrom('household_members')

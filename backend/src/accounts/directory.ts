@@ -1,9 +1,8 @@
-import { searchForm, type List } from '@estate-pass/contract';
-import { sql } from 'kysely';
-import { nameKey } from '../communities/actions';
+import { searchWords, type List } from '@estate-pass/contract';
 import { newestFirst } from '../platform/paging';
 import type { Work } from '../platform/platform';
 import { found } from '../platform/refusal';
+import { holdsWord } from '../platform/text-search';
 import { STANDING } from './households';
 import { actorQuery, type Actor } from './queries';
 
@@ -18,8 +17,7 @@ export function people({ db }: Work, communityId: string) {
     .where('accounts.status', '!=', 'deleted');
 }
 
-const holds = (column: string, text: string) =>
-  sql<boolean>`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+const SEARCHED = ['accounts.search_text', 'units.search_text', 'gates.search_text'];
 
 export function searchPeople(
   work: Work,
@@ -27,14 +25,8 @@ export function searchPeople(
   query: string,
   cursor?: string,
 ): Promise<List<Person>> {
-  const matching = people(work, communityId).$if(query !== '', (all) =>
-    all.where(({ or }) =>
-      or([
-        holds('accounts.search_text', searchForm(query)),
-        holds('units.label_key', nameKey(query)),
-        holds('gates.name_key', nameKey(query)),
-      ]),
-    ),
+  const matching = people(work, communityId).where(({ and, or }) =>
+    and(searchWords(query).map((word) => or(SEARCHED.map((index) => holdsWord(index, word))))),
   );
   return newestFirst(matching, 'accounts.id', cursor);
 }

@@ -78,11 +78,13 @@ export async function moveIn({ db }: Work, unitId: string, accountId: string): P
   if (moved.numUpdatedRows === 0n) return;
 
   await db.updateTable('passes').set({ tenancy }).where('host_id', '=', accountId).execute();
+  const passes = db.selectFrom('passes').select('id').where('host_id', '=', accountId);
+  await db.updateTable('visits').set({ tenancy }).where('pass_id', 'in', passes).execute();
   await db
     .updateTable('gate_events')
     .set({ tenancy })
-    .where('unit_id', '=', unitId)
-    .where('pass_id', 'in', db.selectFrom('passes').select('id').where('host_id', '=', accountId))
+    .where('visit_id', 'in', db.selectFrom('visits').select('id').where('pass_id', 'in', passes))
+    .where('tenancy', 'is not', null)
     .execute();
   await db
     .updateTable('household_members')

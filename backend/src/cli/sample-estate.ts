@@ -7,7 +7,7 @@ import type { Actor, Guard, Resident } from '../accounts/queries';
 import type { Authority } from '../audit/actions';
 import { addCommunity, addGate, addUnit } from '../communities/actions';
 import { checkIn } from '../gate/check-in';
-import { admitWalkUp } from '../gate/visits';
+import { admitWalkUp } from '../gate/walk-up';
 import { createPass, settlePass } from '../passes/actions';
 import { arrive } from '../passes/arrival';
 import { findUnitPass } from '../passes/queries';

@@ -1,4 +1,4 @@
-import { because, fields, LANGUAGES } from '@estate-pass/contract';
+import { because, fields, LANGUAGES, searchForm } from '@estate-pass/contract';
 import { object } from 'yup';
 import { audit, type Authority } from '../audit/actions';
 import { newId } from '../platform/ids';
@@ -8,6 +8,18 @@ import { invalidField, valid } from '../platform/refusal';
 /** Gate names and unit labels are told apart by this: "b-12" and "B-12" are one unit. */
 export const nameKey = (name: string): string =>
   name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
+
+export const gateNamed = (name: string) => ({
+  name,
+  name_key: nameKey(name),
+  search_text: searchForm(name),
+});
+
+export const unitLabelled = (label: string) => ({
+  label,
+  label_key: nameKey(label),
+  search_text: searchForm(label),
+});
 
 function canonicalZone(zone: string): string | undefined {
   try {
@@ -47,7 +59,7 @@ export async function addGate(work: Work, by: Authority, input: unknown): Promis
   const { name } = valid(gateInput, input);
   const gate = await work.db
     .insertInto('gates')
-    .values({ id: newId(work.now), community_id: by.communityId, name, name_key: nameKey(name) })
+    .values({ id: newId(work.now), community_id: by.communityId, ...gateNamed(name) })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -59,8 +71,7 @@ export async function addGate(work: Work, by: Authority, input: unknown): Promis
 export const newUnit = (now: number, communityId: string, label: string) => ({
   id: newId(now),
   community_id: communityId,
-  label,
-  label_key: nameKey(label),
+  ...unitLabelled(label),
   tenancy: 1,
 });
 

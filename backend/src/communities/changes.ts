@@ -1,9 +1,9 @@
 import { LATE_ALLOWANCE, OPEN_STATUSES } from '@estate-pass/contract';
+import { sql } from 'kysely';
 import { audit, type Authority } from '../audit/actions';
-import { passesAt, visitsInside } from '../gate/visits';
 import type { Work } from '../platform/platform';
 import { found, invalidField, Refusal, valid } from '../platform/refusal';
-import { gateInput, nameKey, unitInput } from './actions';
+import { gateInput, gateNamed, nameKey, unitInput, unitLabelled } from './actions';
 import { findUnit, gatesOf, unitQuery } from './queries';
 
 async function holdGate(work: Work, by: Authority, id: string): Promise<void> {
@@ -30,11 +30,7 @@ export async function renameGate(
   const gates = await gatesOf(work, by.communityId);
   if (gates.some((gate) => gate.id !== id && gate.name_key === nameKey(name)))
     throw invalidField('name', 'taken');
-  await work.db
-    .updateTable('gates')
-    .set({ name, name_key: nameKey(name) })
-    .where('id', '=', id)
-    .execute();
+  await work.db.updateTable('gates').set(gateNamed(name)).where('id', '=', id).execute();
   await audit(work, by, 'gate_renamed', id);
 }
 
@@ -48,22 +44,25 @@ export async function renameUnit(
   const { label } = valid(unitInput, input);
   const namesake = await findUnitByLabel(work, by.communityId, label);
   if (namesake && namesake.id !== id) throw invalidField('label', 'taken');
-  await work.db
-    .updateTable('units')
-    .set({ label, label_key: nameKey(label) })
-    .where('id', '=', id)
-    .execute();
+  await work.db.updateTable('units').set(unitLabelled(label)).where('id', '=', id).execute();
   await audit(work, by, 'unit_renamed', id);
 }
 
-/** Check-out works only at the entry gate, so closing one in use would strand its visitors. */
-async function isInUse(work: Work, gateId: string): Promise<boolean> {
-  const open = await passesAt(work, gateId)
-    .where('passes.status', 'in', OPEN_STATUSES)
-    .where('passes.window_end', '>', work.now - LATE_ALLOWANCE)
-    .limit(1)
-    .execute();
-  return open.length > 0 || (await visitsInside(work, gateId)).length > 0;
+/** Closing a gate in use would leave its passes, and its list of who is inside, with no guard. */
+async function isInUse({ db, now }: Work, by: Authority, gateId: string): Promise<boolean> {
+  const open = db
+    .selectFrom('passes')
+    .select('id')
+    .where('gate_id', '=', gateId)
+    .where('status', 'in', OPEN_STATUSES)
+    .where('window_end', '>', now - LATE_ALLOWANCE);
+  const inside = db
+    .selectFrom('visits')
+    .select('id')
+    .where('community_id', '=', by.communityId)
+    .where('gate_id', '=', gateId)
+    .where('status', '=', sql.lit('inside'));
+  return (await open.unionAll(inside).limit(1).execute()).length > 0;
 }
 
 export async function setGateActive(
@@ -73,7 +72,7 @@ export async function setGateActive(
   active: boolean,
 ): Promise<void> {
   await holdGate(work, by, id);
-  if (!active && (await isInUse(work, id))) throw new Refusal('gate_in_use');
+  if (!active && (await isInUse(work, by, id))) throw new Refusal('gate_in_use');
   await work.db
     .updateTable('gates')
     .set({ active: active ? 1 : 0 })

@@ -16,7 +16,7 @@ export async function gatesOf({ db }: Work, communityId: string) {
 export async function unitsOf({ db }: Work, communityId: string) {
   const units = db
     .selectFrom('units')
-    .select(['id', 'label', 'label_key', 'tenancy'])
+    .select(['id', 'label', 'label_key', 'search_text', 'tenancy'])
     .where('community_id', '=', communityId);
   return sortedBy(await units.execute(), (unit) => unit.label);
 }

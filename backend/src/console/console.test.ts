@@ -8,7 +8,17 @@ import { everyStoredValue, test } from '../../test/fixtures';
 import { addAdministrator } from '../accounts/lifecycle';
 import { addClaim, addRequest } from '../units/records';
 
-const PAGES = ['people', 'places', 'claims', 'requests', 'log', 'import', 'log/export'];
+const PAGES = [
+  'people',
+  'places',
+  'claims',
+  'requests',
+  'inside',
+  'log',
+  'log?q=private',
+  'import',
+  'log/export',
+];
 const exported = async (admin, query = '') =>
   parse((await admin.get(`log/export?${query}`)).text, { columns: true });
 

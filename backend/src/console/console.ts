@@ -7,6 +7,7 @@ import { Refusal } from '../platform/refusal';
 import { Desk, SESSION_COOKIE } from './desk';
 import { addEntrance, addSignOut } from './entrance';
 import { rosterImport } from './import';
+import { addInside } from './inside';
 import { addLog } from './log';
 import { addPeople } from './people';
 import { addPlaces } from './places';
@@ -42,7 +43,7 @@ export async function adminConsole(
     });
     signedIn.get('/', (_request, reply) => reply.redirect('/console/people'));
     const desk = new Desk(signedIn, platform);
-    for (const add of [addSignOut, addPeople, addPlaces, addRecords, addLog]) add(desk);
+    for (const add of [addSignOut, addPeople, addPlaces, addRecords, addInside, addLog]) add(desk);
     await signedIn.register(rosterImport, { platform });
   });
 }

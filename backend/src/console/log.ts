@@ -1,17 +1,24 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { because, daySpan, fields, toWallTime, type List } from '@estate-pass/contract';
+import {
+  because,
+  daySpan,
+  eventMarks,
+  eventTitle,
+  fields,
+  LIMITS,
+  toWallTime,
+  type List,
+} from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
 import { object } from 'yup';
 import { audit } from '../audit/actions';
 import { gatesOf } from '../communities/queries';
-import { eventQuery, type EventRow } from '../gate/events';
+import { logWords, searchLog, type LogFilter, type LoggedEvent } from '../gate/log-search';
 import { html } from '../pages/html';
 import { toCsv } from '../platform/csv';
-import type { Db } from '../platform/database';
-import { firstIdAt } from '../platform/ids';
-import { iso } from '../platform/iso';
-import { newestFirst } from '../platform/paging';
+import { pageFrom } from '../platform/paging';
+import type { Platform } from '../platform/platform';
 import { invalidField, Refusal, valid } from '../platform/refusal';
 import { unitIdFrom, type Call, type Desk, type Screen } from './desk';
 
@@ -23,32 +30,27 @@ const isDate = (text: string): boolean =>
 const date = () =>
   fields.optionalText().test('date', because('not_a_date'), (text) => !text || isDate(text));
 const filterInput = object({
+  q: fields.optionalText(),
   from: date(),
   to: date(),
   gate: fields.optionalText(),
   unit: fields.optionalText(),
+  cursor: fields.recordId().optional(),
 });
 
-type Selection = (db: Db) => ReturnType<typeof eventQuery>;
-
-/** An event's id carries its time, so a range of dates is a range of ids. */
-async function selectionOf(call: Call): Promise<Selection> {
+async function filterOf(call: Call): Promise<LogFilter> {
   const { work, by, view, administrator } = call;
-  const { from, to, gate, unit } = valid(filterInput, view.query);
+  const { q, from, to, gate, unit } = valid(filterInput, view.query);
   if (from && to && to < from) throw invalidField('to', 'end_before_start');
   if (gate && !(await gatesOf(work, by.communityId)).some(({ id }) => id === gate))
     throw invalidField('gate', 'not_found');
-  const unitId = unit && (await unitIdFrom(call, { unit }));
-  const first = from && firstIdAt(daySpan(from, administrator.time_zone).start);
-  const beyond = to && firstIdAt(daySpan(to, administrator.time_zone).end);
-
-  return (db) => {
-    // The unit and the gate were found in this community, and have narrower indexes.
-    let events = unitId ? eventQuery(db).where('event.unit_id', '=', unitId) : eventQuery(db);
-    if (gate) events = events.where('event.gate_id', '=', gate);
-    if (!unitId && !gate) events = events.where('event.community_id', '=', by.communityId);
-    if (first) events = events.where('event.id', '>=', first);
-    return beyond ? events.where('event.id', '<', beyond) : events;
+  return {
+    communityId: by.communityId,
+    gateId: gate,
+    unitId: unit && (await unitIdFrom(call, { unit })),
+    start: from ? daySpan(from, administrator.time_zone).start : null,
+    end: to ? daySpan(to, administrator.time_zone).end : null,
+    words: logWords(q ?? ''),
   };
 }
 
@@ -62,34 +64,58 @@ const headings = (t: TFunction): string[] => [
   t('fact.plate'),
   t('role.guard'),
   t('field.note'),
+  t('fact.host'),
+  t('console.marks'),
 ];
 
-function cellWriter(t: TFunction, zone: string): (event: EventRow) => (string | number | null)[] {
+const stamp = (at: string, zone: string): string =>
+  toWallTime(Date.parse(at), zone).replace('T', ' ') + at.slice(16, 19);
+
+function cellWriter(
+  t: TFunction,
+  zone: string,
+): (event: LoggedEvent) => (string | number | null)[] {
+  // Most of an export's time would otherwise go on looking up the same few words.
   const words = t('event', { returnObjects: true });
-  const formerVisitor = t('common.formerVisitor');
+  const [formerVisitor, formerResident] = [t('common.formerVisitor'), t('common.formerResident')];
+  const titleOf = (event: LoggedEvent): string =>
+    event.undoes || event.turned_away || event.unseen
+      ? eventTitle(t, event)
+      : words[event.early ? 'early' : event.kind];
   return (event) => [
-    toWallTime(event.at, zone).replace('T', ' ') + iso(event.at).slice(16, 19),
+    event.happened_at && stamp(event.happened_at, zone),
     event.gate_name,
-    event.early ? words.early : words[event.kind],
-    event.visitor_name ?? (event.pass_id && formerVisitor),
+    titleOf(event),
+    event.former_resident ? formerVisitor : event.visitor_name,
     event.unit_label,
     event.party_size,
     event.plate,
     event.guard_name,
-    event.note ?? event.reason,
+    event.undoes ? null : (event.note ?? event.reason),
+    event.former_resident ? formerResident : event.host_name,
+    eventMarks(t, { ...event, early: false }, (at) => stamp(at, zone)).join(' · '),
   ];
 }
 
 const logScreen: Screen = async (call) => {
   const { work, by, view, administrator } = call;
   const { t } = view;
-  let events: List<EventRow> = { items: [], next_cursor: null };
+  const zone = administrator.time_zone;
+  let events: List<LoggedEvent> = { items: [], next_cursor: null };
   try {
-    events = await newestFirst((await selectionOf(call))(work.db), 'event.id', view.query.cursor);
+    const page = {
+      direction: 'desc',
+      cursor: view.query.cursor,
+      count: LIMITS.pageSize + 1,
+    } as const;
+    events = pageFrom(await searchLog(work, await filterOf(call), page), (last) => last.id);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     view.refusal = error;
   }
+  const rows = events.items
+    .map(cellWriter(t, zone))
+    .map(([time, ...cells]) => [html`<time>${time}</time>`, ...cells]);
   const gates = (await gatesOf(work, by.communityId)).map(({ id, name }) => ({
     value: id,
     label: name,
@@ -99,6 +125,7 @@ const logScreen: Screen = async (call) => {
     content: [
       view.filters(
         [
+          { name: 'q', label: t('console.nameOrPlate'), type: 'search' },
           { name: 'from', label: t('console.from'), type: 'date' },
           { name: 'to', label: t('console.to'), type: 'date' },
           {
@@ -111,7 +138,8 @@ const logScreen: Screen = async (call) => {
         html`<button>${t('console.show')}</button
           ><button formaction="/console/log/export">${t('console.download')}</button>`,
       ),
-      view.table(headings(t), events.items.map(cellWriter(t, administrator.time_zone))),
+      html`<p class="muted">${t('passes.zoneHint', { zone })}</p>`,
+      !view.refusal && view.table(headings(t), rows),
       view.nextPage(events),
     ],
   };
@@ -119,21 +147,20 @@ const logScreen: Screen = async (call) => {
 
 /** Reads a batch only when the last one has been sent, so memory stays flat at any size. */
 async function* csvOf(
-  db: Db,
-  selection: Selection,
+  platform: Platform,
+  filter: LogFilter,
   t: TFunction,
   zone: string,
 ): AsyncGenerator<string> {
-  yield toCsv([headings(t)], { opensFile: true });
+  yield toCsv([[...headings(t), t('console.recorded'), t('console.zone')]], { opensFile: true });
   const cellsOf = cellWriter(t, zone);
-  for (let after: string | undefined = firstIdAt(0); after; await setImmediate()) {
-    const events: EventRow[] = await selection(db)
-      .where('event.id', '>', after)
-      .orderBy('event.id')
-      .limit(EXPORT_BATCH)
-      .execute();
-    after = events.at(-1)?.id;
-    if (after) yield toCsv(events.map(cellsOf), { opensFile: false });
+  for (let cursor: string | undefined; ; await setImmediate()) {
+    const batch = { direction: 'asc', cursor, count: EXPORT_BATCH } as const;
+    const events: LoggedEvent[] = await platform.read((work) => searchLog(work, filter, batch));
+    if (events.length === 0) return;
+    cursor = events.at(-1)?.id;
+    const rows = events.map((event) => [...cellsOf(event), stamp(event.at, zone), zone]);
+    yield toCsv(rows, { opensFile: false });
   }
 }
 
@@ -144,9 +171,9 @@ export function addLog(desk: Desk): void {
     try {
       const csv = await platform.write(async (work) => {
         const call = await desk.open(work, request, reply);
-        const selection = await selectionOf(call);
+        const filter = await filterOf(call);
         await audit(work, call.by, 'log_exported', null);
-        return csvOf(platform.database.db, selection, call.view.t, call.administrator.time_zone);
+        return csvOf(platform, filter, call.view.t, call.administrator.time_zone);
       });
       reply
         .type('text/csv; charset=utf-8')

@@ -1,4 +1,4 @@
-import { LIMITS, searchForm } from '@estate-pass/contract';
+import { holdsWords, LIMITS, searchWords } from '@estate-pass/contract';
 import { addGate, addUnit } from '../communities/actions';
 import { renameGate, renameUnit, setGateActive } from '../communities/changes';
 import { gatesOf, unitsOf } from '../communities/queries';
@@ -7,9 +7,9 @@ import type { Call, Desk, Screen } from './desk';
 
 const placesScreen: Screen = async ({ work, by, view }) => {
   const { t } = view;
-  const wanted = searchForm(view.query.q ?? '');
-  const units = (await unitsOf(work, by.communityId)).filter(({ label }) =>
-    searchForm(label).includes(wanted),
+  const words = searchWords(view.query.q ?? '');
+  const units = (await unitsOf(work, by.communityId)).filter(({ search_text }) =>
+    holdsWords(search_text, words),
   );
   const start = Math.max(0, Math.trunc(Number(view.query.cursor)) || 0);
   const end = start + LIMITS.pageSize;

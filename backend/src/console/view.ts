@@ -27,11 +27,12 @@ const SECTIONS = [
   ['places', 'console.places'],
   ['claims', 'unit.claims'],
   ['requests', 'unit.requests'],
+  ['inside', 'tab.inside'],
   ['log', 'console.log'],
 ] as const;
 
 const STYLES = `
-.wide{max-width:64rem;margin:auto}
+.wide{max-width:76rem;margin:auto}
 header.wide{padding:16px 16px 0}
 h2{font-size:1.125rem}
 nav,.inline{display:flex;flex-flow:row wrap;align-items:end;gap:8px}
@@ -44,14 +45,25 @@ nav a[aria-current],.button{background:var(--card);box-shadow:inset 0 0 0 1px va
 .columns{display:grid;grid-template-columns:repeat(auto-fit,minmax(min(18rem,100%),1fr));gap:16px;align-items:start}
 .scroll{overflow-x:auto;padding:0}
 table{width:100%;font-size:.875rem;border-collapse:collapse}
-th,td{padding:12px;text-align:start;vertical-align:top}
+time{white-space:nowrap}
+th,td{padding:12px 8px;text-align:start;vertical-align:top}
 td{border-top:1px solid var(--hairline)}
 fieldset{min-width:0;margin:0;padding:0;border:0}
 legend{padding:0;font-weight:600}
 ul{margin:0;overflow-wrap:anywhere}
 .tick{display:flex;gap:12px;align-items:center}
 .tick input{flex:none;width:24px}
-.text{white-space:pre-wrap;overflow-wrap:anywhere}`;
+.text{white-space:pre-wrap;overflow-wrap:anywhere}
+@media print{
+:root{color-scheme:light;--background:none;--card:none;--text:black;--muted:black;--hairline:gray}
+header.wide,form,button{display:none}
+main{display:block}
+main>*{margin-bottom:12px}
+.scroll{overflow:visible;border:0}
+th,td{padding:4px 8px}
+tr{break-inside:avoid}
+h2{break-after:avoid}
+}`;
 
 // A second click would replace the page that shows a new code with one that says "already in use".
 const SUBMIT_ONCE = `
@@ -63,6 +75,10 @@ addEventListener('submit', (event) => {
   sent = true;
   setTimeout(() => (sent = false), 5000);
 });`;
+
+const PRINT_BUTTON = `
+const printing = document.getElementById('print');
+if (printing) Object.assign(printing, { hidden: false, onclick: () => print() });`;
 
 /** Draws the console for one request: its language, its CSRF token and its refused form, if any. */
 export class View {
@@ -122,9 +138,11 @@ export class View {
       </p>`;
     return html`<div class="card scroll" tabindex="0">
       <table>
-        <tr>
-          ${headings.map((heading) => html`<th class="label" scope="col">${heading}</th>`)}
-        </tr>
+        <thead>
+          <tr>
+            ${headings.map((heading) => html`<th class="label" scope="col">${heading}</th>`)}
+          </tr>
+        </thead>
         ${rows.map(
           (cells) =>
             html`<tr>
@@ -161,7 +179,7 @@ export class View {
       title: fullTitle,
       body,
       styles: STYLES,
-      script: SUBMIT_ONCE,
+      script: SUBMIT_ONCE + PRINT_BUTTON,
     });
   }
 

@@ -34,7 +34,8 @@ test(
     }
 
     const inside = (await estate.guard.items('/v1/gate/inside')).map((visit) => visit.id);
-    const logged = (await server.rows('gate_events')).map((event) => event.pass_id);
+    const passOf = new Map((await server.rows('visits')).map(({ id, pass_id }) => [id, pass_id]));
+    const logged = (await server.rows('gate_events')).map((event) => passOf.get(event.visit_id));
     expect(cutShort).toBeGreaterThanOrEqual(20);
     expect(inside).toEqual(expect.arrayContaining(acknowledged));
     expect(logged.sort()).toEqual(inside.sort());

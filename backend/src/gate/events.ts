@@ -1,79 +1,137 @@
-import type { EventKind, GateEvent } from '@estate-pass/contract';
-import type { InferResult } from 'kysely';
+import {
+  eventTitle,
+  MOVEMENTS,
+  translator,
+  UNDO_TIME,
+  type EventKind,
+  type GateEvent,
+  type Movement,
+} from '@estate-pass/contract';
+import type { InferResult, Insertable } from 'kysely';
 import type { Guard } from '../accounts/queries';
+import { stepQuery, stepView } from '../passes/timeline';
 import type { Db } from '../platform/database';
 import { newId } from '../platform/ids';
 import { iso } from '../platform/iso';
 import type { Work } from '../platform/platform';
+import type { Tables } from '../platform/tables';
 
-interface Subject {
-  pass?: { id: string; unit_id: string; tenancy: number };
-  walkUp?: { id: string; unit_id: string; tenancy: number };
-  note?: string;
-  early?: boolean;
-}
+export type Marks = Partial<
+  Pick<
+    Insertable<Tables['gate_events']>,
+    'note' | 'early' | 'unanswered' | 'unseen' | 'happened_at' | 'undoes_id'
+  >
+>;
 
+/** The log only grows: nothing that an event says is ever changed or removed. */
 export async function recordEvent(
   { db, now }: Work,
   guard: Guard,
   kind: EventKind,
-  { pass, walkUp, note, early }: Subject,
+  visit: { id: string; gate_id: string; unit_id: string; tenancy: number } | null,
+  marks: Marks = {},
 ): Promise<string> {
   const id = newId(now);
-  const party = pass ?? walkUp;
   await db
     .insertInto('gate_events')
     .values({
       id,
       community_id: guard.community_id,
       gate_id: guard.gate_id,
+      entry_gate_id: visit && visit.gate_id !== guard.gate_id ? visit.gate_id : null,
       guard_id: guard.id,
       kind,
-      unit_id: party?.unit_id ?? null,
-      tenancy: party?.tenancy ?? null,
-      pass_id: pass?.id ?? null,
-      walkup_id: walkUp?.id ?? null,
-      note: note ?? null,
-      early: early ? 1 : 0,
+      visit_id: visit?.id,
+      unit_id: visit?.unit_id,
+      tenancy: kind === 'note' ? null : visit?.tenancy,
       at: now,
+      happened_at: now,
+      ...marks,
     })
     .execute();
   return id;
 }
 
-/** Names are joined in rather than copied, so a resident's deletion reaches the log too. */
 export function eventQuery(db: Db) {
-  return db
-    .selectFrom('gate_events as event')
-    .leftJoin('gates', 'gates.id', 'event.gate_id')
+  return stepQuery(db)
     .leftJoin('accounts as guard', 'guard.id', 'event.guard_id')
     .leftJoin('units', 'units.id', 'event.unit_id')
-    .leftJoin('passes', 'passes.id', 'event.pass_id')
-    .leftJoin('walk_ups', 'walk_ups.id', 'event.walkup_id')
-    .select(({ fn, ref }) => [
-      'event.id',
-      'event.kind',
-      'event.at',
-      'event.pass_id',
-      'event.walkup_id',
+    .leftJoin('gate_events as undone', 'undone.id', 'event.undoes_id')
+    .select(({ ref }) => [
+      'event.gate_id',
+      'event.entry_gate_id',
+      'event.visit_id',
       'event.note',
-      'event.early',
-      ref('gates.name').$notNull().as('gate_name'),
       ref('guard.display_name').$notNull().as('guard_name'),
+      ref('undone.kind').$castTo<Movement | null>().as('undoes'),
       'units.label as unit_label',
-      'walk_ups.reason',
-      fn.coalesce('passes.visitor_name', 'walk_ups.visitor_name').as('visitor_name'),
-      fn.coalesce('passes.party_size', 'walk_ups.party_size').as('party_size'),
-      fn.coalesce('passes.plate', 'walk_ups.plate').as('plate'),
+      'visits.visitor_name',
+      'visits.party_size',
+      'visits.plate',
+      'visits.reason',
     ]);
 }
 export type EventRow = InferResult<ReturnType<typeof eventQuery>>[number];
 
+/** Until when a guard of this gate may undo the event. Only a party's latest movement can be. */
+export function undoDeadline(event: EventRow, gateId: string): number | null {
+  const isMovement = MOVEMENTS.some((kind) => kind === event.kind);
+  const isLatest = event.visit_status === (event.kind === 'check_out' ? 'departed' : 'inside');
+  return isMovement && isLatest && !event.undoing_id && event.gate_id === gateId
+    ? event.at + UNDO_TIME
+    : null;
+}
+
+/** All that the event holds, which is what the administrator sees. */
 export function eventView(row: EventRow): GateEvent {
+  const step = stepView(row);
   return {
-    ...row,
-    at: iso(row.at),
-    early: row.early === 1,
+    ...step,
+    gate_id: row.gate_id,
+    guard_name: row.guard_name,
+    pass_id: row.pass_id,
+    walkup_id: row.pass_id ? null : row.visit_id,
+    unit_label: row.unit_label,
+    visitor_name: row.visitor_name,
+    party_size: row.party_size,
+    plate: row.plate,
+    reason: row.reason,
+    note: row.undoes
+      ? `${eventTitle(translator('en'), { ...step, undoes: row.undoes })} by ${row.guard_name}`
+      : row.note,
     former_resident: row.pass_id !== null && row.visitor_name === null,
+    withheld: false,
+    undoes: row.undoes,
+    undo_until: null,
   };
+}
+
+/** Why a guard turned a visitor away is for guards and the administrator, like a note. */
+export function residentsView(row: EventRow): GateEvent {
+  return eventView(row.pass_id ? { ...row, reason: null } : row);
+}
+
+const WITHHELD = {
+  pass_id: null,
+  unit_label: null,
+  visitor_name: null,
+  party_size: null,
+  plate: null,
+  former_resident: false,
+  withheld: true,
+};
+
+export function guardsView(row: EventRow, gateId: string, now: number): GateEvent {
+  const deadline = undoDeadline(row, gateId) ?? now;
+  const isForeignPass = row.pass_id !== null && (row.entry_gate_id ?? gateId) !== gateId;
+  return {
+    ...eventView(row),
+    ...(isForeignPass && WITHHELD),
+    undo_until: deadline > now ? iso(deadline) : null,
+  };
+}
+
+export async function readEvent({ db, now }: Work, guard: Guard, id: string): Promise<GateEvent> {
+  const row = await eventQuery(db).where('event.id', '=', id).executeTakeFirstOrThrow();
+  return guardsView(row, guard.gate_id, now);
 }

@@ -8,9 +8,9 @@ import {
 } from '@estate-pass/contract';
 import { sql } from 'kysely';
 import type { Guard } from '../accounts/queries';
+import { passesAt } from '../passes/queries';
 import { gatePassView } from '../passes/views';
 import type { Work } from '../platform/platform';
-import { passesAt } from './visits';
 
 /** Passes that can be used at some time today, and denied ones. Waiting visitors come first. */
 export async function expectedToday(work: Work, guard: Guard): Promise<GatePass[]> {

@@ -16,6 +16,56 @@ test('32 simultaneous confirms give one event, and so do 32 check-outs', async (
   expect(await estate.logKinds()).toEqual(['check_out', 'check_in']);
 });
 
+/** Starts the moves in a different order each round, and gives their answers in the given one. */
+async function race(round, moves) {
+  const started = (round % 2 ? moves : moves.toReversed()).map((move) => move());
+  const answers = await Promise.all(started);
+  return round % 2 ? answers : answers.toReversed();
+}
+
+test('two gates recording one exit, and two undos of it, have one winner each', async ({
+  server,
+  estate,
+  guard,
+  southGuard,
+}) => {
+  const colleagues = [await estate.addGuard(), await estate.addGuard({ gate: estate.south })];
+  for (let round = 0; round < 16; round += 1) {
+    const pass = await estate.newPass();
+    const isWalkUp = round % 4 > 1;
+    const { id } = (
+      await (isWalkUp ? guard.post('/v1/gate/walk-ups', estate.walkUpInput()) : guard.checkIn(pass))
+    ).body;
+    const exits = await race(round, [
+      () => guard.checkOut({ id }),
+      () => southGuard.exit(isWalkUp ? { visit_id: id } : { pin: pass.pin }),
+    ]);
+    expect(tally(exits)).toEqual({ ok: 1, not_inside: 1 });
+    const winner = exits.findIndex(({ code }) => !code);
+    const undos = [[guard, southGuard][winner], colleagues[winner]].map(
+      (one) => () => one.undo(exits[winner].body),
+    );
+    expect(tally(await race(round, undos))).toEqual({ ok: 1, not_undoable: 1 });
+  }
+  expect(await guard.items('/v1/gate/inside')).toHaveLength(16);
+  expect(await server.rows('gate_events')).toHaveLength(16 * 3);
+});
+
+test('an undo racing a check-out has one winner', async ({ estate, guard, southGuard }) => {
+  for (let round = 0; round < 24; round += 1) {
+    const pass = await estate.newPass();
+    const entry = (await guard.checkIn(pass)).body;
+    const [undo, exit] = await race(round, [
+      () => guard.undo(entry),
+      () => southGuard.exit({ pin: pass.pin }),
+    ]);
+    expect([undo.code, exit.code, await estate.statusOf(pass)]).toEqual(
+      undo.code ? ['not_undoable', undefined, 'departed'] : [undefined, 'not_inside', 'expected'],
+    );
+  }
+  expect(await guard.items('/v1/gate/inside')).toEqual([]);
+});
+
 test('a confirm racing a denial or a cancellation has one winner', async ({
   server,
   estate,
@@ -34,7 +84,7 @@ test('a confirm racing a denial or a cancellation has one winner', async ({
 
     expect(answers.map((answer) => answer.status).sort()).toEqual([200, 409]);
     expect(await estate.statusOf(pass)).toBe(admitted ? 'inside' : refused);
-    const entries = (await server.rows('gate_events')).filter(
+    const entries = (await guard.items('/v1/gate/log')).filter(
       (event) => event.pass_id === pass.id && event.kind === 'check_in',
     );
     expect(entries).toHaveLength(admitted ? 1 : 0);

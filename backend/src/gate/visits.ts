@@ -1,117 +1,125 @@
-import { decidePass, type Visit, type WalkUpInput } from '@estate-pass/contract';
-import type { Selectable } from 'kysely';
-import { IS_OCCUPIED, NOBODY } from '../accounts/households';
+import {
+  backdatingProblems,
+  partyIndex,
+  type EventKind,
+  type RealtimeEvent,
+  type Visit,
+} from '@estate-pass/contract';
+import { sql, type InferResult, type Selectable } from 'kysely';
 import type { Guard } from '../accounts/queries';
-import { findActiveGate, unitQuery } from '../communities/queries';
-import { announcePass } from '../passes/actions';
-import { gatePassQuery, updatePass, type GatePassRow } from '../passes/queries';
+import { lockPass } from '../passes/queries';
+import type { Db } from '../platform/database';
 import { newId } from '../platform/ids';
 import { iso, isoOrNull } from '../platform/iso';
 import type { Work } from '../platform/platform';
-import { found, invalidField, Refusal } from '../platform/refusal';
+import { invalidFields } from '../platform/refusal';
 import type { Tables } from '../platform/tables';
-import { recordEvent } from './events';
+import { recordEvent, type Marks } from './events';
 
-type WalkUpRow = Selectable<Tables['walk_ups']> & { unit_label: string };
+/** Spelled as in the index `visits_inside`, which SQLite would otherwise not use. */
+export const IS_INSIDE = sql<boolean>`visits.status = 'inside'`;
 
-function visitView(party: GatePassRow | WalkUpRow, entered: number, exited: number | null) {
+export function visitQuery(db: Db) {
+  return db
+    .selectFrom('visits')
+    .innerJoin('units', 'units.id', 'visits.unit_id')
+    .innerJoin('gates', 'gates.id', 'visits.gate_id')
+    .leftJoin('accounts as host', 'host.id', 'visits.host_id')
+    .selectAll('visits')
+    .select(['units.label as unit_label', 'gates.name as gate_name'])
+    .select('host.display_name as host_name');
+}
+export type VisitRow = InferResult<ReturnType<typeof visitQuery>>[number];
+
+export function visitView(row: VisitRow, eventId: string): Visit {
   return {
-    id: party.id,
-    status: exited === null ? ('inside' as const) : ('departed' as const),
-    visitor_name: party.visitor_name,
-    unit_label: party.unit_label,
-    party_size: party.party_size,
-    plate: party.plate,
-    entered_at: iso(entered),
-    exited_at: isoOrNull(exited),
+    id: row.pass_id ?? row.id,
+    kind: row.pass_id ? 'pass' : 'walk_up',
+    status: row.status === 'inside' ? 'inside' : 'departed',
+    visitor_name: row.visitor_name,
+    host_name: row.host_name || null,
+    unit_label: row.unit_label,
+    party_size: row.party_size,
+    plate: row.plate,
+    gate_id: row.gate_id,
+    gate_name: row.gate_name,
+    entered_at: iso(row.entered_at),
+    exited_at: isoOrNull(row.exited_at),
+    due_at: iso(row.due_at),
+    event_id: eventId,
   };
 }
 
-export const passVisit = (pass: GatePassRow): Visit => ({
-  ...visitView(pass, pass.checked_in_at ?? 0, pass.checked_out_at),
-  kind: 'pass',
-  due_at: iso(pass.window_end),
-});
-
-const walkUpVisit = (walkUp: WalkUpRow): Visit => ({
-  ...visitView(walkUp, walkUp.entered_at, walkUp.exited_at),
-  kind: 'walk_up',
-  due_at: null,
-});
-
-export const passesAt = ({ db }: Work, gateId: string) =>
-  gatePassQuery(db).where('passes.gate_id', '=', gateId);
-
-const walkUpsAt = ({ db }: Work, gateId: string) =>
-  db
-    .selectFrom('walk_ups')
-    .innerJoin('units', 'units.id', 'walk_ups.unit_id')
-    .selectAll('walk_ups')
-    .select('units.label as unit_label')
-    .where('walk_ups.gate_id', '=', gateId);
-
-export async function visitsInside(work: Work, gateId: string): Promise<Visit[]> {
-  const passes = await passesAt(work, gateId).where('passes.status', '=', 'inside').execute();
-  const walkUps = await walkUpsAt(work, gateId).where('walk_ups.exited_at', 'is', null).execute();
-  const key = (visit: Visit): string => visit.entered_at + visit.id;
-  return [...passes.map(passVisit), ...walkUps.map(walkUpVisit)].sort((a, b) =>
-    key(a) < key(b) ? 1 : -1,
-  );
+/** Holds the visit, and before it its pass, as every writer of either does. */
+export async function holdVisit(
+  work: Work,
+  { id, pass_id }: { id: string; pass_id: string | null },
+): Promise<VisitRow> {
+  if (pass_id) await lockPass(work, 'id', pass_id);
+  return visitQuery(work.db)
+    .where('visits.id', '=', id)
+    .modifyEnd(work.lock('visits'))
+    .executeTakeFirstOrThrow();
 }
 
-async function checkOutPass(work: Work, guard: Guard, pass: GatePassRow): Promise<Visit> {
-  const decision = decidePass(pass, 'check_out', work.now);
-  if (!decision.ok) throw new Refusal(decision.refusal);
-  const exit = { status: decision.status, checked_out_at: work.now };
-  await updatePass(work, pass.id, exit);
-  await recordEvent(work, guard, 'check_out', { pass });
-  announcePass(work, 'pass:checked_out', pass);
-  return passVisit({ ...pass, ...exit });
+/** The time that a guard gave for an entry or an exit, or else now. */
+export function timeOf({ now }: Work, given?: string | null, enteredAt?: number): number {
+  if (!given) return Math.max(now, enteredAt ?? now);
+  const problems = backdatingProblems(Date.parse(given), now, enteredAt);
+  if (problems.length > 0) throw invalidFields(problems);
+  return Date.parse(given);
 }
 
-async function checkOutWalkUp(work: Work, guard: Guard, walkUp: WalkUpRow): Promise<Visit> {
-  if (walkUp.exited_at !== null) throw new Refusal('not_inside');
-  const exit = { exited_at: work.now };
-  await work.db.updateTable('walk_ups').set(exit).where('id', '=', walkUp.id).execute();
-  await recordEvent(work, guard, 'check_out', { walkUp });
-  work.announce({ event: 'lists:changed', household: walkUp, gateIds: [guard.gate_id] });
-  return walkUpVisit({ ...walkUp, ...exit });
+/** Only the gate of entry and the household may hear which pass it was. */
+export function announceVisit(work: Work, visit: VisitRow, passEvent?: RealtimeEvent): void {
+  const wasRefused = visit.status === 'denied' || visit.status === 'turned_away';
+  work.announce({
+    event: (visit.pass_id && passEvent) || 'lists:changed',
+    passId: visit.pass_id ?? undefined,
+    household: visit,
+    gateIds: [visit.gate_id],
+    otherGatesOf: wasRefused ? undefined : visit.community_id,
+  });
 }
 
-export async function checkOut(work: Work, guard: Guard, visitId: string): Promise<Visit> {
-  const pass = await passesAt(work, guard.gate_id)
-    .where('passes.id', '=', visitId)
-    .modifyEnd(work.lock('passes'))
-    .executeTakeFirst();
-  if (pass) return checkOutPass(work, guard, pass);
-  const walkUp = await walkUpsAt(work, guard.gate_id)
-    .where('walk_ups.id', '=', visitId)
-    .modifyEnd(work.lock('walk_ups'))
-    .executeTakeFirst();
-  return checkOutWalkUp(work, guard, found(walkUp));
-}
+export type Arrival = Omit<
+  Selectable<Tables['visits']>,
+  'id' | 'community_id' | 'gate_id' | 'search_text' | 'exited_at'
+> &
+  Pick<VisitRow, 'unit_label' | 'host_name'>;
 
-export async function admitWalkUp(work: Work, guard: Guard, input: WalkUpInput): Promise<Visit> {
-  if (!(await findActiveGate(work, guard.community_id, guard.gate_id))) {
-    throw new Refusal('gate_inactive');
-  }
-  const unit = await unitQuery(work, guard.community_id)
-    .select(IS_OCCUPIED.as('is_occupied'))
-    .where('id', '=', input.unit_id)
-    .executeTakeFirst();
-  if (!unit) throw invalidField('unit_id', 'not_found');
-  const walkUp = {
-    ...input,
+/** Records a party's coming to the guard's gate, whether or not it was let in. */
+export async function openVisit(
+  work: Work,
+  guard: Guard,
+  kind: EventKind,
+  { unit_label, host_name, ...party }: Arrival,
+  marks: Marks = {},
+): Promise<Visit> {
+  const names = { unit_label, host_name: party.visitor_name === null ? null : host_name };
+  const stored = {
+    ...party,
     id: newId(work.now),
-    plate: input.plate ?? null,
-    tenancy: unit.is_occupied ? unit.tenancy : NOBODY,
+    community_id: guard.community_id,
     gate_id: guard.gate_id,
-    guard_id: guard.id,
-    entered_at: work.now,
+    search_text: partyIndex({ ...party, ...names }),
     exited_at: null,
   };
-  await work.db.insertInto('walk_ups').values(walkUp).execute();
-  await recordEvent(work, guard, 'walk_up', { walkUp });
-  work.announce({ event: 'lists:changed', household: walkUp, gateIds: [guard.gate_id] });
-  return walkUpVisit({ ...walkUp, unit_label: unit.label });
+  await work.db.insertInto('visits').values(stored).execute();
+  const visit = { ...stored, ...names, gate_name: guard.gate_name };
+  const eventId = await recordEvent(work, guard, kind, visit, {
+    ...marks,
+    happened_at: visit.entered_at,
+  });
+  announceVisit(work, visit, kind === 'check_in' ? 'pass:checked_in' : undefined);
+  return visitView(visit, eventId);
+}
+
+export async function updateVisit(
+  { db }: Work,
+  visit: VisitRow,
+  change: Pick<VisitRow, 'status' | 'exited_at'>,
+): Promise<VisitRow> {
+  await db.updateTable('visits').set(change).where('id', '=', visit.id).execute();
+  return { ...visit, ...change };
 }

@@ -99,9 +99,8 @@ export async function api(
       const input = readInput(route, request);
       const act = (): Promise<object> => handler(work, actor, input);
       const key = readKey(request);
-      const { replays } = route;
-      if (!key || !replays) return act();
-      return runOnce(work, { accountId: actor.id, key, identity: [name, input], replays }, act);
+      if (!key || !route.replays) return act();
+      return runOnce(work, { accountId: actor.id, key, identity: [name, input], route }, act);
     });
     const { actor } = request;
     if (route.method === 'GET' && actor && isDueForRenewal(actor, platform.clock())) {

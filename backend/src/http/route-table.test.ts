@@ -36,6 +36,7 @@ test("nothing that a guard receives, and no log line, holds a secret or another 
   server,
   estate,
   guard,
+  southGuard,
   resident,
 }) => {
   const { heard } = await guard.listen();
@@ -51,7 +52,8 @@ test("nothing that a guard receives, and no log line, holds a secret or another 
   await server.anyone.arrive(denied);
   await resident.answer(denied, 'deny');
   await resident.patch(`/v1/passes/${edited.id}`, { party_size: 2 });
-  await guard.checkIn(inside);
+  const { event_id } = (await guard.checkIn(inside)).body;
+  await southGuard.checkIn(south);
   const passes = [open, inside, denied, edited, south, foreign];
 
   const received = [];
@@ -66,7 +68,7 @@ test("nothing that a guard receives, and no log line, holds a secret or another 
       note: 'Note',
       pin: pass.pin,
       revision: 1,
-      visit_id: pass.id,
+      event_id,
     };
     for (const [name, route] of guardRoutes) {
       const answer = await call(guard, route, body, pass.id);
@@ -74,6 +76,10 @@ test("nothing that a guard receives, and no log line, holds a secret or another 
       if (answer.status === 200) reached.add(name);
     }
   }
+  const [exit] = (await guard.items('/v1/gate/log')).filter(({ withheld }) => withheld);
+  for (const answer of [await guard.undo({ event_id: exit.id }), await guard.checkOut(south)])
+    received.push(answer.text);
+  received.push((await guard.get('/v1/gate/log')).text);
   expect(reached.size).toBe(guardRoutes.length);
   await expect.poll(() => heard.length).toBeGreaterThan(15);
 

@@ -2,15 +2,18 @@ import {
   datesFor,
   decidePass,
   EARLY_ALLOWANCE,
+  eventMarks,
+  eventTitle,
   OPEN_STATUSES,
   statusAt,
   translator,
+  UNDO_TIME,
   type Language,
   type PassStatus,
 } from '@estate-pass/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { jsonErrors, withStatus } from '../http/errors';
-import { arrive, findLinkedPass, type LinkedPass } from '../passes/arrival';
+import { arrive, readLinkedPass, type LinkedPass } from '../passes/arrival';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import { html, type Html } from './html';
@@ -28,8 +31,12 @@ const TONES = {
   departed: 'info',
 } as const;
 
+// Keeps the page small, however often a visitor is turned away.
+const LISTED_EVENTS = 8;
+
 const STYLES = `
 .pin{font-size:2.75rem;font-weight:700;letter-spacing:.06em;font-variant-numeric:tabular-nums}
+dd .muted{font-weight:400}
 #state{margin-top:auto}
 button{min-height:56px;letter-spacing:.04em;text-transform:uppercase}`;
 
@@ -74,10 +81,24 @@ function stateOf(pass: LinkedPass, status: PassStatus, language: Language, now: 
   </form>`;
 }
 
+function gateRecord(pass: LinkedPass, language: Language, now: number): Html {
+  const t = translator(language);
+  const { moment } = datesFor(language, pass.time_zone, () => now);
+  const lines = pass.events.slice(-LISTED_EVENTS).map((event) => {
+    const facts = [event.happened_at && moment(event.happened_at), event.gate_name];
+    const details = [...facts, ...eventMarks(t, event, moment)].filter(Boolean).join(' · ');
+    const title = event.undone ? html`<s>${eventTitle(t, event)}</s>` : eventTitle(t, event);
+    return html`<dd>${title}<br /><span class="muted">${details}</span></dd>`;
+  });
+  return html`${lines.length > 0 && [html`<dt>${t('visitor.atTheGate')}</dt>`, lines]}`;
+}
+
 function passPage(pass: LinkedPass, language: Language, now: number): Page {
   const t = translator(language);
   const status = statusAt(pass, now);
   const isLive = status === 'inside' || OPEN_STATUSES.includes(status);
+  const mayBeUndone = pass.events.some(({ at }) => now < Date.parse(at) + UNDO_TIME);
+  const follows = isLive || (status === 'departed' && mayBeUndone);
   const path = `/p/${pass.link_token}`;
   const window = datesFor(language, pass.time_zone, () => now).window(
     pass.window_start,
@@ -87,10 +108,10 @@ function passPage(pass: LinkedPass, language: Language, now: number): Page {
     language,
     title: `${t('visitor.title')} · ${pass.community_name}`,
     styles: STYLES,
-    script: isLive ? FOLLOW_SCRIPT : undefined,
+    script: follows ? FOLLOW_SCRIPT : undefined,
     head:
-      isLive && html`<noscript><meta http-equiv="refresh" content="15; url=${path}" /></noscript>`,
-    body: html`<main class="narrow" ${isLive && html`data-follow="${path}"`}>
+      follows && html`<noscript><meta http-equiv="refresh" content="15; url=${path}" /></noscript>`,
+    body: html`<main class="narrow" ${follows && html`data-follow="${path}"`}>
       <header class="centre">
         <h1>${pass.community_name}</h1>
         <p class="muted">${t('visitor.subtitle')}</p>
@@ -111,6 +132,7 @@ function passPage(pass: LinkedPass, language: Language, now: number): Page {
           <dd>${pass.unit_label}</dd>
           <dt>${t('fact.window')}</dt>
           <dd>${window}</dd>
+          ${gateRecord(pass, language, now)}
         </dl>
       </div>
       <div id="state" class="centre" aria-live="polite">
@@ -137,7 +159,7 @@ export async function visitorPage(
   { platform }: { platform: Platform },
 ): Promise<void> {
   async function show(request: LinkRequest, reply: FastifyReply): Promise<FastifyReply> {
-    const pass = await platform.read((work) => findLinkedPass(work, request.params.token));
+    const pass = await platform.read((work) => readLinkedPass(work, request.params.token));
     if (!pass) return sendPage(reply.code(404), unknownPage(languageOf(request)));
     return sendPage(
       reply,

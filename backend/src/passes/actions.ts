@@ -118,7 +118,29 @@ export async function settlePass(
   announcePass(work, cancelling ? 'lists:changed' : 'pass:answered', pass);
 }
 
-/** A leaving host's unused passes are cancelled, or expired where already approved. */
+/** An unused pass whose host has left is cancelled, or expired where already approved. */
+function withdrawal(pass: Pick<PassTiming, 'status' | 'window_end'>, now: number) {
+  return ['approved', 'expired'].includes(statusAt(pass, now))
+    ? ({ status: 'expired' } as const)
+    : ({ status: 'cancelled', cancelled_at: now } as const);
+}
+
+/** Puts a pass back as it was before its check-in. The caller holds its row. */
+export async function reopenPass(work: Work, id: string): Promise<void> {
+  const pass = await work.db
+    .selectFrom('passes')
+    .innerJoin('accounts as host', 'host.id', 'passes.host_id')
+    .select(['arrived_at', 'answered_at', 'window_end', 'host.status as host_status'])
+    .where('passes.id', '=', id)
+    .executeTakeFirstOrThrow();
+  const status = pass.answered_at ? 'approved' : pass.arrived_at ? 'arrived_pending' : 'expected';
+  await updatePass(work, id, {
+    status,
+    checked_in_at: null,
+    ...(pass.host_status !== 'active' && withdrawal({ ...pass, status }, work.now)),
+  });
+}
+
 export async function withdrawPassesOf(work: Work, hostId: string): Promise<void> {
   const unused = await work.db
     .selectFrom('passes')
@@ -128,12 +150,7 @@ export async function withdrawPassesOf(work: Work, hostId: string): Promise<void
     .modifyEnd(work.lock('passes'))
     .execute();
   for (const pass of unused.filter(({ status }) => status !== 'inside')) {
-    const expires = ['approved', 'expired'].includes(statusAt(pass, work.now));
-    await updatePass(
-      work,
-      pass.id,
-      expires ? { status: 'expired' } : { status: 'cancelled', cancelled_at: work.now },
-    );
+    await updatePass(work, pass.id, withdrawal(pass, work.now));
     announcePass(work, 'lists:changed', pass);
   }
 }

@@ -1,12 +1,13 @@
-import type { PassStatus } from '@estate-pass/contract';
+import type { GateStep, PassStatus } from '@estate-pass/contract';
 import type { Work } from '../platform/platform';
 import { found } from '../platform/refusal';
 import { announcePass, nextStatus } from './actions';
 import { fullPassQuery, lockPass, updatePass } from './queries';
+import { timelinesOf } from './timeline';
 
 const LINK_TOKEN = /^[0-9a-f]{32}$/;
 
-export async function findLinkedPass({ db }: Work, token: string) {
+async function findLinkedPass({ db }: Work, token: string) {
   if (!LINK_TOKEN.test(token)) return undefined;
   return fullPassQuery(db)
     .innerJoin('communities', 'communities.id', 'passes.community_id')
@@ -18,7 +19,14 @@ export async function findLinkedPass({ db }: Work, token: string) {
     .where('passes.link_token', '=', token)
     .executeTakeFirst();
 }
-export type LinkedPass = NonNullable<Awaited<ReturnType<typeof findLinkedPass>>>;
+export type LinkedPass = NonNullable<Awaited<ReturnType<typeof findLinkedPass>>> & {
+  events: GateStep[];
+};
+
+export async function readLinkedPass(work: Work, token: string): Promise<LinkedPass | undefined> {
+  const pass = await findLinkedPass(work, token);
+  return pass && { ...pass, events: (await timelinesOf(work, [pass]))(pass.id) };
+}
 
 /** Pressing again changes nothing: the host's ten minutes run from the first press. */
 export async function arrive(work: Work, token: string): Promise<PassStatus> {

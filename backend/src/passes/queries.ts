@@ -28,6 +28,7 @@ export function gatePassQuery(db: Db) {
       'passes.gate_id',
       'passes.unit_id',
       'passes.tenancy',
+      'passes.host_id',
       'passes.status',
       'passes.revision',
       'passes.denial_logged',
@@ -40,17 +41,20 @@ export function gatePassQuery(db: Db) {
       'passes.arrived_at',
       'passes.checked_in_at',
       'passes.checked_out_at',
+      'passes.exit_unseen',
       'units.label as unit_label',
       'host.display_name as host_name',
     ]);
 }
 export type GatePassRow = InferResult<ReturnType<typeof gatePassQuery>>[number];
 
+export const passesAt = ({ db }: Work, gateId: string) =>
+  gatePassQuery(db).where('passes.gate_id', '=', gateId);
+
 export function fullPassQuery(db: Db) {
   return gatePassQuery(db)
     .innerJoin('gates', 'gates.id', 'passes.gate_id')
     .select([
-      'passes.host_id',
       'passes.visitor_phone',
       'passes.pin',
       'passes.link_token',

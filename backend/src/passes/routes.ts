@@ -7,10 +7,12 @@ import type { Work } from '../platform/platform';
 import { found } from '../platform/refusal';
 import { createPass, editPass, settlePass } from './actions';
 import { findUnitPass, pageOfPasses } from './queries';
+import { timelinesOf } from './timeline';
 import { passView } from './views';
 
 async function readPass(work: Work, resident: Resident, { id }: { id: string }): Promise<Pass> {
-  return passView(work, resident, found(await findUnitPass(work, resident, id)));
+  const pass = found(await findUnitPass(work, resident, id));
+  return passView(work, resident, pass, (await timelinesOf(work, [pass]))(id));
 }
 
 const settle =
@@ -24,8 +26,11 @@ export const passRoutes = {
   listGates: async (work, resident) =>
     wholeList((await gatesOf(work, resident.community_id)).filter((gate) => gate.active)),
 
-  listPasses: async (work, resident, { cursor }) =>
-    mapList(await pageOfPasses(work, resident, cursor), (row) => passView(work, resident, row)),
+  async listPasses(work, resident, { cursor }) {
+    const page = await pageOfPasses(work, resident, cursor);
+    const timelineOf = await timelinesOf(work, page.items);
+    return mapList(page, (row) => passView(work, resident, row, timelineOf(row.id)));
+  },
 
   readPass,
 

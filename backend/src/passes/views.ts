@@ -1,4 +1,4 @@
-import { statusAt, type GatePass, type Pass } from '@estate-pass/contract';
+import { statusAt, type GatePass, type GateStep, type Pass } from '@estate-pass/contract';
 import type { Resident } from '../accounts/queries';
 import { iso, isoOrNull } from '../platform/iso';
 import type { Work } from '../platform/platform';
@@ -20,11 +20,16 @@ export function gatePassView(row: GatePassRow, now: number): GatePass {
     window_end: iso(row.window_end),
     arrived_at: isoOrNull(row.arrived_at),
     checked_in_at: isoOrNull(row.checked_in_at),
-    checked_out_at: isoOrNull(row.checked_out_at),
+    checked_out_at: row.exit_unseen ? null : isoOrNull(row.checked_out_at),
   };
 }
 
-export function passView({ now, publicUrl }: Work, reader: Resident, row: PassRow): Pass {
+export function passView(
+  { now, publicUrl }: Work,
+  reader: Resident,
+  row: PassRow,
+  events: GateStep[],
+): Pass {
   return {
     ...gatePassView(row, now),
     host_id: row.host_id,
@@ -36,5 +41,6 @@ export function passView({ now, publicUrl }: Work, reader: Resident, row: PassRo
     created_at: iso(row.created_at),
     answered_at: isoOrNull(row.answered_at),
     cancelled_at: isoOrNull(row.cancelled_at),
+    events,
   };
 }

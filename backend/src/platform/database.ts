@@ -7,6 +7,7 @@ import { openPostgres } from './postgres';
 import type { Settings } from './settings';
 import { openSqlite } from './sqlite';
 import type { Tables } from './tables';
+import type { EventIndex } from './text-search';
 
 export type Db = Kysely<Tables>;
 export type LockMode = 'exclusive' | 'shared';
@@ -14,12 +15,14 @@ export type LockMode = 'exclusive' | 'shared';
 /** Everything in which SQLite and PostgreSQL differ. */
 export interface Database {
   db: Db;
-  idType: string;
+  dialect: 'sqlite' | 'postgres';
+  eventIndex: EventIndex;
   /** Runs `job` atomically, and resolves once its writes are durable. */
   transact<Result>(job: (db: Db) => Promise<Result>): Promise<Result>;
   /** Ends a SELECT so that it holds its rows of `table` until the transaction ends. */
   rowLock(table: keyof Tables, mode: LockMode): RawBuilder<unknown>;
-  lockSchema(db: Db): Promise<void>;
+  /** A transaction that may be very large, and that one process at a time runs. */
+  changeSchema(job: (db: Db) => Promise<void>): Promise<void>;
   findTable(name: string): RawBuilder<unknown>;
   isUnavailable(error: unknown): boolean;
   /** Lets socket events reach the other servers of this database. Gives a function to unlink. */

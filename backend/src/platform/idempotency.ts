@@ -10,7 +10,7 @@ interface KeyedRequest {
   key: string;
   /** Whatever makes this request this one: the route and its input. */
   identity: unknown;
-  replays: NonNullable<Route['replays']>;
+  route: Pick<Route, 'replays' | 'subject'>;
 }
 
 function findKey({ db }: Work, accountId: string, key: string) {
@@ -29,7 +29,7 @@ export async function wasSaved(work: Work, accountId: string, key: string): Prom
 /** The caller holds the account's row, so two requests with one key cannot overlap. */
 export async function runOnce(
   work: Work,
-  { accountId, key, identity, replays }: KeyedRequest,
+  { accountId, key, identity, route: { replays, subject } }: KeyedRequest,
   act: () => Promise<object>,
 ): Promise<object> {
   const requestHash = digest(JSON.stringify(identity));
@@ -44,7 +44,7 @@ export async function runOnce(
   async function remember(reply: object, refused: 0 | 1): Promise<void> {
     const record = {
       request_hash: requestHash,
-      subject_id: 'id' in reply ? String(reply.id) : null,
+      subject_id: (reply as Record<string, string | null>)[subject ?? 'id'] ?? null,
       refused,
       reply: JSON.stringify(reply),
       at: work.now,

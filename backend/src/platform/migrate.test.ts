@@ -1,10 +1,11 @@
-import { DAY, HOUR } from '@estate-pass/contract';
+import { DAY, HOUR, MINUTE, walkUpInput } from '@estate-pass/contract';
 import { expect, test } from 'vitest';
 import { clientFor, PASSWORD } from '../../test/client';
-import { NOON } from '../../test/estate';
+import { consoleClient } from '../../test/console-client';
+import { iso, NOON } from '../../test/estate';
 import { openVersion1, storedId } from '../../test/stored/open';
 import { codeHash } from '../accounts/invitations';
-import { newId } from './ids';
+import { digest, newId } from './ids';
 
 const COMMUNITY = storedId('communities', 'name', 'Cedar Hills');
 const NORTH = storedId('gates', 'name', 'North Gate');
@@ -22,6 +23,56 @@ test('a database of schema version 1 opens whole', async ({ onTestFinished }) =>
   const inside = await guard.items('/v1/gate/inside');
   expect(inside.map((visit) => visit.visitor_name)).toEqual(['Omar Bello', 'Greta Lund']);
   for (const visit of inside) expect((await guard.checkOut(visit)).status).toBe(200);
+});
+
+test("version 1's exits, denials, notes and stored replies come through", async ({
+  onTestFinished,
+}) => {
+  const [tomas, rex] = ['Tomás Vega', 'Rex Dunn'].map((name) =>
+    storedId('passes', 'visitor_name', name),
+  );
+  const event = (minutes, kind, pass, note = 'null') => `
+    insert into gate_events values ('${newId(NOON + minutes * MINUTE)}', ${COMMUNITY}, ${NORTH},
+      (select unit_id from passes where id = ${pass}), 1, '${kind}', ${pass}, null, ${SAM}, ${note}, 0,
+      ${NOON + minutes * MINUTE});`;
+  const omar = '01a40b42-ee00-70a4-bd1a-6906d619b2cd';
+  const walkUp = { visitor_name: 'Omar Bello', unit_id: omar, party_size: 1, reason: 'Parcel' };
+  const storedReply = {
+    ...{ id: omar, kind: 'walk_up', status: 'inside', visitor_name: 'Omar Bello', party_size: 1 },
+    ...{ unit_label: 'B-12', plate: null, entered_at: iso(NOON), exited_at: null, due_at: null },
+  };
+  const request = ['logWalkUp', { body: walkUpInput.cast(walkUp) }];
+  const { server, signIn } = await openVersion1(
+    onTestFinished,
+    `update passes set status = 'departed', checked_in_at = ${NOON + 11 * MINUTE},
+      checked_out_at = ${NOON + 30 * MINUTE} where id = ${tomas};
+    update passes set denial_logged = 1 where id = ${rex};
+    ${event(11, 'check_in', tomas)} ${event(20, 'denied', rex)} ${event(30, 'check_out', tomas)}
+    ${event(40, 'note', 'null', "'Quiet'")}
+    insert into idempotency_keys values (${SAM}, 'lost', '${digest(JSON.stringify(request))}',
+      '${omar}', 0, '${JSON.stringify(storedReply)}', ${NOON});`,
+  );
+  const guard = await signIn('sam');
+  const log = await guard.items('/v1/gate/log');
+  expect(log).toMatchObject([
+    { kind: 'note', note: 'Quiet', visitor_name: null },
+    { kind: 'check_out', visitor_name: 'Tomás Vega', happened_at: iso(NOON + 30 * MINUTE) },
+    { kind: 'denied', visitor_name: 'Rex Dunn', turned_away: false, unit_label: 'A-3' },
+    { kind: 'check_in', unanswered: true, pass_id: expect.any(String) },
+    { kind: 'walk_up', walkup_id: omar, reason: 'Parcel delivery' },
+    { kind: 'check_in', unanswered: false, plate: 'TRN 907' },
+  ]);
+  expect((await guard.post('/v1/gate/walk-ups', walkUp, { key: 'lost' })).body).toMatchObject({
+    id: omar,
+    event_id: log[4].id,
+  });
+
+  const admin = consoleClient(server.url);
+  await admin.get('sign-in');
+  await admin.post('sign-in', { email: 'dana@example.com', password: PASSWORD });
+  expect((await admin.get('log?q=trn907')).text).toContain('Greta Lund');
+  expect((await admin.get('people?q=reis b-12 ana@example.com')).text).toContain('Ana Reis');
+  expect((await admin.get('people?q=south')).text).toContain('Lena Park');
 });
 
 test('what version 1 would have shown to the wrong household is hidden', async ({

@@ -4,6 +4,7 @@ import type { Database, Db, LockMode } from './database';
 import { RecordedRefusal } from './refusal';
 import type { Settings } from './settings';
 import type { Tables } from './tables';
+import type { EventIndex } from './text-search';
 
 export type Clock = () => number;
 
@@ -18,6 +19,8 @@ export interface Signal {
   household?: Household;
   gateIds?: string[];
   passId?: string;
+  /** This community's other gates are told too, but only that their lists have changed. */
+  otherGatesOf?: string;
 }
 
 /** What an action works with: one transaction and one reading of the clock. */
@@ -25,6 +28,7 @@ export interface Work {
   db: Db;
   now: number;
   publicUrl: string;
+  eventIndex: EventIndex;
   lock(table: keyof Tables, mode?: LockMode): RawBuilder<unknown>;
   announce(signal: Signal): void;
 }
@@ -48,6 +52,7 @@ export class Platform {
       db: this.database.db,
       now: this.clock(),
       publicUrl: this.settings.publicUrl,
+      eventIndex: this.database.eventIndex,
       lock: () => NO_LOCK,
       announce() {
         throw new Error('A read has nothing to announce');
@@ -62,6 +67,7 @@ export class Platform {
         db,
         now: this.clock(),
         publicUrl: this.settings.publicUrl,
+        eventIndex: this.database.eventIndex,
         lock: (table, mode = 'exclusive') => this.database.rowLock(table, mode),
         announce: ({ household, ...signal }) =>
           signals.push({

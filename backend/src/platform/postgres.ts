@@ -41,7 +41,9 @@ function withNamedStatements(pool: pg.Pool): pg.Pool {
   const names = new Map<string, string>();
   function nameOf(text: string, values: unknown[]): string | undefined {
     // Long lists of values make a new statement each time, which would only fill the server's memory.
-    const isWorthNaming = values.length > 0 && values.length <= MOST_NAMED_VALUES;
+    const hasFewValues = values.length > 0 && values.length <= MOST_NAMED_VALUES;
+    // A common word and a rare one need different plans.
+    const isWorthNaming = hasFewValues && !text.includes(' like ');
     if (isWorthNaming && !names.has(text) && names.size < MOST_NAMED_STATEMENTS)
       names.set(text, `q${names.size}`);
     return names.get(text);
@@ -68,24 +70,29 @@ export function openPostgres(connectionString: string): Database {
     }
   }
 
+  const changeSchema: Database['changeSchema'] = (job) =>
+    db.transaction().execute(async (transaction) => {
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(transaction);
+      await job(transaction);
+    });
+
   return {
     db,
-    idType: 'uuid',
+    dialect: 'postgres',
+    // The planner turns to the trigram index by itself.
+    eventIndex: { narrow: (events) => events, order: sql`event.id`, placeOf: (id) => sql`${id}` },
     transact,
     // NO KEY leaves other transactions free to insert rows that refer to the locked one.
     rowLock: (table, mode) =>
       sql.raw(`for ${mode === 'shared' ? 'share' : 'no key update'} of ${table}`),
-    async lockSchema(transaction) {
-      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(transaction);
-    },
+    changeSchema,
     findTable: (name) =>
       sql`select 1 from pg_tables where schemaname = current_schema() and tablename = ${name}`,
     isUnavailable: (error) =>
       error instanceof Error &&
       (OUTAGE_CODE.test(codeOf(error)) || OUTAGE_TEXT.test(error.message)),
     async linkServers(io, errorHandler) {
-      await db.transaction().execute(async (transaction) => {
-        await this.lockSchema(transaction);
+      await changeSchema(async (transaction) => {
         // The adapter's own table, for messages too large for NOTIFY.
         await sql`create table if not exists socket_io_attachments (
           id bigserial unique, created_at timestamptz default now(), payload bytea

@@ -7,13 +7,17 @@ import {
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
+  type SelectQueryBuilder,
   type SqliteDatabase,
 } from 'kysely';
 import type { Database } from './database';
 import { groupCommits } from './group-commit';
 import type { Tables } from './tables';
+import { INDEXED_LENGTH, type EventIndex } from './text-search';
 
 const CACHED_STATEMENTS = 500;
+// Longer ones are bulk inserts, which hold megabytes and seldom come again.
+const LONGEST_CACHED = 5000;
 const NOTHING = sql``;
 
 class ImmediateDriver extends SqliteDriver {
@@ -31,6 +35,7 @@ function withStatementCache(handle: Sqlite.Database): SqliteDatabase {
     },
     close: () => handle.close(),
     prepare(text) {
+      if (text.length > LONGEST_CACHED) return handle.prepare(text);
       if (statements.size > CACHED_STATEMENTS) statements.clear();
       const statement = statements.get(text) ?? handle.prepare(text);
       statements.set(text, statement);
@@ -38,6 +43,26 @@ function withStatementCache(handle: Sqlite.Database): SqliteDatabase {
     },
   };
 }
+
+function trigramsOf(word: string): string[] {
+  const letters = [...word];
+  return letters
+    .slice(INDEXED_LENGTH - 1)
+    .map((_, start) => letters.slice(start, start + INDEXED_LENGTH).join(''));
+}
+
+const eventIndex: EventIndex = {
+  narrow(events, words) {
+    const terms = [...new Set(words.flatMap(trigramsOf))]
+      .map((term) => `"${term.replaceAll('"', '""')}"`)
+      .join(' ');
+    return (events as SelectQueryBuilder<Record<string, object>, string, object>)
+      .innerJoin('event_search', (join) => join.on(sql<boolean>`event_search.rowid = event.place`))
+      .where(sql<boolean>`event_search match ${terms}`) as typeof events;
+  },
+  order: sql`event_search.rowid`,
+  placeOf: (id) => sql`(select place from gate_events where id = ${id})`,
+};
 
 export function openSqlite(file: string): Database {
   // The file holds PINs and phone numbers. SQLite gives its side files the same mode.
@@ -60,11 +85,18 @@ export function openSqlite(file: string): Database {
 
   return {
     db,
-    idType: 'text',
+    dialect: 'sqlite',
+    eventIndex,
     transact: groupCommits(db),
     // BEGIN IMMEDIATE has already shut every other writer out.
     rowLock: () => NOTHING,
-    lockSchema: async () => undefined,
+    async changeSchema(job) {
+      // The journal of a statement that drops a long table would not fit in memory.
+      handle.pragma('temp_store = FILE');
+      await db.transaction().execute(job);
+      handle.pragma('temp_store = MEMORY');
+      handle.pragma('wal_checkpoint(TRUNCATE)');
+    },
     findTable: (name) => sql`select 1 from sqlite_schema where name = ${name}`,
     isUnavailable: (error) =>
       error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|FULL|IOERR)/.test(error.code),

@@ -17,6 +17,7 @@ type Flag = 0 | 1;
 
 export type AccountRole = Role | 'administrator';
 export type AccountStatus = 'invited' | 'active' | 'closed' | 'deleted';
+export type VisitStatus = 'inside' | 'departed' | 'undone' | 'denied' | 'turned_away';
 
 /** A unit's `tenancy` numbers its households. A resident sees only the records of their own. */
 interface UnitRecord {
@@ -32,6 +33,7 @@ export interface Tables {
     community_id: string;
     name: string;
     name_key: string;
+    search_text: string;
     active: Generated<Flag>;
   };
   units: {
@@ -39,6 +41,7 @@ export interface Tables {
     community_id: string;
     label: string;
     label_key: string;
+    search_text: string;
     tenancy: Generated<number>;
   };
   accounts: {
@@ -99,29 +102,45 @@ export interface Tables {
     cancelled_at: Instant | null;
     checked_in_at: Instant | null;
     checked_out_at: Instant | null;
+    /** Then `checked_out_at` is only when the visit was closed. */
+    exit_unseen: Generated<Flag>;
   };
-  walk_ups: UnitRecord & {
+  /** A party's coming to a gate, on a pass or as a walk-up, as the guard saw it then. */
+  visits: UnitRecord & {
+    community_id: string;
     gate_id: string;
-    guard_id: string;
-    visitor_name: string;
+    pass_id: string | null;
+    host_id: string | null;
+    status: VisitStatus;
+    visitor_name: string | null;
     party_size: number;
     plate: string | null;
-    reason: string;
+    /** Why a walk-up came, or why a pass was turned away. */
+    reason: string | null;
+    search_text: string;
+    /** For a party that was refused, when it came. */
     entered_at: Instant;
+    due_at: Instant;
     exited_at: Instant | null;
   };
   gate_events: {
     id: string;
     community_id: string;
     gate_id: string;
+    /** Set when the party came in by another gate, whose log shows this event too. */
+    entry_gate_id: string | null;
     unit_id: string | null;
+    /** Null on what no resident is shown. */
     tenancy: number | null;
     kind: EventKind;
-    pass_id: string | null;
-    walkup_id: string | null;
+    visit_id: string | null;
+    undoes_id: string | null;
     guard_id: string;
     note: string | null;
-    early: Flag;
+    early: Generated<Flag>;
+    unanswered: Generated<Flag>;
+    unseen: Generated<Flag>;
+    happened_at: Instant;
     at: Instant;
   };
   household_members: UnitRecord & {

@@ -5,7 +5,7 @@ import { addEstate, startTestServer } from '../../test/estate';
 import { test } from '../../test/fixtures';
 import { closeAccount, moveGuard, reissue } from '../accounts/lifecycle';
 
-test("a pass's news reaches its unit and its gate, and nobody else", async ({
+test("a pass's news reaches its unit and its gate; another gate hears only that its count moved", async ({
   server,
   estate,
   guard,
@@ -13,7 +13,7 @@ test("a pass's news reaches its unit and its gate, and nobody else", async ({
 }) => {
   const southGuard = await estate.addGuard({ gate: estate.south });
   const neighbour = await estate.addResident({ unit: estate.otherUnit });
-  const [atGate, atHome, ...others] = await Promise.all(
+  const [atGate, atHome, atSouth, nextDoor] = await Promise.all(
     [guard, resident, southGuard, neighbour].map((person) => person.listen()),
   );
   const pass = await estate.newPass();
@@ -34,8 +34,9 @@ test("a pass's news reaches its unit and its gate, and nobody else", async ({
     await expect.poll(() => [...heard].sort()).toEqual([...expected].sort());
 
   const theirs = await estate.newPass({ host: neighbour, gate_id: estate.south });
-  for (const { heard } of others)
-    await expect.poll(() => heard).toEqual([['lists:changed', { pass_id: theirs.id }]]);
+  const [own, count] = [{ pass_id: theirs.id }, {}].map((payload) => ['lists:changed', payload]);
+  await expect.poll(() => nextDoor.heard).toEqual([own]);
+  await expect.poll(() => atSouth.heard).toEqual([count, count, own]);
 });
 
 test('a moved pass tells both gates, and an expired one its own', async ({

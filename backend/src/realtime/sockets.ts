@@ -10,6 +10,8 @@ import { pushArrival, type PushService } from './push';
 interface Seat {
   tokenHash: string;
   room: string;
+  /** A guard also hears that another gate's count of who is inside has changed. */
+  sharedRooms: string[];
 }
 
 export interface Realtime {
@@ -79,19 +81,27 @@ export async function attachRealtime(
       .read((work) => authenticate(work, typeof token === 'string' ? token : undefined, 'app'))
       .then(
         (actor) => {
-          socket.data = { tokenHash: actor.token_hash, room: roomOf(actor) } satisfies Seat;
+          socket.data = {
+            tokenHash: actor.token_hash,
+            room: roomOf(actor),
+            sharedRooms: actor.gate_id ? [`gates:${actor.community_id}`] : [],
+          } satisfies Seat;
           next();
         },
         (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
       );
   });
-  io.on('connection', (socket) => void socket.join(seatOf(socket).room));
+  io.on('connection', (socket) => {
+    const { room, sharedRooms } = seatOf(socket);
+    void socket.join([room, ...sharedRooms]);
+  });
 
-  platform.deliver = ({ event, household, gateIds = [], passId }) => {
+  platform.deliver = ({ event, household, gateIds = [], passId, otherGatesOf }) => {
     const rooms = gateIds.map((id) => `gate:${id}`);
     if (household) rooms.push(householdRoom(household));
     // With no room, Socket.IO would send to everyone.
     if (rooms.length > 0) io.to(rooms).emit(event, { pass_id: passId });
+    if (otherGatesOf) io.to(`gates:${otherGatesOf}`).except(rooms).emit('lists:changed', {});
     if (event === 'pass:arrived' && household && passId) {
       platform.read((work) => pushArrival(work, push, household, passId)).catch(report);
     }

@@ -1,7 +1,6 @@
 import type { Resident } from '../accounts/queries';
-import { eventQuery, eventView } from '../gate/events';
+import { unitHistory } from '../gate/log';
 import type { Handlers } from '../http/handlers';
-import { mapList, newestFirst } from '../platform/paging';
 import type { Work } from '../platform/platform';
 import { addMember, editMember, listHousehold, readMember, removeMember } from './household';
 import { answerRequest, listRecords, readRecord } from './records';
@@ -47,11 +46,5 @@ export const unitRoutes = {
   acceptRequest: answer('accepted'),
   declineRequest: answer('declined'),
 
-  // Notes belong to no unit, so they never appear here.
-  async listUnitEvents({ db }, resident, { cursor }) {
-    const events = eventQuery(db)
-      .where('event.unit_id', '=', resident.unit_id)
-      .where('event.tenancy', '=', resident.tenancy);
-    return mapList(await newestFirst(events, 'event.id', cursor), eventView);
-  },
+  listUnitEvents: (work, resident, { cursor }) => unitHistory(work, resident, cursor),
 } satisfies Partial<Handlers>;

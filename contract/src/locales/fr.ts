@@ -25,6 +25,8 @@ export const fr: Translation = {
     keepEditing: 'Continuer la saisie',
     pageMissing: 'Cette page n’existe pas.',
     home: 'Aller à l’accueil',
+    parties_one: '{{count}} groupe',
+    parties_other: '{{count}} groupes',
   },
   date: { today: 'Aujourd’hui', pattern: 'EEE d MMM', patternWithYear: 'EEE d MMM yyyy' },
   role: { resident: 'Résident', guard: 'Gardien', administrator: 'Administrateur' },
@@ -57,6 +59,7 @@ export const fr: Translation = {
     relation: 'Lien',
     body: 'Message',
     confirmation: 'Saisissez DELETE pour confirmer',
+    happened_at: 'Heure',
   },
   fact: {
     plate: 'Plaque',
@@ -95,6 +98,18 @@ export const fr: Translation = {
     denied: 'Refusé',
     early: 'Entrée anticipée',
     by: 'Gardien : {{name}}',
+    turnedAway: 'Refoulé',
+    unseen: 'Sortie non vue',
+    undone: 'Annulé',
+    unanswered: 'Sans réponse de l’hôte',
+    afterwards: 'Saisi après coup ({{time}})',
+    closedAt: 'Clos : {{time}}',
+    withheld: 'Pass d’un autre portail',
+    undo: {
+      check_in: 'Entrée annulée',
+      check_out: 'Sortie annulée',
+      walk_up: 'Entrée sans pass annulée',
+    },
   },
   signIn: {
     title: 'Se connecter',
@@ -124,6 +139,9 @@ export const fr: Translation = {
     dark: 'Sombre',
     support: 'Pour toute question, adressez-vous d’abord à l’administrateur de votre résidence.',
     signOut: 'Se déconnecter',
+    offlineSignOut:
+      'Pas de connexion. Si vous vous déconnectez, personne ne pourra se connecter sur ce téléphone avant le retour du réseau, et ses listes seront effacées.',
+    stay: 'Rester connecté',
   },
   deletion: {
     title: 'Supprimer mon compte',
@@ -137,7 +155,7 @@ export const fr: Translation = {
     detailTitle: 'Pass',
     empty: 'Aucun pass — invitez votre premier visiteur.',
     waitingForYou: 'En attente de votre réponse',
-    oneEntry: 'Un pass vaut pour une seule entrée de tout le groupe.',
+    oneEntry: 'Un pass par voiture. Il vaut pour une entrée de tous ses occupants.',
     phoneHint: 'Privé : visible par vous uniquement.',
     zoneHint: 'Les heures sont celles de la résidence ({{zone}}).',
     noGates: 'Votre résidence n’a pas encore de portail. Contactez votre administrateur.',
@@ -210,6 +228,36 @@ export const fr: Translation = {
     checkedOut: 'Sortie enregistrée : {{name}}',
     noted: 'Note ajoutée',
     savedAfterAll: 'Finalement enregistré. {{what}}',
+    exitRecorded: 'Sortie enregistrée',
+    turnedAway: 'Refus enregistré : {{name}}',
+    undo: 'Annuler',
+    enteredEarlier: 'Entré avant',
+    leftEarlier: 'Sorti avant',
+    afterwardsHint:
+      'L’heure que vous avez notée, jusqu’à 12 heures en arrière. Le journal montre les deux heures.',
+    unseenHint: 'Retire le groupe de « Sur place » sans indiquer d’heure de sortie.',
+    outageSteps:
+      'Vérifiez le nom et la plaque dans la liste. Notez la voiture, son code et l’heure, et saisissez-les ensuite.',
+    writeItDown: 'Notez la voiture et l’heure, et saisissez-les ensuite.',
+    noPin: 'Pas de code ? Le visiteur doit le demander à son hôte.',
+    findInside: 'Rechercher',
+    overdueFilter: 'Retard',
+    otherWalkUps: 'Sans pass, autres portails',
+    elsewhere_one: '{{count}} autre personne est sur place avec un pass d’un autre portail.',
+    elsewhere_other: '{{count}} autres personnes sont sur place avec des pass d’autres portails.',
+    closeOverdue_one: 'Clore {{count}} de plus d’un jour',
+    closeOverdue_other: 'Clore {{count}} de plus d’un jour',
+    closeOverdueQuestion_one:
+      'Clore {{count}} groupe de ce portail en retard de plus d’un jour ? Le journal indiquera « Sortie non vue ».',
+    closeOverdueQuestion_other:
+      'Clore {{count}} groupes de ce portail en retard de plus d’un jour ? Le journal indiquera « Sortie non vue ».',
+    closedOverdue_one: '{{count}} groupe clos : sortie non vue',
+    closedOverdue_other: '{{count}} groupes clos : sortie non vue',
+    warning: {
+      denied: 'Correspond à un pass refusé par son hôte',
+      turnedAway: 'Correspond à une personne refoulée aujourd’hui',
+      inside: 'Correspond à un groupe déjà sur place',
+    },
   },
   result: {
     confirm: 'Confirmer',
@@ -245,14 +293,17 @@ export const fr: Translation = {
       pass_cancelled: 'Ne pas admettre. L’hôte peut envoyer un nouveau pass.',
       pass_expired: 'Ne pas admettre. L’hôte peut envoyer un nouveau pass.',
       pass_used: 'Ne pas admettre. Un pass vaut pour une entrée ; l’hôte peut en envoyer un autre.',
-      leaving:
-        'Si le groupe repart, enregistrez sa sortie. N’admettez personne d’autre avec ce code.',
+      leaving: 'Si le groupe repart, enregistrez sa sortie. Une autre voiture doit avoir son pass.',
       already_inside: 'Ce groupe est déjà entré. N’admettez personne d’autre avec ce code.',
       pass_changed: 'L’hôte vient de modifier le pass. Vérifiez à nouveau ces informations.',
-      wrong_gate: 'Ne pas admettre. La page du pass indique le bon portail.',
+      wrong_gate:
+        'Ne pas admettre. La page du pass indique le bon portail. Si le visiteur repart, enregistrez sa sortie.',
       pin_unknown:
-        'Ne pas admettre. Demandez au visiteur de relire le code sur la page de son pass.',
+        'Ne pas admettre. Le visiteur doit relire le code sur son pass, ou le demander à son hôte.',
     },
+    recordExit: 'Enregistrer la sortie',
+    turnAway: 'Refouler',
+    turnAwayHint: 'Réservé aux gardiens et à l’administrateur. Le pass reste inchangé.',
   },
   visitor: {
     title: 'Pass visiteur',
@@ -269,11 +320,13 @@ export const fr: Translation = {
       arrived_pending: 'En attente de l’hôte.',
       approved: 'Votre hôte a autorisé la visite. Donnez votre code au gardien.',
       denied: 'Votre hôte a refusé cette visite.',
-      inside: 'Votre entrée est enregistrée. Sortez par le même portail.',
+      inside:
+        'Votre entrée est enregistrée. Donnez le même code en sortant, à n’importe quel portail.',
       departed: 'Ce pass a été utilisé.',
       cancelled: 'Ce pass a été annulé.',
       expired: 'Ce pass a expiré.',
     },
+    atTheGate: 'Au portail',
   },
   console: {
     title: 'Console',
@@ -338,6 +391,12 @@ export const fr: Translation = {
     imported_one: '{{count}} invitation est prête.',
     imported_other: '{{count}} invitations sont prêtes.',
     shut_out: 'Nouveau code nécessaire',
+    marks: 'Mentions',
+    recorded: 'Enregistré',
+    zone: 'Fuseau horaire',
+    nameOrPlate: 'Nom ou plaque',
+    asOf: 'au {{time}} ({{zone}})',
+    print: 'Imprimer',
   },
   roster: {
     refused: 'Rien n’a été importé. Corrigez le fichier et réessayez.',
@@ -381,6 +440,11 @@ export const fr: Translation = {
     not_a_role: 'Écrivez résident ou gardien.',
     not_a_date: 'Saisissez une date au format AAAA-MM-JJ.',
     not_in_unit: 'Cette personne n’est pas dans ce logement.',
+    in_future: 'Cette heure n’est pas encore passée.',
+    too_long_ago: 'On peut remonter de {{limit}} heures au plus.',
+    before_entry: 'La sortie ne peut pas précéder l’entrée.',
+    unseen_has_no_time: 'Une sortie non vue n’a pas d’heure.',
+    visit_or_pin: 'Indiquez visit_id ou pin.',
   },
   error: {
     no_connection: 'Pas de connexion — action non enregistrée',
@@ -423,6 +487,9 @@ export const fr: Translation = {
     household_changed:
       'Les occupants de ce logement ont changé. Vérifiez la liste et répondez à nouveau.',
     not_erasable: 'Seules les données d’un résident au compte fermé peuvent être effacées.',
+    too_late_to_undo: 'L’annulation n’est possible que pendant 10 minutes. Ajoutez une note.',
+    not_undoable:
+      'Seule la dernière entrée ou sortie d’un groupe peut être annulée, une fois, au portail qui l’a enregistrée.',
   },
   move: {
     inviteTo: 'Inviter au logement {{label}}',

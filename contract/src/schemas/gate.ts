@@ -2,6 +2,8 @@ import { object, type InferType } from 'yup';
 import { LIMITS } from '../limits';
 import {
   flag,
+  instant,
+  listOf,
   optionalText,
   partySize,
   pin,
@@ -12,15 +14,24 @@ import {
 } from './fields';
 import { gatePass } from './passes';
 
-export const EVENT_KINDS = ['check_in', 'check_out', 'walk_up', 'note', 'denied'] as const;
-export type EventKind = (typeof EVENT_KINDS)[number];
+const backdated = { happened_at: instant().notRequired() };
 
 export const lookupInput = object({ pin: pin() });
 export const checkInInput = lookupInput.shape({
   revision: wholeNumber(0, Number.MAX_SAFE_INTEGER),
   admit_early: flag(),
+  ...backdated,
 });
-export const checkOutInput = object({ visit_id: recordId() });
+export const checkOutInput = object({
+  visit_id: recordId().optional(),
+  pin: pin().optional(),
+  unseen: flag(),
+  ...backdated,
+});
+export type CheckOutInput = InferType<typeof checkOutInput>;
+
+export const correctionInput = object({ event_id: recordId() });
+export const refusalInput = lookupInput.shape({ reason: requiredText(LIMITS.longText) });
 export const noteInput = object({ note: requiredText(LIMITS.longText) });
 
 export const walkUpInput = object({
@@ -29,45 +40,47 @@ export const walkUpInput = object({
   party_size: partySize(),
   plate: optionalText(),
   reason: requiredText(LIMITS.longText),
+  ...backdated,
 });
 export type WalkUpInput = InferType<typeof walkUpInput>;
 
+/** The pass that a PIN led to. `admitted_by` names the guard while the party is inside. */
+export const shownPass = gatePass.shape({ admitted_by: sent.maybeText });
+export type ShownPass = InferType<typeof shownPass>;
+
 export const lookup = object({
-  pass: gatePass,
+  pass: shownPass,
   action: sent.oneOf(['check_in', 'admit_early', 'check_out']),
 });
 export type Lookup = InferType<typeof lookup>;
 
-/** A party's stay. Its id is that of the pass or the walk-up. */
+const outcome = { status: sent.oneOf(['inside', 'departed']), event_id: sent.text };
+
+/** A party's stay. Its id is that of the pass or the walk-up, and `event_id` its latest event. */
 export const visit = object({
   id: sent.text,
   kind: sent.oneOf(['pass', 'walk_up']),
-  status: sent.oneOf(['inside', 'departed']),
   visitor_name: sent.maybeText,
+  host_name: sent.maybeText,
   unit_label: sent.text,
   party_size: sent.count,
   plate: sent.maybeText,
+  gate_id: sent.text,
+  gate_name: sent.text,
   entered_at: sent.text,
   exited_at: sent.maybeText,
-  due_at: sent.maybeText,
+  due_at: sent.text,
+  ...outcome,
 });
 export type Visit = InferType<typeof visit>;
 
-export const gateEvent = object({
-  id: sent.text,
-  kind: sent.oneOf(EVENT_KINDS),
-  at: sent.text,
-  pass_id: sent.maybeText,
-  walkup_id: sent.maybeText,
-  gate_name: sent.text,
-  guard_name: sent.text,
-  unit_label: sent.maybeText,
-  visitor_name: sent.maybeText,
-  party_size: sent.count.nullable(),
-  plate: sent.maybeText,
-  reason: sent.maybeText,
-  note: sent.maybeText,
-  early: sent.flag,
-  former_resident: sent.flag,
-});
-export type GateEvent = InferType<typeof gateEvent>;
+/** The visit, or for another gate's pass its outcome alone. */
+export const departure = visit.partial().shape(outcome);
+export type Departure = InferType<typeof departure>;
+
+const headCount = object({ parties: sent.count, people: sent.count });
+export type HeadCount = InferType<typeof headCount>;
+
+/** `elsewhere` counts those inside on other gates' passes. */
+export const insideList = listOf(visit).shape({ elsewhere: headCount });
+export const closedVisits = object({ parties: sent.count });

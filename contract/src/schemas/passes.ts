@@ -1,6 +1,7 @@
-import { object, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
 import { LIMITS } from '../limits';
 import { PASS_STATUSES } from '../pass-states';
+import { gateStep } from './events';
 import { instant, optionalText, partySize, recordId, requiredText, sent } from './fields';
 
 export const passInput = object({
@@ -46,5 +47,6 @@ export const pass = gatePass.shape({
   created_at: sent.text,
   answered_at: sent.maybeText,
   cancelled_at: sent.maybeText,
+  events: array(gateStep).defined(),
 });
 export type Pass = InferType<typeof pass>;

@@ -1,9 +1,14 @@
-import type { Db } from '../database';
+import type { Database, Db } from '../database';
 
 export interface MigrationTools {
   db: Db;
-  /** Runs statements parted by semicolons. ID stands for the dialect's type for a UUID. */
+  dialect: Database['dialect'];
+  /** The dialect's type for a UUID. */
+  idType: string;
+  /** Runs statements, each ending its line with a semicolon. ID stands for `idType`. */
   run(statements: string): Promise<void>;
+  /** Gives `step` the ranges of a table's ids in turn, and tells the operator how far it is. */
+  inRanges(table: string, step: (after: string, last: string) => Promise<unknown>): Promise<void>;
 }
 
 export type Migration = (tools: MigrationTools) => Promise<void>;

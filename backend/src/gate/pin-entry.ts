@@ -1,0 +1,24 @@
+import type { Guard } from '../accounts/queries';
+import { holdsPin } from '../passes/pins';
+import { gatePassQuery, type GatePassRow } from '../passes/queries';
+import type { Work } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { countWrongPin, refuseWhileLocked } from './pin-lock';
+
+/** The one way from a PIN to a pass. It holds the pass, so racing writers take turns. */
+export async function passAtAnyGate(work: Work, guard: Guard, pin: string): Promise<GatePassRow> {
+  refuseWhileLocked(guard, work.now);
+  const pass = await gatePassQuery(work.db)
+    .where('passes.community_id', '=', guard.community_id)
+    .where('passes.pin', '=', pin)
+    .modifyEnd(work.lock('passes'))
+    .executeTakeFirst();
+  if (!pass || !holdsPin(pass, work.now)) throw await countWrongPin(work, guard);
+  return pass;
+}
+
+export async function passAtThisGate(work: Work, guard: Guard, pin: string): Promise<GatePassRow> {
+  const pass = await passAtAnyGate(work, guard, pin);
+  if (pass.gate_id !== guard.gate_id) throw new Refusal('wrong_gate');
+  return pass;
+}
