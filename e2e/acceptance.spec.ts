@@ -4,6 +4,7 @@ import {
   button,
   expect,
   field,
+  mainActions,
   openTab,
   result,
   rows,
@@ -115,7 +116,7 @@ test('7. Wrong gate', async ({ phone, server, estate }) => {
   const page = await phone({ as: await estate.addGuard({ gate: estate.south }) });
   await typePin(page, pass.pin);
   await expect(result(page)).toContainText('Pass is for another gate');
-  await expect(result(page).getByRole('button')).toHaveText(['Next visitor']);
+  await expect(mainActions(page)).toHaveText(['Next visitor', 'Record exit']);
   await expect(page.locator('body')).not.toContainText('Lucía');
   expect([await estate.statusOf(pass), await server.rows('gate_events')]).toEqual(['expected', []]);
 });

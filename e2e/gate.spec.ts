@@ -5,6 +5,7 @@ import {
   button,
   expect,
   field,
+  mainActions,
   openTab,
   pinField,
   result,
@@ -100,7 +101,7 @@ test("another guard's confirm never turns this one's button into Check out", asy
   await expect(button(page, 'Confirm')).toBeVisible();
   await (await estate.addGuard()).checkIn(pass);
   await expect(result(page)).toContainText('Already inside');
-  await expect(result(page).getByRole('button')).toHaveText(['Next visitor']);
+  await expect(mainActions(page)).toHaveText(['Next visitor']);
 });
 
 test('the lock counts down by the server, through a restart, and lifts itself', async ({
@@ -208,12 +209,21 @@ test("a moved guard gets the new gate's lists and events", async ({ guardPhone: 
   expect(await cacheOf(page)).not.toContain('Lucía');
 });
 
-test('signing out wipes the phone, even offline', async ({ guardPhone: page, estate }) => {
+test('signing out offline warns first, then wipes the phone', async ({
+  guardPhone: page,
+  estate,
+}) => {
   await estate.newPass();
   await expect.poll(() => cacheOf(page)).toContain('Lucía');
   await openTab(page, 'Settings');
   await page.context().setOffline(true);
-  await button(page, 'Sign out').click();
+  for (const answer of ['dismiss', 'accept']) {
+    const [question] = await Promise.all([
+      page.waitForEvent('dialog').then(async (one) => (await one[answer](), one.message())),
+      button(page, 'Sign out').click(),
+    ]);
+    expect(question).toContain('nobody can sign in on this phone until the signal returns');
+  }
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(() => cacheOf(page)).toBe('{}');
 });

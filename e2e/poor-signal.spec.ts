@@ -119,6 +119,70 @@ for (const [writeName, write] of Object.entries(WRITES)) {
   });
 }
 
+const RARER_WRITES = {
+  corrections: async (page, _estate, pass) => {
+    await typePin(page, pass.pin);
+    await button(page, 'Confirm').click();
+    return button(page, 'Undo: Checked in, Lucía Díaz');
+  },
+  refusals: async (page, _estate, pass) => {
+    await typePin(page, pass.pin);
+    await button(page, 'Turn away').click();
+    await field(page, 'Reason').fill('No ID');
+    return button(page, 'Turn away');
+  },
+  'check-outs': async (page, estate) => {
+    const pass = await estate.newPass({ gate_id: estate.south });
+    await (await estate.addGuard({ gate: estate.south })).checkIn(pass);
+    await typePin(page, pass.pin);
+    return button(page, 'Record exit');
+  },
+};
+
+for (const [route, prepare] of Object.entries(RARER_WRITES)) {
+  test(`a write to ${route} whose reply is lost is reported and saved once`, async ({
+    page,
+    network,
+    server,
+    estate,
+  }) => {
+    const pass = await estate.newPass();
+    const write = { path: `/v1/gate/${route}`, prepare: () => prepare(page, estate, pass) };
+    await failWrite(page, network, estate, write, FAULTS['a reply dropped after the commit']);
+    const events = await server.rows('gate_events');
+    network.faultFor = () => undefined;
+    await expect(text(page, /^Saved after all/)).toBeVisible();
+    await expect(result(page)).toBeHidden();
+    await expect(text(page, NOT_SAVED)).toBeHidden();
+    expect(await server.rows('gate_events')).toEqual(events);
+  });
+}
+
+for (const name of ['check-in', 'check-out']) {
+  test(`a ${name} made again after a lost reply and an undo is not a replay`, async ({
+    page,
+    network,
+    estate,
+  }) => {
+    const write = WRITES[name];
+    const submit = await failWrite(
+      page,
+      network,
+      estate,
+      write,
+      FAULTS['a reply dropped after the commit'],
+    );
+    network.faultFor = () => undefined;
+    await expect(text(page, /^Saved after all/)).toBeVisible();
+    const [{ id: event_id }] = await estate.guard.items('/v1/gate/log');
+    await estate.guard.undo({ event_id });
+    if (name === 'check-in')
+      await typePin(page, (await estate.resident.items('/v1/passes'))[0].pin);
+    await submit.click();
+    await expect.poll(estate.logKinds).toEqual([write.log[0], 'note', ...write.log]);
+  });
+}
+
 test('a walk-up edited after a lost reply is not saved twice', async ({
   page,
   network,

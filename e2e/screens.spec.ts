@@ -5,6 +5,7 @@ import { addClaim, addRequest } from '../backend/src/units/records';
 import {
   button,
   expect,
+  field,
   openTab,
   result,
   seriousAxeFindings,
@@ -14,8 +15,8 @@ import {
 } from './support/fixtures';
 
 const LOOKS = {
-  light: { colorScheme: 'light' },
-  dark: { colorScheme: 'dark' },
+  light: { colorScheme: 'light', viewport: { width: 360, height: 640 } },
+  dark: { colorScheme: 'dark', viewport: { width: 360, height: 640 } },
   'french-320': { colorScheme: 'dark', locale: 'fr-FR', viewport: { width: 320, height: 640 } },
 };
 
@@ -39,7 +40,12 @@ async function busyEvening(server, estate) {
     await server.anyone.arrive(pass);
     return pass;
   };
+  const south = await estate.addGuard({ name: 'Lena Park', gate: estate.south });
+  server.setTime('2027-01-06T15:00Z');
+  await guard.post('/v1/gate/walk-ups', estate.walkUpInput({ visitor_name: 'Ivo Costa' }));
   server.setTime('2027-01-08T15:00Z');
+  await south.checkIn(await estate.newPass({ gate_id: estate.south }));
+  await south.post('/v1/gate/walk-ups', estate.walkUpInput({ visitor_name: 'Mei Tan' }));
   const inside = await estate.newPass({ visitor_name: 'Greta Lund', plate: 'TRN 907' });
   const late = await estate.newPass({ visitor_name: 'Paul Roy', end: server.now() + 3 * HOUR });
   await guard.checkIn(inside);
@@ -54,6 +60,13 @@ async function busyEvening(server, estate) {
   await resident.answer(denied, 'deny');
   await guard.post('/v1/gate/walk-ups', estate.walkUpInput());
   await guard.post('/v1/gate/notes', { note: 'Barrier arm is slow to rise.' });
+  const used = await estate.newPass({ visitor_name: 'Kofi Mensah' });
+  await guard.turnAway(used, 'No ID');
+  await guard.checkIn(used, { happened_at: new Date(server.now() - HOUR).toISOString() });
+  await south.undo((await south.exit({ pin: used.pin })).body);
+  await guard.exit({ visit_id: used.id, unseen: true });
+  const justIn = await estate.newPass({ visitor_name: 'Inês Reis', plate: 'MBX 215' });
+  await guard.checkIn(justIn);
   const start = Date.parse('2027-01-08T19:00Z');
   return {
     valid: await estate.newPass({ plate: 'KJA 482', visitor_phone: '+1 555 0142', start }),
@@ -69,6 +82,8 @@ async function busyEvening(server, estate) {
     unanswered,
     denied,
     inside,
+    used,
+    'just-in': justIn,
   };
 }
 
@@ -78,6 +93,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
   test(`the guard's screens, ${look}`, async ({ phone, server, estate }) => {
     const passes = await busyEvening(server, estate);
     const page = await phone({ as: estate.guard, ...options });
+    page.on('dialog', (question) => question.accept());
     const pin = page.getByLabel(t('gate.pinField'));
     await expect(text(page, 'Tomás Vega')).toBeVisible();
     await pin.fill('0482');
@@ -86,8 +102,22 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await pin.fill(pass.pin);
       await expect(result(page)).toBeVisible();
       await inspect(page, look, `result-${name}`);
-      await result(page).getByRole('button').last().click();
+      await button(page, t('result.next'))
+        .or(button(page, t('common.back')))
+        .click();
     }
+    await pin.fill(passes.late.pin);
+    for (const [name, opener] of [
+      ['turn-away', 'result.turnAway'],
+      ['afterwards', 'gate.enteredEarlier'],
+    ]) {
+      await button(page, t(opener)).click();
+      await inspect(page, look, name);
+      await button(page, t('common.back')).click();
+    }
+    await button(page, t('result.confirm')).click();
+    await expect(result(page)).toBeHidden();
+    await inspect(page, look, 'confirmation');
     for (const wrong of await estate.unusedPins(4)) await estate.guard.lookUp(wrong);
     await pin.fill(passes.valid.pin);
     await expect(text(page, t('gate.locked'))).toBeVisible();
@@ -99,6 +129,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     ]) {
       await openTab(page, t(`tab.${tab}`));
       await button(page, t(opener)).click();
+      if (name === 'walk-up') await field(page, t('field.visitor_name')).fill('Rex Dunn');
       await inspect(page, look, name);
       await button(page, t('common.back')).click();
     }
@@ -106,14 +137,31 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await openTab(page, t(`tab.${tab}`));
       await inspect(page, look, `guard-${tab}`);
     }
+    await page.getByRole('checkbox').click();
+    await inspect(page, look, 'inside-overdue');
+    await page.getByRole('link', { name: /Greta Lund/ }).click();
+    await inspect(page, look, 'visit');
+    await button(page, t('gate.checkOut')).click();
+    await page.getByRole('checkbox').click();
+    await field(page, t('gate.findInside')).fill('mei');
+    await inspect(page, look, 'inside-elsewhere');
+    await field(page, t('gate.findInside')).fill('omar');
     await page.context().setOffline(true);
     await button(page, t('gate.checkOutName', { name: 'Omar Bello' })).click();
     await expect(text(page, t('error.no_connection'))).toBeVisible();
     await inspect(page, look, 'inside-offline');
+    await page.context().setOffline(false);
+    server.advance(5 * MINUTE);
+    await page.goto(server.url);
+    await expect(pin).toBeVisible();
+    await page.context().setOffline(true);
+    await pin.fill(passes.valid.pin);
+    await expect(text(page, t('gate.outageSteps'))).toBeVisible();
+    await inspect(page, look, 'expected-offline');
   });
 
   test(`the resident's and the visitor's screens, ${look}`, async ({ phone, server, estate }) => {
-    const { valid, unanswered, early } = await busyEvening(server, estate);
+    const { valid, unanswered, early, used } = await busyEvening(server, estate);
     const { unit, resident } = estate;
     const member = (
       await resident.post('/v1/household', { name: 'Rui Reis', relation: 'Son', plate: 'MBX 215' })
@@ -137,6 +185,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await visit('visitor', valid.link, valid.pin);
     await visit('visitor-waiting', unanswered.link, t('visitor.status.arrived_pending'));
     await visit('visitor-early', early.link, early.pin);
+    await visit('visitor-used', used.link, t('event.unseen'));
     await visit('visitor-unknown', '/p/nothing', t('visitor.unknown'));
     await visit('deletion-page', '/delete-account', t('deletion.warning'));
     await visit('join-code', '/join', t('join.intro'));
@@ -151,11 +200,14 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await visit('pass-new', '/pass/new', 'South Gate');
     await visit('pass', `/pass/${valid.id}`, valid.pin);
     await visit('pass-arrived', `/pass/${unanswered.id}`, t('passes.approve'));
+    await visit('pass-used', `/pass/${used.id}`, t('passes.timeline'));
+    await page.getByTestId('timeline').scrollIntoViewIfNeeded();
+    await inspect(page, look, 'pass-timeline');
     await visit('pass-edit', `/pass/${valid.id}/edit`, 'South Gate');
     await visit('not-found', '/nowhere', t('common.pageMissing'));
     await visit('household', '/household', 'Rui Reis');
     await visit('member', `/member/${member.id}`, t('field.relation'));
-    await visit('unit', '/unit', 'Omar Bello');
+    await visit('unit', '/unit', 'Kofi Mensah');
     await visit('claim', `/claim/${claim}`, 'Friday morning');
     await visit('request', `/request/${request}`, t('unit.noMessages'));
     await visit('settings', '/settings', t('settings.support'));
@@ -174,8 +226,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     const { email } = await addConsoleUser(server, estate);
     const page = await phone({
       url: `${server.url}/console`,
-      viewport: { width: 1000, height: 740 },
       ...options,
+      ...(!options.locale && { viewport: { width: 1000, height: 740 } }),
     });
     await inspect(page, look, 'console-sign-in');
     await page.getByLabel(t('field.email')).fill(email);
@@ -183,10 +235,17 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await button(page, t('signIn.title')).click();
     await page.waitForURL('**/people');
 
-    const paths = { person: `people/${estate.guard.id}`, claim: `claims/${claim}` };
+    await estate.invite({ role: 'resident', name: 'Rui Reis', unit: estate.unit });
+    const paths = {
+      person: `people/${estate.guard.id}`,
+      resident: `people/${estate.resident.id}`,
+      claim: `claims/${claim}`,
+    };
     for (const name of [
       'people',
       'person',
+      'resident',
+      'inside',
       'places',
       'claims',
       'claim',
@@ -197,7 +256,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await page.goto(`${server.url}/console/${paths[name] ?? name}`);
       await inspect(page, look, `console-${name}`);
     }
-    const buffer = Buffer.from('unit,name,email,role\n007,Mei Tan,mei@example.com,resident');
+    const buffer = Buffer.from(
+      'unit,name,email,role\n007,Mei Tan,mei@example.com,resident\nB-12,Ivo,ivo@example.com,resident',
+    );
     await page
       .getByLabel(t('console.file'))
       .setInputFiles({ name: 'roster.csv', mimeType: 'text/csv', buffer });

@@ -14,6 +14,8 @@ export const text = (page, words) => page.getByText(words).filter({ visible: tru
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const pinField = (page) => page.getByLabel('Check in: six-digit PIN');
 export const result = (page) => page.getByTestId('result');
+export const mainActions = (page) => result(page).getByTestId('main-actions').getByRole('button');
+export const confirmation = (page) => page.getByTestId('confirmation').filter({ visible: true });
 export const rows = (page, kind) => page.getByTestId(`${kind}-row`).filter({ visible: true });
 
 export async function signIn(page, { email, password = PASSWORD }) {

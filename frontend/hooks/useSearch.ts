@@ -1,24 +1,26 @@
-import { searchForm, searchIndex } from '@estate-pass/contract';
+import { holdsWords, searchWords } from '@estate-pass/contract';
 import { useMemo } from 'react';
 
 const indexes = new WeakMap<object, string>();
 
-function indexOf<Row extends object>(row: Row, fieldsOf: (row: Row) => (string | null)[]): string {
-  const index = indexes.get(row) ?? searchIndex(fieldsOf(row));
+function remembered<Row extends object>(row: Row, indexOf: (row: Row) => string): string {
+  const index = indexes.get(row) ?? indexOf(row);
   indexes.set(row, index);
   return index;
 }
 
-/** `fieldsOf` must be the same function on every render. */
+/** `indexOf` must be the same function on every render. */
 export function useSearch<Row extends object>(
   rows: Row[],
   query: string,
-  fieldsOf: (row: Row) => (string | null)[],
+  indexOf: (row: NoInfer<Row>) => string,
 ): Row[] {
   // Indexed when the rows arrive, so that the first keystroke is as quick as the rest.
-  const indexed = useMemo(() => rows.map((row) => indexOf(row, fieldsOf)), [rows, fieldsOf]);
+  const indexed = useMemo(() => rows.map((row) => remembered(row, indexOf)), [rows, indexOf]);
   return useMemo(() => {
-    const wanted = searchForm(query);
-    return wanted ? rows.filter((_row, place) => indexed[place]?.includes(wanted)) : rows;
+    const words = searchWords(query);
+    return words.length > 0
+      ? rows.filter((_row, place) => holdsWords(indexed[place] ?? '', words))
+      : rows;
   }, [rows, indexed, query]);
 }

@@ -1,13 +1,15 @@
 import { errorText, i18n, LIMITS } from '@estate-pass/contract';
 import { nanoid } from 'nanoid/non-secure';
 import { create } from 'zustand';
-import { leavesDoubt, request, type Failure } from '@/services/api';
+import { leavesDoubt, request, type Failure, type Outcome } from '@/services/api';
 import { serverNow } from '@/services/clock';
 import { device } from '@/services/device';
 import { holdsAccountData } from './account-data';
-import { checkOut, entrySummary, exitIntent, showEntry, useLastSaved } from './gate';
+import { acknowledge, clearConfirmation } from './confirmation';
+import { checkOut, entrySummary, exitSummary, showEntry } from './gate';
+import { visitorName } from './names';
 import { lockPinField } from './session';
-import { refusalVerdict, updatedVerdict, verdictOf, type Verdict } from './verdict';
+import { refusalResult, updatedResult, resultOf, type PinResult } from './pin-result';
 import { clearFailure, save, settleDoubts, useWrites, type Intent } from './writes';
 
 interface CheckInState {
@@ -15,9 +17,11 @@ interface CheckInState {
   looking: boolean;
   /** The look-up has taken long enough to be worth a word on the screen. */
   isSlow: boolean;
-  /** Why the digits have no verdict. */
+  /** Why the digits have no result. */
   trouble: Failure | 'not_a_pin' | null;
-  verdict: Verdict | null;
+  result: PinResult | null;
+  /** The form of a rarer action, open over the result. */
+  aside: 'turn_away' | 'afterwards' | null;
 }
 
 const READY: CheckInState = {
@@ -25,7 +29,8 @@ const READY: CheckInState = {
   looking: false,
   isSlow: false,
   trouble: null,
-  verdict: null,
+  result: null,
+  aside: null,
 };
 const NOTICEABLE_WAIT = 150;
 export const REFUSAL_PULSES = [200, 200, 200];
@@ -36,15 +41,19 @@ const { getState, setState } = useCheckIn;
 /** Trying a look-up again after a lost reply reuses its key, so a wrong PIN counts once. */
 let unanswered: { pin: string; key: string } | null = null;
 
+/** Names the result's write. Were it named by the pass, an entry after an undo would replay the first. */
+let lookupId = '';
+
+export const setAside = (aside: CheckInState['aside']): void => setState({ aside });
+
 export function nextVisitor(): void {
   setState(READY);
 }
 holdsAccountData({ reset: nextVisitor });
 
-export function intentOf({ pass, action }: Verdict): Intent | null {
-  if (!pass || !action) return null;
-  if (action === 'check_out') return exitIntent(pass);
-  return { id: `check-in:${pass.id}`, summary: entrySummary(pass) };
+export function intentOf({ pass, action }: PinResult): Intent | null {
+  if (action === 'check_out') return { id: `check-out:${lookupId}`, summary: exitSummary(pass) };
+  return action && pass ? { id: `check-in:${lookupId}`, summary: entrySummary(pass) } : null;
 }
 
 function alarm(failure: Failure): void {
@@ -72,20 +81,19 @@ export async function lookUp(): Promise<void> {
   unanswered = !outcome.ok && leavesDoubt(outcome.failure) ? { pin, key } : null;
   if (!getState().looking || (!outcome.ok && lockIfTold(outcome.failure))) return;
 
-  const verdict = outcome.ok
-    ? verdictOf(outcome.value, serverNow())
-    : refusalVerdict(outcome.failure, serverNow());
-  const trouble = outcome.ok || verdict ? null : outcome.failure;
-  const intent = verdict && intentOf(verdict);
-  if (intent) clearFailure(intent.id);
-  setState({ looking: false, isSlow: false, verdict, trouble });
+  const result = outcome.ok
+    ? resultOf(outcome.value, serverNow())
+    : refusalResult(outcome.failure, serverNow());
+  const trouble = outcome.ok || result ? null : outcome.failure;
+  lookupId = nanoid();
+  setState({ looking: false, isSlow: false, result, trouble });
   if (trouble) alarm(trouble);
 }
 
 /** Takes the field's whole text, typed or pasted, and looks the PIN up on its sixth digit. */
 export function typePin(text: string): void {
-  const { digits: before, looking, verdict } = getState();
-  if (looking || verdict) return;
+  const { digits: before, looking, result } = getState();
+  if (looking || result) return;
   const typed = text.normalize('NFKC').replace(/\D/g, '');
   const added = typed.startsWith(before) ? typed.slice(before.length) : '';
   // A pasted PIN replaces what was there, and so does typing on after six digits that stayed.
@@ -95,56 +103,83 @@ export function typePin(text: string): void {
   if (digits.length > LIMITS.pinLength) return setState({ digits: '', trouble: 'not_a_pin' });
   if (digits === before && !startsOver) return;
 
-  useLastSaved.setState({ summary: null });
+  clearConfirmation();
   setState({ digits, trouble: null });
   if (digits.length === LIMITS.pinLength) void lookUp();
 }
 
-const isSending = (verdict: Verdict): boolean =>
-  useWrites.getState()[intentOf(verdict)?.id ?? '']?.stage === 'sending';
+const isSending = (result: PinResult): boolean =>
+  useWrites.getState()[intentOf(result)?.id ?? '']?.stage === 'sending';
 
 /** Decides again for the PIN on the screen, since the host or another guard may have acted. */
 export async function recheck(): Promise<void> {
-  const { verdict: shown, digits: pin } = getState();
-  if (!shown?.pass || !(shown.action || shown.kind === 'awaiting_host') || isSending(shown)) return;
+  const { result: shown, digits: pin } = getState();
+  if (!shown?.pass || isSending(shown)) return;
   const outcome = await request('lookUpPin', { body: { pin } });
   // "Already inside" may be this guard's own confirm, whose reply was lost.
   await settleDoubts();
-  if (getState().verdict !== shown || isSending(shown)) return;
+  if (getState().result !== shown || isSending(shown)) return;
   if (!outcome.ok && lockIfTold(outcome.failure)) return;
   const now = serverNow();
-  const fresh = outcome.ok ? verdictOf(outcome.value, now) : refusalVerdict(outcome.failure, now);
-  if (fresh) setState({ verdict: updatedVerdict(shown, fresh, now) });
+  const fresh = outcome.ok ? resultOf(outcome.value, now) : refusalResult(outcome.failure, now);
+  if (fresh) replaceResult(updatedResult(shown, fresh, now));
 }
 
-/** The result screen's one button. */
-export async function confirm(): Promise<void> {
-  const { verdict, digits: pin } = getState();
-  const intent = verdict && intentOf(verdict);
-  if (!verdict?.pass || !intent) return;
-  const leaving = verdict.action === 'check_out';
-  const body = {
-    pin,
-    revision: verdict.pass.revision,
-    admit_early: verdict.action === 'admit_early',
-  };
-  const outcome = await (leaving ? checkOut(verdict.pass) : save('checkIn', { body }, intent));
-  if (outcome?.ok && !leaving) showEntry(outcome.value);
-  if (!outcome || getState().verdict !== verdict) return;
-  if (outcome.ok) return nextVisitor();
+/** A form stays open for as long as the new result still offers its action. */
+function replaceResult(result: PinResult): void {
+  const { result: shown, aside } = getState();
+  const isOffered = aside === 'turn_away' ? result.pass : result === shown;
+  setState({ result, aside: isOffered ? aside : null });
+}
 
-  const { failure } = outcome;
-  if (failure.code === 'not_inside') return recheck();
+async function act(
+  { action, pass }: PinResult,
+  intent: Intent,
+  happened_at?: string,
+): Promise<Outcome<unknown> | null> {
+  const { digits: pin } = getState();
+  if (action === 'check_out' || !pass) {
+    return checkOut({ ...(pass ? { visit_id: pass.id } : { pin }), happened_at }, intent);
+  }
+  const body = { pin, revision: pass.revision, admit_early: action === 'admit_early', happened_at };
+  const outcome = await save('checkIn', { body }, intent);
+  if (outcome?.ok) showEntry(outcome.value);
+  return outcome;
+}
+
+/** Takes the result's action: now, or as of a time that the guard wrote down. */
+export async function confirm(happenedAt?: string): Promise<Outcome<unknown> | null> {
+  const { result } = getState();
+  const intent = result && intentOf(result);
+  if (!result || !intent) return null;
+  const outcome = await act(result, intent, happenedAt);
+  if (!outcome || getState().result !== result) return null;
+  if (outcome.ok) nextVisitor();
+  else await showRefusal(outcome.failure, result, intent);
+  return outcome;
+}
+
+async function showRefusal(failure: Failure, result: PinResult, intent: Intent): Promise<void> {
+  if (failure.code === 'not_inside' && result.pass) return recheck();
   if (lockIfTold(failure)) return;
-  const refusal = refusalVerdict(failure, serverNow());
-  if (!refusal) return alarm(failure);
-  clearFailure(intent.id);
-  setState({ verdict: refusal });
+  const refusal = refusalResult(failure, serverNow());
+  if (refusal || failure.code === 'invalid_input') clearFailure(intent.id);
+  if (refusal) replaceResult(refusal);
+  else alarm(failure);
+}
+
+export async function turnAway(reason: string, id: string): Promise<Outcome<unknown> | null> {
+  const { result, digits: pin } = getState();
+  const summary = i18n.t('gate.turnedAway', { name: visitorName(result?.pass ?? {}) });
+  const outcome = await save('turnAway', { body: { pin, reason } }, { id, summary });
+  if (outcome?.ok) acknowledge({ summary, unit: outcome.value.unit_label });
+  else if (outcome) lockIfTold(outcome.failure);
+  return outcome;
 }
 
 useWrites.subscribe((writes, before) => {
-  const { verdict } = getState();
-  const id = (verdict && intentOf(verdict)?.id) ?? '';
+  const { result } = getState();
+  const id = (result && intentOf(result)?.id) ?? '';
   if (writes[id]?.stage === 'saved_after_all' && before[id]?.stage !== 'saved_after_all')
     nextVisitor();
 });

@@ -1,9 +1,16 @@
-import { i18n, type Visit, type WalkUpInput } from '@estate-pass/contract';
+import {
+  i18n,
+  type CheckOutInput,
+  type Departure,
+  type Visit,
+  type WalkUpInput,
+} from '@estate-pass/contract';
 import { create } from 'zustand';
 import type { Outcome } from '@/services/api';
-import { device } from '@/services/device';
 import { holdsAccountData } from './account-data';
+import { acknowledge, type Undoable } from './confirmation';
 import { createListStore } from './list-store';
+import { visitorName } from './names';
 import { save, type Intent } from './writes';
 
 export const expectedList = createListStore('listExpected');
@@ -11,47 +18,76 @@ export const insideList = createListStore('listInside');
 export const logList = createListStore('listLog');
 export const unitList = createListStore('listUnits');
 
-/** The last thing that the server confirmed, shown by the PIN field until the next car. */
-export const useLastSaved = create<{ summary: string | null }>(() => ({ summary: null }));
-holdsAccountData({ reset: () => useLastSaved.setState({ summary: null }) });
-
 export const useExpectedSearch = create<{ query: string }>(() => ({ query: '' }));
 export const setSearch = (query: string): void => useExpectedSearch.setState({ query });
 holdsAccountData({ reset: () => setSearch('') });
 
-type Party = Pick<Visit, 'id' | 'visitor_name'>;
+type Named = Pick<Visit, 'visitor_name'>;
 
-export const visitorName = (party: Pick<Visit, 'visitor_name'>): string =>
-  party.visitor_name ?? i18n.t('common.formerVisitor');
-
-export const entrySummary = (party: Pick<Visit, 'visitor_name'>): string =>
+export const entrySummary = (party: Named): string =>
   i18n.t('gate.checkedIn', { name: visitorName(party) });
 
-export const exitIntent = (party: Party): Intent => ({
-  id: `check-out:${party.id}`,
-  summary: i18n.t('gate.checkedOut', { name: visitorName(party) }),
-});
+/** Without a party, it is the exit of another gate's pass. */
+export const exitSummary = (party?: Named): string =>
+  party ? i18n.t('gate.checkedOut', { name: visitorName(party) }) : i18n.t('gate.exitRecorded');
 
-function acknowledge(summary: string): void {
-  useLastSaved.setState({ summary });
-  device.vibrate([40]);
-  device.announce(summary);
-}
+/** Named by the visit's latest event, so that an exit after an undo cannot replay the first. */
+export const exitIntent = (visit: Visit): Intent => ({
+  id: `check-out:${visit.event_id}`,
+  summary: exitSummary(visit),
+});
 
 export function showEntry(visit: Visit): void {
   expectedList.remove(visit.id);
   insideList.put(visit);
   // A search for this car would hide the next one.
   setSearch('');
-  acknowledge(entrySummary(visit));
+  const kind = visit.kind === 'pass' ? 'check_in' : 'walk_up';
+  acknowledge({
+    summary: entrySummary(visit),
+    unit: visit.unit_label,
+    undo: { eventId: visit.event_id, kind, name: visitorName(visit) },
+  });
 }
 
-export async function checkOut(party: Party): Promise<Outcome<Visit> | null> {
-  const intent = exitIntent(party);
-  const outcome = await save('checkOut', { body: { visit_id: party.id } }, intent);
-  if (outcome?.ok) acknowledge(intent.summary);
-  if (outcome?.ok || outcome?.failure.code === 'not_inside') insideList.remove(party.id);
+export async function checkOut(
+  body: CheckOutInput,
+  intent: Intent,
+): Promise<Outcome<Departure> | null> {
+  const outcome = await save('checkOut', { body }, intent);
+  const isOut = outcome?.ok || outcome?.failure.code === 'not_inside';
+  if (isOut && body.visit_id) insideList.remove(body.visit_id);
+  if (outcome?.ok) {
+    const { id, event_id, unit_label, visitor_name } = outcome.value;
+    const name = visitorName({ visitor_name, withheld: !id });
+    acknowledge({
+      summary: intent.summary,
+      unit: unit_label,
+      undo: { eventId: event_id, kind: 'check_out', name },
+    });
+  }
   return outcome;
+}
+
+export const CLOSING_OVERDUE = 'close-overdue';
+
+export async function closeOverdue(): Promise<void> {
+  const intent = { id: CLOSING_OVERDUE, summary: i18n.t('event.unseen') };
+  const outcome = await save('closeOverdue', {}, intent);
+  if (!outcome?.ok) return;
+  acknowledge({ summary: i18n.t('gate.closedOverdue', { count: outcome.value.parties }) });
+  await insideList.refresh();
+}
+
+export const undoIntentId = (eventId: string): string => `undo:${eventId}`;
+
+export async function undo({ eventId, kind, name }: Undoable): Promise<void> {
+  const summary = `${i18n.t(`event.undo.${kind}`)} · ${name}`;
+  const intent = { id: undoIntentId(eventId), summary };
+  const outcome = await save('undoEvent', { body: { event_id: eventId } }, intent);
+  if (!outcome?.ok) return;
+  acknowledge({ summary, unit: outcome.value.unit_label });
+  await Promise.all([logList, insideList, expectedList].map((list) => list.refresh()));
 }
 
 export async function admitWalkUp(body: WalkUpInput, id: string): Promise<Outcome<Visit> | null> {

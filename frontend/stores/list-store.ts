@@ -1,4 +1,4 @@
-import type { List, ReplyOf, RouteName } from '@estate-pass/contract';
+import type { HeadCount, List, ReplyOf, RouteName } from '@estate-pass/contract';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { request, type Failure, type Outcome } from '@/services/api';
 import { serverNow } from '@/services/clock';
@@ -7,7 +7,12 @@ import { holdsAccountData } from './account-data';
 
 type ListRoute = Extract<RouteName, `list${string}`>;
 
+/** Raised when rows gain fields, so that a new release never draws the last one's cache. */
+const CACHE_FORMAT = 2;
+
 export interface ListState<Item> {
+  /** On Inside: those whom other gates' passes let in. */
+  elsewhere?: HeadCount;
   items: Item[];
   hasMore: boolean;
   /** Null until the list has been loaded once, now or before a restart. */
@@ -33,9 +38,7 @@ function reuseRows<Item extends { id: string }>(before: Item[], after: Item[]): 
   const known = new Map(before.map((row) => [row.id, row]));
   const rows = after.map((row) => {
     const old = known.get(row.id);
-    return old && (Object.keys(row) as (keyof Item)[]).every((key) => old[key] === row[key])
-      ? old
-      : row;
+    return old && JSON.stringify(old) === JSON.stringify(row) ? old : row;
   });
   return rows.length === before.length && rows.every((row, index) => row === before[index])
     ? before
@@ -57,16 +60,15 @@ export function createListStore<Name extends ListRoute>(
 
   function keep(state: Partial<ListState<Item>>): void {
     use.setState(state);
-    accountCache.save(name, { ...use.getState(), failure: null });
+    accountCache.save(name, { ...use.getState(), failure: null, format: CACHE_FORMAT });
   }
 
-  async function fetchPages(): Promise<Outcome<List<Item>>> {
+  async function fetchPages(): Promise<Outcome<List<Item> & { elsewhere?: HeadCount }>> {
     const list: List<Item> = { items: [], next_cursor: null };
     for (let page = 0; page < pages && (page === 0 || list.next_cursor); page += 1) {
       const outcome = await request<ListRoute>(name, { cursor: list.next_cursor });
       if (!outcome.ok) return outcome;
-      list.items = list.items.concat(outcome.value.items);
-      list.next_cursor = outcome.value.next_cursor;
+      Object.assign(list, outcome.value, { items: list.items.concat(outcome.value.items) });
     }
     return { ok: true, value: list };
   }
@@ -85,6 +87,7 @@ export function createListStore<Name extends ListRoute>(
         const items = reuseRows(use.getState().items, fresh);
         keep({
           items,
+          elsewhere: outcome.value.elsewhere,
           hasMore: outcome.value.next_cursor !== null,
           loadedAt: serverNow(),
           failure: null,
@@ -109,11 +112,14 @@ export function createListStore<Name extends ListRoute>(
   }
 
   holdsAccountData({
-    restore: async () => use.setState((await accountCache.load<ListState<Item>>(name)) ?? EMPTY),
+    async restore() {
+      const saved = await accountCache.load<ListState<Item> & { format?: number }>(name);
+      use.setState(saved?.format === CACHE_FORMAT ? saved : EMPTY);
+    },
     reset() {
       pages = 1;
       resets += 1;
-      use.setState(EMPTY);
+      use.setState(EMPTY, true);
     },
   });
 

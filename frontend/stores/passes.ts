@@ -2,7 +2,7 @@ import { i18n, type Pass, type PassInput } from '@estate-pass/contract';
 import { create } from 'zustand';
 import { request, type Outcome } from '@/services/api';
 import { push } from '@/services/push';
-import { visitorName } from './gate';
+import { visitorName } from './names';
 import { createListStore } from './list-store';
 import { putRecord } from './records';
 import { save } from './writes';

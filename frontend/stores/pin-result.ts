@@ -1,8 +1,10 @@
 import {
   decidePass,
+  MINUTE,
   timingOf,
   type GatePass,
   type Lookup,
+  type ShownPass,
   type Translation,
 } from '@estate-pass/contract';
 import type { Failure } from '@/services/api';
@@ -14,59 +16,67 @@ const REFUSALS = [
   'pass_expired',
   'pass_used',
   'already_inside',
-  'wrong_gate',
   'pin_unknown',
 ] as const;
 
-export type VerdictKind = Exclude<
+// Within this time, a PIN typed again is more likely the party's second car than its exit.
+const JUST_ENTERED = 10 * MINUTE;
+
+export type ResultKind = Exclude<
   keyof Translation['result']['title'],
   'earlyTomorrow' | 'earlyLater'
 >;
 
 /** What a PIN came to. With no action, all that the guard can do is move on. */
-export interface Verdict {
-  kind: VerdictKind;
+export interface PinResult {
+  kind: ResultKind;
   action?: Lookup['action'];
-  pass?: GatePass;
+  /** The action is offered, but the main button and Enter move on instead. */
+  isSecondary?: boolean;
+  pass?: ShownPass;
   triesLeft?: number;
 }
 
 export const isLate = (pass: GatePass, now: number): boolean => now > Date.parse(pass.window_end);
 
-export function verdictOf({ pass, action }: Lookup, now: number): Verdict {
-  const as = (kind: VerdictKind): Verdict => ({ kind, action, pass });
-  if (action === 'check_out') return as('already_inside');
+export function resultOf({ pass, action }: Lookup, now: number): PinResult {
+  const as = (kind: ResultKind): PinResult => ({ kind, action, pass });
+  if (action === 'check_out') {
+    const isSecondary = now < Date.parse(pass.checked_in_at ?? '') + JUST_ENTERED;
+    return { ...as('already_inside'), isSecondary };
+  }
   if (action === 'admit_early') return as('early');
   if (pass.status === 'arrived_pending') return as('unanswered');
   if (isLate(pass, now)) return as('late');
   return as(pass.status === 'approved' ? 'approved' : 'valid');
 }
 
-export function changedVerdict(pass: GatePass, now: number): Verdict {
+export function changedResult(pass: ShownPass, now: number): PinResult {
   const action = decidePass(timingOf(pass), 'check_in', now).ok ? 'check_in' : 'admit_early';
   return { kind: 'pass_changed', action, pass };
 }
 
 /** Null when the failure says nothing about the PIN, as with a lost connection. */
-export function refusalVerdict({ code, details }: Failure, now: number): Verdict | null {
+export function refusalResult({ code, details }: Failure, now: number): PinResult | null {
   const pass = details?.pass;
-  if (pass && code === 'pass_changed') return changedVerdict(pass, now);
-  if (pass && code === 'too_early') return verdictOf({ pass, action: 'admit_early' }, now);
+  if (pass && code === 'pass_changed') return changedResult(pass, now);
+  if (pass && code === 'too_early') return resultOf({ pass, action: 'admit_early' }, now);
+  if (code === 'wrong_gate') return { kind: code, action: 'check_out', isSecondary: true };
   const kind = REFUSALS.find((refusal) => refusal === code);
   return kind ? { kind, pass, triesLeft: details?.tries_left } : null;
 }
 
-/** The verdict to show when a fresh look-up comes in while `shown` is on the screen. */
-export function updatedVerdict(shown: Verdict, fresh: Verdict, now: number): Verdict {
+/** The result to show when a fresh look-up comes in while `shown` is on the screen. */
+export function updatedResult(shown: PinResult, fresh: PinResult, now: number): PinResult {
   // Confirm must never turn into Check out under the guard's finger.
   const next =
     fresh.action === 'check_out' && shown.action !== 'check_out'
       ? { ...fresh, action: undefined }
       : fresh;
-  if (next.pass && next.action && next.pass.revision !== shown.pass?.revision)
-    return changedVerdict(next.pass, now);
+  const mayEnter = next.action && next.action !== 'check_out';
+  if (next.pass && mayEnter && next.pass.revision !== shown.pass?.revision)
+    return changedResult(next.pass, now);
   const sameKind = next.kind === shown.kind || shown.kind === 'pass_changed';
-  return sameKind && next.action === shown.action && next.pass?.status === shown.pass?.status
-    ? shown
-    : next;
+  const samePass = JSON.stringify(next.pass) === JSON.stringify(shown.pass);
+  return sameKind && samePass && next.action === shown.action ? shown : next;
 }

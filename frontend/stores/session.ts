@@ -1,4 +1,10 @@
-import type { Account, InputOf, InvitationPreview, Session } from '@estate-pass/contract';
+import {
+  i18n,
+  type Account,
+  type InputOf,
+  type InvitationPreview,
+  type Session,
+} from '@estate-pass/contract';
 import { create } from 'zustand';
 import { request, setCaller, type Outcome } from '@/services/api';
 import { clockOffset, setClockOffset } from '@/services/clock';
@@ -85,10 +91,23 @@ export const join = async (body: InputOf<'join'>['body']): Promise<Outcome<Sessi
 export const previewInvitation = (code: string): Promise<Outcome<InvitationPreview>> =>
   request('previewInvitation', { body: { code } });
 
-/** Works offline too: the phone forgets at once, and the server is told if it can be. */
-export function signOut(): Promise<void> {
-  void request('signOut', {});
-  return leave(null);
+async function tellServerOfSignOut(): Promise<boolean> {
+  const outcome = await request('signOut', {});
+  return outcome.ok || outcome.failure.code !== 'no_connection';
+}
+
+/** Works offline too, after a warning: the next person could not sign in. */
+export async function signOut(): Promise<void> {
+  if (!(useSession.getState().online && (await tellServerOfSignOut()))) {
+    const question = {
+      text: i18n.t('settings.offlineSignOut'),
+      yes: i18n.t('settings.signOut'),
+      no: i18n.t('settings.stay'),
+    };
+    if (!(await device.ask(question))) return;
+    void tellServerOfSignOut();
+  }
+  await leave(null);
 }
 
 export async function deleteAccount(): Promise<Outcome<unknown>> {

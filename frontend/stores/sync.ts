@@ -80,7 +80,7 @@ export function startSync(token: string, role: Role): () => void {
     refetchStale();
     // Android pauses timers in the background, where a notification matters most.
     if (role === 'resident' && event === 'pass:arrived') refetchStale.flush();
-    if (pass_id && pass_id === useCheckIn.getState().verdict?.pass?.id) void recheck();
+    if (pass_id && pass_id === useCheckIn.getState().result?.pass?.id) void recheck();
   }
 
   async function tick(): Promise<void> {
@@ -88,7 +88,7 @@ export function startSync(token: string, role: Role): () => void {
     const anyFailed = LISTS[role].some((list) => list.use.getState().failure);
     if (behind || anyFailed || Math.abs(Date.now() - caughtUpAt) > period) return catchUp();
     if (await settleDoubts()) return catchUp();
-    if (!link.isUp() || useCheckIn.getState().verdict?.kind === 'awaiting_host') await recheck();
+    if (!link.isUp() || useCheckIn.getState().result?.kind === 'awaiting_host') await recheck();
   }
 
   const link = openRealtime(token, { onEvent, onLinkChange: () => void catchUp() });

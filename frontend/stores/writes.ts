@@ -69,8 +69,10 @@ export async function save<Name extends RouteName>(
   input: InputOf<Name> & object,
   { id, summary }: Intent,
 ): Promise<Outcome<ReplyOf<Name>> | null> {
-  const earlier = useWrites.getState()[id];
-  if (earlier?.stage === 'sending') return null;
+  const last = useWrites.getState()[id];
+  if (last?.stage === 'sending') return null;
+  // Once a write is known to be saved, the next tap is a new action.
+  const earlier = last?.stage === 'saved_after_all' ? undefined : last;
   // The key is scoped to the account and is no secret; it only has to differ from its others.
   const write = { key: earlier?.key ?? nanoid(), summary, sentAt: serverNow() };
   setWrite(id, { ...write, stage: 'sending' });

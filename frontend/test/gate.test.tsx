@@ -22,8 +22,14 @@ test('a guard checks a visitor in by PIN and later out', async () => {
   await see('Inside · 3 people');
   await press('Check out Lucía Díaz');
   await see('Inside · 0 people');
+  await press('Undo: Checked out, Lucía Díaz');
+  await see('Inside · 3 people');
+  await press(/^Lucía Díaz/, 'link');
+  await press('Exit not seen', 'radio');
+  await press('Check out');
+  await see('Inside · 0 people');
   await press('Log', 'tab');
-  await waitFor(() => expect(screen.getAllByTestId('event-row')).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByTestId('event-row')).toHaveLength(4));
   expect((await estate.resident.get(`/v1/passes/${pass.id}`)).body.status).toBe('departed');
 });
 

@@ -48,7 +48,8 @@ async function expectResult(title, tone, button, advice = undefined) {
   await screen.findByRole('heading', { name: title });
   const result = screen.getByTestId('result');
   expect(result).toHaveStyle({ backgroundColor: palettes.light.tones[tone].tint });
-  expect(within(result).getAllByRole('button')[0]).toHaveAccessibleName(button);
+  const [main] = within(within(result).getByTestId('main-actions')).getAllByRole('button');
+  expect(main).toHaveAccessibleName(button);
   if (advice) expect(within(result).getByText(advice)).toBeOnTheScreen();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     expect.stringContaining(title),
@@ -75,7 +76,14 @@ test.each([
   ['Pass was cancelled', [step.cancel], 'stop', 'Next visitor', /^Do not admit/],
   ['Pass has expired', [step.wait(3 * HOUR)], 'stop', 'Next visitor', /^Do not admit/],
   ['Pass was already used', [step.enter, step.leave], 'stop', 'Next visitor', /one entry/],
-  ['Already inside', [step.enter], 'info', 'Check out', /If they are leaving/],
+  ['Already inside', [step.enter], 'info', 'Next visitor', /^\d\d:\d\d · Guard: Sam Okoro$/],
+  [
+    'Already inside',
+    [step.enter, step.wait(10 * MINUTE)],
+    'info',
+    'Check out',
+    /If they are leaving/,
+  ],
   ['Pass is for another gate', [step.move], 'stop', 'Next visitor', /names the right gate/],
 ])('%s', async (title, steps, tone, button, advice) => {
   const pass = await estate.newPass();

@@ -10,12 +10,16 @@ interface SubmitProps {
   form: Pick<CheckedForm<FormValues>, 'submit' | 'busy' | 'failure' | 'hasUnsavedText'>;
   action: string;
   tone?: Tone;
+  offlineStep?: string;
+  /** Shown right above the button, where it cannot be scrolled past. */
+  warning?: ReactNode;
 }
 
-export function Submit({ form, action, tone }: SubmitProps): ReactElement {
+export function Submit({ form, action, tone, offlineStep, warning }: SubmitProps): ReactElement {
   return (
     <>
-      <FailureBanner failure={form.failure} />
+      {warning}
+      <FailureBanner failure={form.failure} offlineStep={offlineStep} />
       <Button label={action} tone={tone} busy={form.busy} onPress={form.submit} />
     </>
   );

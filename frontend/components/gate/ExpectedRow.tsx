@@ -8,7 +8,7 @@ import { StatusLine } from '@/components/ui/StatusLine';
 import { Text } from '@/components/ui/Text';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useDates, useT } from '@/hooks/useWording';
-import { visitorName } from '@/stores/gate';
+import { visitorName } from '@/stores/names';
 import { space } from '@/theme/tokens';
 
 export function hostLine(t: TFunction, pass: GatePass): string {

@@ -1,4 +1,4 @@
-import type { GatePass } from '@estate-pass/contract';
+import { partyIndex, type GatePass } from '@estate-pass/contract';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Platform, useWindowDimensions, View, type ListRenderItem } from 'react-native';
@@ -7,6 +7,7 @@ import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { SearchInput } from '@/components/ui/Input';
 import { layout } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { useSearch } from '@/hooks/useSearch';
 import { useT } from '@/hooks/useWording';
 import { expectedList, setSearch, useExpectedSearch } from '@/stores/gate';
@@ -18,15 +19,17 @@ const TYPING_PAUSE = 350;
 const SHORTEST_ROW = 100;
 const CONTROLS_HEIGHT = 330;
 
-const searchedFields = (pass: GatePass): (string | null)[] => [
-  pass.visitor_name,
-  pass.host_name,
-  pass.unit_label,
-  pass.plate,
-];
 const renderRow: ListRenderItem<GatePass> = ({ item }) => <ExpectedRow pass={item} />;
 // Keyed by place, so a search rewrites the rows on the screen instead of building new ones.
 const placeKey = (_pass: GatePass, index: number): string => String(index);
+
+function NoPinHint(): ReactElement {
+  return (
+    <Text variant="small" muted centred>
+      {useT()('gate.noPin')}
+    </Text>
+  );
+}
 
 function Matches(): ReactElement {
   const t = useT();
@@ -34,7 +37,7 @@ function Matches(): ReactElement {
   const matches = useSearch(
     expectedList.use((list) => list.items),
     query,
-    searchedFields,
+    partyIndex,
   );
   const screenful = Math.max(
     3,
@@ -61,6 +64,7 @@ function Matches(): ReactElement {
       data={passes}
       renderItem={renderRow}
       keyExtractor={placeKey}
+      ListFooterComponent={NoPinHint}
       // On the web any scroll counts as a drag, and would take the focus from the PIN field.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       initialNumToRender={screenful}

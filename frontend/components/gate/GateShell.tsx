@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { layout } from '@/components/ui/Layout';
 import { TapShield } from '@/components/ui/TapShield';
 import { useCheckIn } from '@/stores/check-in';
-import { useLastSaved } from '@/stores/gate';
+import { useConfirmation } from '@/stores/confirmation';
+import { ResultForms } from './ResultForms';
 import { ResultScreen } from './ResultScreen';
 
 function Overlay({ onSettled }: { onSettled(): void }): ReactElement {
-  return <ResultScreen verdict={useCheckIn((state) => state.verdict)} onSettled={onSettled} />;
+  return <ResultScreen result={useCheckIn((state) => state.result)} onSettled={onSettled} />;
 }
 
 const screens = <Stack screenOptions={{ headerShown: false }} />;
@@ -20,16 +21,16 @@ export function GateShell(): ReactElement {
   const [closings, setClosings] = useState(0);
   useEffect(
     () =>
-      useCheckIn.subscribe(({ verdict }, before) => {
-        if (verdict || !before.verdict) return;
+      useCheckIn.subscribe(({ result }, before) => {
+        if (result || !before.result) return;
         setIsCovered(false);
         setClosings((count) => count + 1);
       }),
     [],
   );
-  // A saved walk-up closes its form in the same way.
+  // A saved walk-up closes its form in the same way, and Undo appears where a finger may be.
   useEffect(
-    () => useLastSaved.subscribe(({ summary }) => summary && setClosings((count) => count + 1)),
+    () => useConfirmation.subscribe(({ last }) => last && setClosings((count) => count + 1)),
     [],
   );
 
@@ -39,6 +40,7 @@ export function GateShell(): ReactElement {
         {screens}
       </View>
       <Overlay onSettled={() => setIsCovered(true)} />
+      <ResultForms />
       {/* The second tap of a double tap must not land on the tab bar that was under the button. */}
       <TapShield after={closings} />
     </>

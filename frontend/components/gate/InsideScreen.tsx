@@ -1,97 +1,73 @@
-import type { Visit } from '@estate-pass/contract';
-import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { LONG_OVERDUE, partyIndex, type Visit } from '@estate-pass/contract';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { WriteButton } from '@/components/form/WriteButton';
 import { ListTop, Rows } from '@/components/shell/ListParts';
 import { Screen } from '@/components/shell/Screen';
-import { FailureBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Card, dotted, layout } from '@/components/ui/Layout';
+import { Toggle } from '@/components/ui/Choices';
+import { SearchInput } from '@/components/ui/Input';
+import { layout } from '@/components/ui/Layout';
 import { TapShield } from '@/components/ui/TapShield';
-import { Text } from '@/components/ui/Text';
+import { GroupHeading, Text } from '@/components/ui/Text';
+import { useSearch } from '@/hooks/useSearch';
 import { useServerTime } from '@/hooks/useServerTime';
-import { useSteadyRows } from '@/hooks/useSteadyRows';
-import { useDates, useT } from '@/hooks/useWording';
-import { checkOut, exitIntent, insideList, visitorName } from '@/stores/gate';
+import { useSteadyRows, type SteadyRow } from '@/hooks/useSteadyRows';
+import { useT } from '@/hooks/useWording';
+import { serverNow } from '@/services/clock';
+import { device } from '@/services/device';
+import { closeOverdue, CLOSING_OVERDUE, insideList } from '@/stores/gate';
+import { useSession } from '@/stores/session';
 import { useWrites } from '@/stores/writes';
-import { useTheme } from '@/theme/ThemeProvider';
+import { Confirmation } from './Confirmation';
+import { InsideRow } from './InsideRow';
 
-interface RowProps {
-  visit: Visit;
-  gone: boolean;
-  hold(): void;
+const rowIndex = ({ item }: SteadyRow<Visit>): string => partyIndex(item);
+const dueBefore = (instant: number) => (visit: Visit) => Date.parse(visit.due_at) < instant;
+
+function CloseOverdue({ visits }: { visits: Visit[] }): ReactElement | null {
+  const t = useT();
+  const count = useServerTime((now) => visits.filter(dueBefore(now - LONG_OVERDUE)).length);
+  if (count === 0) return null;
+  const label = t('gate.closeOverdue', { count });
+  async function close(): Promise<void> {
+    const question = { text: t('gate.closeOverdueQuestion', { count }), no: t('common.back') };
+    if (await device.ask({ ...question, yes: t('event.unseen') })) await closeOverdue();
+  }
+  return (
+    <WriteButton
+      intentId={CLOSING_OVERDUE}
+      kind="outline"
+      tone="wait"
+      label={label}
+      onPress={close}
+    />
+  );
 }
 
-const styles = StyleSheet.create({
-  unseen: { opacity: 0 },
-  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
-});
-
-const InsideRow = memo(function InsideRow({ visit, gone, hold }: RowProps): ReactElement {
+function Elsewhere(): ReactElement | null {
   const t = useT();
-  const dates = useDates();
-  const { tones } = useTheme();
-  const write = useWrites((writes) => writes[exitIntent(visit).id]);
-  const isOverdue = useServerTime((now) => now > Date.parse(visit.due_at ?? ''));
-  const name = visitorName(visit);
-  return (
-    <Card tone={gone ? 'go' : undefined} style={layout.column} testID="inside-row">
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <Text variant="strong">{name}</Text>
-          <Text variant="small" muted>
-            {dotted(
-              t('common.unit', { label: visit.unit_label }),
-              t('common.people', { count: visit.party_size }),
-            )}
-          </Text>
-          <Text variant="small" muted>
-            {dotted(
-              t('gate.inAt', { time: dates.moment(visit.entered_at) }),
-              visit.plate,
-              visit.kind === 'walk_up' && t('event.walk_up'),
-            )}
-            {isOverdue && ' · '}
-            {isOverdue && (
-              <Text variant="notice" colour={tones.wait.ink}>
-                {t('gate.overdue')}
-              </Text>
-            )}
-          </Text>
-        </View>
-        <View>
-          {/* The button keeps its room after the check-out, so that no row moves. */}
-          <View style={gone && styles.unseen} aria-hidden={gone}>
-            <Button
-              kind="outline"
-              label={t('gate.checkOut')}
-              spoken={t('gate.checkOutName', { name })}
-              busy={write?.stage === 'sending'}
-              disabled={gone}
-              onPress={() => {
-                hold();
-                void checkOut(visit).then(hold);
-              }}
-            />
-          </View>
-          {gone && (
-            <View role="status" style={styles.overlay}>
-              <Text variant="notice" colour={tones.go.ink} centred>
-                {t('event.check_out')}
-              </Text>
-            </View>
-          )}
-        </View>
-      </View>
-      {!gone && <FailureBanner failure={write?.failure} />}
-    </Card>
-  );
-});
+  const count = insideList.use((list) => list.elsewhere?.people);
+  return count ? (
+    <Text variant="small" muted centred>
+      {t('gate.elsewhere', { count })}
+    </Text>
+  ) : null;
+}
 
 export function InsideScreen(): ReactElement {
   const t = useT();
   const { items, loadedAt } = insideList.use();
-  const { rows, hold } = useSteadyRows(items);
+  const gateId = useSession((session) => session.account?.gate?.id);
+  const [query, setQuery] = useState('');
+  const [onlyOverdue, setOnlyOverdue] = useState(false);
+  const overdue = useServerTime((now) => items.filter(dueBefore(now)).length);
+  const { rows: everyone, hold } = useSteadyRows(items);
+  const matches = useSearch(everyone, query, rowIndex);
+  const rows = onlyOverdue ? matches.filter(({ item }) => dueBefore(serverNow())(item)) : matches;
+  const own = useMemo(() => items.filter((visit) => visit.gate_id === gateId), [items, gateId]);
+  const firstOfOthers = rows.find(({ item }) => item.gate_id !== gateId);
   const people = items.reduce((count, visit) => count + visit.party_size, 0);
+
   const [topHeight, setTopHeight] = useState(0);
   const messages = useWrites((writes) =>
     Object.keys(writes)
@@ -99,7 +75,7 @@ export function InsideScreen(): ReactElement {
       .join(),
   );
   // When rows do have to move, a tap that was aimed before the move must not land after it.
-  const arrangement = [topHeight, messages, ...rows.map((row) => row.id)].join();
+  const arrangement = [topHeight, messages, ...everyone.map((row) => row.id)].join();
 
   function holdWithoutTakingTheTouch(): boolean {
     hold();
@@ -111,15 +87,36 @@ export function InsideScreen(): ReactElement {
       <ListTop
         list={insideList}
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
-      />
+      >
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <SearchInput label={t('gate.findInside')} value={query} onChangeText={setQuery} />
+          </View>
+          <Toggle
+            label={`${t('gate.overdueFilter')} ${overdue}`}
+            value={onlyOverdue}
+            onChange={setOnlyOverdue}
+          />
+        </View>
+        {onlyOverdue && <CloseOverdue visits={own} />}
+      </ListTop>
       <View style={layout.fill} onStartShouldSetResponderCapture={holdWithoutTakingTheTouch}>
         <Rows
           list={insideList}
-          empty={t('gate.noneInside')}
+          empty={t(query || onlyOverdue ? 'gate.noMatch' : 'gate.noneInside')}
           data={rows}
-          renderItem={({ item: row }) => <InsideRow visit={row.item} gone={row.gone} hold={hold} />}
+          renderItem={({ item: row }) => (
+            <View style={layout.column}>
+              {row === firstOfOthers && <GroupHeading>{t('gate.otherWalkUps')}</GroupHeading>}
+              <InsideRow visit={row.item} gone={row.gone} hold={hold} />
+            </View>
+          )}
+          ListFooterComponent={Elsewhere}
         />
         <TapShield after={arrangement} />
+      </View>
+      <View style={layout.page}>
+        <Confirmation />
       </View>
     </Screen>
   );

@@ -1,11 +1,31 @@
+import { MOVEMENTS, type GateEvent } from '@estate-pass/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ListTop, Rows } from '@/components/shell/ListParts';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
+import { layout } from '@/components/ui/Layout';
+import { TapShield } from '@/components/ui/TapShield';
 import { useT } from '@/hooks/useWording';
 import { logList } from '@/stores/gate';
+import { visitorName } from '@/stores/names';
+import { UndoButton, UndoFailure } from './Confirmation';
 import { EventRow } from './EventRow';
+
+const LogRow = memo(function LogRow({ event }: { event: GateEvent }): ReactElement {
+  const kind = MOVEMENTS.find((movement) => movement === event.kind);
+  if (!kind || !event.undo_until) return <EventRow event={event} />;
+  const until = Date.parse(event.undo_until);
+  return (
+    <EventRow
+      event={event}
+      action={<UndoButton eventId={event.id} kind={kind} name={visitorName(event)} until={until} />}
+    >
+      <UndoFailure eventId={event.id} />
+    </EventRow>
+  );
+});
 
 export function LogScreen(): ReactElement {
   const t = useT();
@@ -15,12 +35,16 @@ export function LogScreen(): ReactElement {
       <ListTop list={logList}>
         <Button kind="outline" label={t('gate.addNote')} onPress={() => router.navigate('/note')} />
       </ListTop>
-      <Rows
-        list={logList}
-        empty={t('gate.emptyLog')}
-        data={events}
-        renderItem={({ item }) => <EventRow event={item} place="unit" />}
-      />
+      <View style={layout.fill}>
+        <Rows
+          list={logList}
+          empty={t('gate.emptyLog')}
+          data={events}
+          renderItem={({ item }) => <LogRow event={item} />}
+        />
+        {/* A new event pushes the rows down, and another party's Undo under the finger. */}
+        <TapShield after={events[0]?.id} />
+      </View>
     </Screen>
   );
 }

@@ -12,10 +12,10 @@ import { minutesAndSeconds, useServerTime } from '@/hooks/useServerTime';
 import { useT } from '@/hooks/useWording';
 import { device } from '@/services/device';
 import { lookUp, typePin, useCheckIn } from '@/stores/check-in';
-import { useLastSaved } from '@/stores/gate';
 import { useSession } from '@/stores/session';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius, size, space } from '@/theme/tokens';
+import { Confirmation } from './Confirmation';
 
 const AFTER_RESULT_IS_DRAWN = 100;
 const SLOTS = Array.from({ length: LIMITS.pinLength }, (_, index) => index);
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     color: 'transparent',
     fontSize: 16,
   },
-  status: { minHeight: 20, justifyContent: 'flex-start', columnGap: space.xs },
+  card: { paddingTop: 0, gap: space.xs },
 });
 
 function LockedCard({ until }: { until: number }): ReactElement {
@@ -44,8 +44,8 @@ function LockedCard({ until }: { until: number }): ReactElement {
   const { ink } = useTheme().tones.stop;
   const timeLeft = useServerTime((now) => minutesAndSeconds(until - now));
   return (
-    <Card tone="stop" style={layout.column}>
-      <Text variant="label">{t('gate.checkIn')}</Text>
+    <Card tone="stop" style={styles.card}>
+      <Caption />
       <View style={layout.row}>
         <Icon name="lock-closed" colour={ink} />
         <Text variant="title" role="alert" colour={ink} style={layout.fill}>
@@ -65,22 +65,11 @@ function LockedCard({ until }: { until: number }): ReactElement {
 /** One line, so that the digits never move: the label, or what has just been saved. */
 function Caption(): ReactElement {
   const t = useT();
-  const { ink } = useTheme().tones.go;
   const isSlow = useCheckIn((state) => state.isSlow);
-  const saved = useLastSaved((state) => state.summary);
   return (
-    <View role="status" style={[layout.row, styles.status]}>
-      {saved ? (
-        <>
-          <Icon name="checkmark-circle" colour={ink} size={18} />
-          <Text variant="notice" colour={ink} numberOfLines={1} style={layout.fill}>
-            {saved}
-          </Text>
-        </>
-      ) : (
-        <Text variant="label">{t(isSlow ? 'gate.checking' : 'gate.checkIn')}</Text>
-      )}
-    </View>
+    <Confirmation>
+      <Text variant="label">{t(isSlow ? 'gate.checking' : 'gate.checkIn')}</Text>
+    </Confirmation>
   );
 }
 
@@ -109,7 +98,7 @@ const Slot = memo(function Slot({
 function PinField(): ReactElement {
   const t = useT();
   const digits = useCheckIn((state) => state.digits);
-  const isCovered = useCheckIn((state) => state.verdict !== null);
+  const isCovered = useCheckIn((state) => state.result !== null);
   const isOnScreen = useIsFocused();
   const input = useRef<TextInput>(null);
   const [hasFocus, setHasFocus] = useState(false);
@@ -164,7 +153,7 @@ function Trouble(): ReactElement | null {
   return (
     trouble && (
       <>
-        <FailureBanner failure={trouble} />
+        <FailureBanner failure={trouble} offlineStep={t('gate.outageSteps')} />
         <Button kind="outline" label={t('common.tryAgain')} onPress={lookUp} />
       </>
     )
@@ -175,7 +164,7 @@ export function PinCard(): ReactElement {
   const lockedUntil = useSession((session) => Date.parse(session.account?.pin_locked_until ?? ''));
   if (useServerTime((now) => now < lockedUntil)) return <LockedCard until={lockedUntil} />;
   return (
-    <Card style={layout.column}>
+    <Card style={styles.card}>
       <Caption />
       <PinField />
       <Trouble />

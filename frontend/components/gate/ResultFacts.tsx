@@ -1,17 +1,18 @@
-import { hostWaitLeft, timingOf, type GatePass } from '@estate-pass/contract';
+import { hostWaitLeft, timingOf, type GatePass, type ShownPass } from '@estate-pass/contract';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Fact } from '@/components/ui/Fact';
+import { dotted } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { minutesAndSeconds, useServerTime } from '@/hooks/useServerTime';
 import { useDates, useT } from '@/hooks/useWording';
 import { recheck } from '@/stores/check-in';
-import { visitorName } from '@/stores/gate';
+import { visitorName } from '@/stores/names';
 import { space } from '@/theme/tokens';
 import { hostLine } from './ExpectedRow';
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.m },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.s },
 });
 
 export function HostCountdown({ pass }: { pass: GatePass }): ReactElement {
@@ -29,8 +30,8 @@ export function HostCountdown({ pass }: { pass: GatePass }): ReactElement {
   );
 }
 
-/** With no pass it draws the usual facts empty, ready to be filled in. */
-export function ResultFacts({ pass }: { pass?: GatePass }): ReactElement {
+/** What the guard compares with the car. With no pass it is drawn empty, ready to be filled in. */
+export function PartyFacts({ pass }: { pass?: ShownPass }): ReactElement {
   const t = useT();
   const dates = useDates();
   return (
@@ -41,13 +42,28 @@ export function ResultFacts({ pass }: { pass?: GatePass }): ReactElement {
         <Fact label={t('fact.party')} value={pass?.party_size ?? ''} large />
       </View>
       <Fact label={t('fact.host')} value={pass ? hostLine(t, pass) : ''} />
+      {pass?.checked_in_at && (
+        <Fact
+          label={t('fact.entered')}
+          value={dotted(
+            dates.moment(pass.checked_in_at),
+            pass.admitted_by && t('event.by', { name: pass.admitted_by }),
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+export function PassFacts({ pass }: { pass?: ShownPass }): ReactElement {
+  const t = useT();
+  const dates = useDates();
+  return (
+    <>
       <Fact
         label={t('fact.window')}
         value={pass ? dates.window(pass.window_start, pass.window_end) : ''}
       />
-      {pass?.checked_in_at && (
-        <Fact label={t('fact.entered')} value={dates.moment(pass.checked_in_at)} />
-      )}
       {pass?.checked_out_at && (
         <Fact label={t('fact.left')} value={dates.moment(pass.checked_out_at)} />
       )}

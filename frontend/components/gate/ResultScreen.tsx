@@ -9,9 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBar } from '@/components/shell/Notices';
-import { Banner, FailureBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Banner } from '@/components/ui/Banner';
 import { Fact } from '@/components/ui/Fact';
 import { Icon } from '@/components/ui/Icon';
 import { Card, dotted, layout } from '@/components/ui/Layout';
@@ -20,32 +18,32 @@ import { Text } from '@/components/ui/Text';
 import { useDates, useT, useZone } from '@/hooks/useWording';
 import { serverNow } from '@/services/clock';
 import { device } from '@/services/device';
-import { confirm, intentOf, nextVisitor, useCheckIn } from '@/stores/check-in';
-import { isLate, type Verdict } from '@/stores/verdict';
+import { intentOf, nextVisitor, setAside, useCheckIn } from '@/stores/check-in';
+import { isLate, type PinResult } from '@/stores/pin-result';
 import { useWrites } from '@/stores/writes';
 import { useTheme } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
-import { HostCountdown, ResultFacts } from './ResultFacts';
-import { BLANK_LOOK, lookOf } from './verdict-look';
+import { MainActions, RareActions } from './ResultActions';
+import { HostCountdown, PartyFacts, PassFacts } from './ResultFacts';
+import { BLANK_LOOK, lookOf } from './result-look';
 
 const NARROW = 360;
 
 const styles = StyleSheet.create({
   // A browser keeps the layout of what is merely invisible, which saves it a frame.
   hidden: (Platform.OS === 'web' ? { visibility: 'hidden' } : { display: 'none' }) as ViewStyle,
-  content: { paddingHorizontal: space.l, paddingTop: space.xl, paddingBottom: space.m },
-  actions: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m },
+  content: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
 });
 
-function Advice({ verdict, step }: { verdict: Verdict; step: string }): ReactElement {
+function Advice({ result, step }: { result: PinResult; step: string }): ReactElement {
   const t = useT();
-  const { kind, pass } = verdict;
+  const { kind, pass } = result;
   return (
     <>
-      {kind === 'awaiting_host' && pass && <HostCountdown pass={pass} />}
       {kind === 'unanswered' && pass && isLate(pass, serverNow()) && (
         <Banner tone="wait" icon="time" text={t('result.title.late')} />
       )}
+      {kind === 'awaiting_host' && pass && <HostCountdown pass={pass} />}
       <Card>
         <Text variant="label">{t('result.whatToDo')}</Text>
         <Text variant="strong">{step}</Text>
@@ -54,7 +52,7 @@ function Advice({ verdict, step }: { verdict: Verdict; step: string }): ReactEle
   );
 }
 
-function TypedPin({ triesLeft }: Verdict): ReactElement {
+function TypedPin({ triesLeft }: PinResult): ReactElement {
   const t = useT();
   return (
     <>
@@ -71,40 +69,41 @@ function TypedPin({ triesLeft }: Verdict): ReactElement {
  * building it would, and that time falls between the sixth digit and the answer.
  */
 export function ResultScreen({
-  verdict,
+  result,
   onSettled,
 }: {
-  verdict: Verdict | null;
+  result: PinResult | null;
   onSettled(): void;
 }): ReactElement {
   const t = useT();
   const wording = { t, dates: useDates(), zone: useZone(), now: serverNow() };
-  const look = verdict ? lookOf(verdict, wording) : BLANK_LOOK;
+  const look = result ? lookOf(result, wording) : BLANK_LOOK;
   const { ink, tint } = useTheme().tones[look.tone];
   const { top, bottom } = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < NARROW;
-  const write = useWrites((writes) => writes[(verdict && intentOf(verdict)?.id) ?? '']);
+  const write = useWrites((writes) => writes[(result && intentOf(result)?.id) ?? '']);
   const busy = write?.stage === 'sending';
   const button = useRef<View>(null);
   const scroller = useRef<ScrollView>(null);
-  const mayAct = !verdict || verdict.action !== undefined;
+  const hasForm = useCheckIn((state) => state.aside !== null);
 
-  const signal = useEffectEvent(({ pass }: Verdict) => {
+  const signal = useEffectEvent(({ pass }: PinResult) => {
     device.vibrate(look.pulses);
     device.announce(dotted(look.title, pass?.visitor_name, look.step));
   });
   useEffect(() => {
-    if (verdict) signal(verdict);
+    if (result) signal(result);
     else scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [verdict]);
+  }, [result]);
 
   useEffect(() => {
-    if (!verdict || Platform.OS !== 'android') return undefined;
+    if (!result || Platform.OS !== 'android') return undefined;
     return BackHandler.addEventListener('hardwareBackPress', () => {
-      if (!busy) nextVisitor();
+      if (hasForm) setAside(null);
+      else if (!busy) nextVisitor();
       return true;
     }).remove;
-  }, [verdict, busy]);
+  }, [result, busy, hasForm]);
 
   // The button takes the focus only now, so an Enter typed straight after the digits admits nobody.
   function settle(): void {
@@ -114,23 +113,22 @@ export function ResultScreen({
 
   return (
     <View
-      testID={verdict ? 'result' : undefined}
+      testID={result ? 'result' : undefined}
       role="dialog"
-      aria-modal={verdict !== null}
+      aria-modal={result !== null}
       aria-label={look.title}
       style={[
         StyleSheet.absoluteFill,
         { backgroundColor: tint, paddingTop: top, paddingBottom: bottom },
-        !verdict && styles.hidden,
+        (!result || hasForm) && styles.hidden,
       ]}
     >
-      <ScrollView
-        ref={scroller}
-        tabIndex={0}
-        contentContainerStyle={[layout.page, layout.roomy, styles.content]}
-      >
-        <Icon name={look.icon} colour={ink} size={isNarrow ? 44 : 60} />
-        <View role={verdict ? 'alert' : undefined}>
+      <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={[layout.page, styles.content]}>
+        <View style={layout.row}>
+          <Icon name={look.icon} colour={ink} size={48} />
+          <RareActions result={result} write={write} />
+        </View>
+        <View role={result ? 'alert' : undefined}>
           <Text
             variant={isNarrow ? 'figure' : 'result'}
             role="heading"
@@ -140,33 +138,12 @@ export function ResultScreen({
             {look.title}
           </Text>
         </View>
-        {verdict && look.step && <Advice verdict={verdict} step={look.step} />}
-        {verdict && !verdict.pass ? (
-          <TypedPin {...verdict} />
-        ) : (
-          <ResultFacts pass={verdict?.pass} />
-        )}
+        {(!result || result.pass) && <PartyFacts pass={result?.pass} />}
+        {result && look.step && <Advice result={result} step={look.step} />}
+        {result && !result.pass ? <TypedPin {...result} /> : <PassFacts pass={result?.pass} />}
       </ScrollView>
-      <View style={[layout.page, layout.column, styles.actions]}>
-        {write?.failure ? <FailureBanner failure={write.failure} /> : verdict && <OfflineBar />}
-        <Button
-          ref={button}
-          label={look.button}
-          tone={look.tone}
-          busy={busy}
-          onPress={mayAct ? confirm : nextVisitor}
-        />
-        {mayAct && (
-          <Button
-            kind="plain"
-            tone="quiet"
-            label={t('common.back')}
-            disabled={busy}
-            onPress={nextVisitor}
-          />
-        )}
-      </View>
-      {verdict && <TapShield after={verdict} fromStart onLift={settle} />}
+      <MainActions ref={button} result={result} write={write} tone={look.tone} />
+      {result && !hasForm && <TapShield after={result} fromStart onLift={settle} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { searchForm } from '@estate-pass/contract';
-import { useEffect, useState, type ReactElement } from 'react';
+import { searchForm, searchWords } from '@estate-pass/contract';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import type { FieldProps } from '@/components/form/TextField';
@@ -12,7 +12,20 @@ import { useT } from '@/hooks/useWording';
 import { unitList } from '@/stores/gate';
 
 const SHOWN = 8;
-const labelOf = (unit: { label: string }): string[] => [unit.label];
+const indexOf = (unit: { label: string }): string => searchForm(unit.label);
+const partsOf = (label: string): string | undefined =>
+  label
+    .toLowerCase()
+    .match(/\d+|\p{L}+/gu)
+    ?.join();
+
+/** The units whose whole label was typed. Punctuation decides only between such as 1-12 and 11-2. */
+function namedBy<Unit extends { label: string }>(query: string, units: Unit[]): Unit[] {
+  const wanted = searchWords(query).join('');
+  const alike = units.filter((unit) => searchWords(unit.label).join('') === wanted);
+  const exact = alike.filter(({ label }) => partsOf(label) === partsOf(query));
+  return wanted ? (exact.length > 0 ? exact : alike) : [];
+}
 
 export function UnitPicker<Values extends FormValues>({
   form,
@@ -22,12 +35,18 @@ export function UnitPicker<Values extends FormValues>({
   const { field, fieldState } = useController({ control: form.control, name });
   const { items, failure } = unitList.use();
   const [query, setQuery] = useState('');
-  const matches = useSearch(items, query, labelOf);
+  const matches = useSearch(items, query, indexOf);
   useEffect(() => void unitList.refresh(), []);
 
   // Unit "1" must be reachable among "A-1", "10" and "101", and the chosen one must stay in view.
-  const wanted = searchForm(query);
-  const exact = wanted ? matches.filter((unit) => searchForm(unit.label) === wanted) : [];
+  const exact = namedBy(query, matches);
+  const typedId = exact.length === 1 ? exact[0]?.id : undefined;
+  const chooseTyped = useEffectEvent(() => field.onChange(typedId ?? ''));
+  const lastQuery = useRef(query);
+  useEffect(() => {
+    if (typedId || lastQuery.current !== query) chooseTyped();
+    lastQuery.current = query;
+  }, [query, typedId]);
   const best = [...new Set([...exact, ...matches.slice(0, SHOWN)])];
   const shown = [...new Set([...best, ...items.filter((unit) => unit.id === field.value)])];
   const hidden = matches.length - best.length;

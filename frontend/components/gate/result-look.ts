@@ -2,16 +2,15 @@ import { daysBetween, type Dates, type Tone } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { REFUSAL_PULSES } from '@/stores/check-in';
-import type { Verdict, VerdictKind } from '@/stores/verdict';
+import type { PinResult, ResultKind } from '@/stores/pin-result';
 
-export interface VerdictLook {
+export interface ResultLook {
   tone: Tone;
   icon: IconName;
   /** One, two or three, so that a guard can feel the answer without looking. */
   pulses: readonly number[];
   title: string;
   step?: string;
-  button: string;
 }
 
 const GO = { tone: 'go', icon: 'checkmark-circle', pulses: [80] } as const;
@@ -19,9 +18,9 @@ const WAIT = { tone: 'wait', icon: 'time', pulses: [100, 100] } as const;
 const STOP = { tone: 'stop', icon: 'close-circle', pulses: REFUSAL_PULSES } as const;
 const LEAVING = { tone: 'info', icon: 'exit', pulses: WAIT.pulses } as const;
 
-export const BLANK_LOOK: VerdictLook = { ...GO, title: '', button: '' };
+export const BLANK_LOOK: ResultLook = { ...GO, title: '' };
 
-const SIGNALS: Record<VerdictKind, Pick<VerdictLook, 'tone' | 'icon' | 'pulses'>> = {
+const SIGNALS: Record<ResultKind, Pick<ResultLook, 'tone' | 'icon' | 'pulses'>> = {
   valid: GO,
   approved: GO,
   early: WAIT,
@@ -44,16 +43,21 @@ const BUTTONS = {
   check_out: 'gate.checkOut',
 } as const;
 
+export function actionLabel(t: TFunction, { action, kind }: PinResult): string {
+  if (kind === 'wrong_gate') return t('result.recordExit');
+  return t(action ? BUTTONS[action] : 'result.next');
+}
+
+export const afterwardsLabel = (t: TFunction, { action }: PinResult): string =>
+  t(action === 'check_out' ? 'gate.leftEarlier' : 'gate.enteredEarlier');
+
 export function lookOf(
-  { kind, action, pass }: Verdict,
+  { kind, action, pass }: PinResult,
   { t, dates, zone, now }: { t: TFunction; dates: Dates; zone: string; now: number },
-): VerdictLook {
-  const look = {
-    ...SIGNALS[kind],
-    title: t(`result.title.${kind}`),
-    button: t(action ? BUTTONS[action] : 'result.next'),
-  };
-  if (action === 'check_out') return { ...look, ...LEAVING, step: t('result.step.leaving') };
+): ResultLook {
+  const look = { ...SIGNALS[kind], title: t(`result.title.${kind}`) };
+  if (kind === 'already_inside' && action)
+    return { ...look, ...LEAVING, step: t('result.step.leaving') };
   if (kind === 'valid' || kind === 'approved') return look;
   if (kind !== 'early') return { ...look, step: t(`result.step.${kind}`) };
 

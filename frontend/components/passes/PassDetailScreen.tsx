@@ -19,7 +19,7 @@ import { Text } from '@/components/ui/Text';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useDates, useT } from '@/hooks/useWording';
 import { device } from '@/services/device';
-import { visitorName } from '@/stores/gate';
+import { visitorName } from '@/stores/names';
 import { moveIntentId, movePass, passList, useNotifications } from '@/stores/passes';
 import { useRecord, type RecordState } from '@/stores/records';
 import { useSession } from '@/stores/session';

@@ -4,14 +4,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { FormScreen } from '@/components/form/FormScreen';
-import {
-  COUNT_INPUT,
-  NAME_INPUT,
-  PLATE_INPUT,
-  TextField,
-  type FieldProps,
-} from '@/components/form/TextField';
-import { WallTimeInput } from '@/components/form/WallTimeInput';
+import { COUNT_INPUT, NAME_INPUT, PLATE_INPUT, TextField } from '@/components/form/TextField';
+import { TimeField } from '@/components/form/TimeField';
 import { EmptyList, Retry } from '@/components/shell/ListParts';
 import { RecordScreen } from '@/components/shell/RecordScreen';
 import { goBack } from '@/components/shell/Screen';
@@ -50,24 +44,6 @@ function GateField({
           onChange={field.onChange}
         />
       )}
-    </FieldFrame>
-  );
-}
-
-function TimeField({ form, name, hint }: FieldProps<PassValues>): ReactElement {
-  const label = useT()(`field.${name}`);
-  const {
-    field,
-    fieldState: { error },
-  } = useController({ control: form.control, name });
-  return (
-    <FieldFrame label={label} hint={hint} error={error?.message}>
-      <WallTimeInput
-        label={label}
-        value={field.value}
-        invalid={Boolean(error)}
-        onChange={field.onChange}
-      />
     </FieldFrame>
   );
 }

@@ -10,7 +10,7 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { StatusLine } from '@/components/ui/StatusLine';
 import { GroupHeading, Text } from '@/components/ui/Text';
 import { useDates, useT } from '@/hooks/useWording';
-import { visitorName } from '@/stores/gate';
+import { visitorName } from '@/stores/names';
 import { passList } from '@/stores/passes';
 
 const byStatusThenNewest = (a: Pass, b: Pass): number =>

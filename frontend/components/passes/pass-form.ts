@@ -1,6 +1,5 @@
 import {
   checkInput,
-  fromWallTime,
   HOUR,
   passInput,
   toWallTime,
@@ -10,6 +9,7 @@ import {
   type Pass,
   type PassInput,
 } from '@estate-pass/contract';
+import { readTime } from '@/components/form/TimeField';
 import { typedNumber, withProblems } from '@/hooks/useCheckedForm';
 
 export type PassValues = Record<keyof PassInput, string>;
@@ -39,10 +39,10 @@ export function checkPass(
     // An untouched time keeps its exact instant, seconds and repeated hour included.
     const saved = pass && Date.parse(pass[field]);
     if (saved && wall === toWallTime(saved, zone)) return saved;
-    const instant = fromWallTime(wall, zone);
-    if (instant === null)
-      problems.push({ field, cause: Date.parse(`${wall}Z`) ? 'skipped_time' : 'not_a_time' });
-    return instant;
+    const time = readTime(field, wall, zone);
+    if (typeof time === 'number') return time;
+    problems.push(time);
+    return null;
   }
 
   const start = instantOf('window_start');

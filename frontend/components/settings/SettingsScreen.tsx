@@ -1,6 +1,6 @@
 import { LANGUAGE_CHOICES, LANGUAGE_NAMES, THEME_CHOICES } from '@estate-pass/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { ScrollScreen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +16,11 @@ export function SettingsScreen(): ReactElement {
   const t = useT();
   const account = useSession((session) => session.account);
   const { theme, locale } = usePreferences();
+  const [isLeaving, setIsLeaving] = useState(false);
+  function leave(): void {
+    setIsLeaving(true);
+    void signOut().finally(() => setIsLeaving(false));
+  }
   return (
     <ScrollScreen title={t('tab.settings')}>
       <Card style={layout.column}>
@@ -47,7 +52,7 @@ export function SettingsScreen(): ReactElement {
       <Text variant="small" muted>
         {t('settings.support')}
       </Text>
-      <Button kind="outline" label={t('settings.signOut')} onPress={signOut} />
+      <Button kind="outline" label={t('settings.signOut')} busy={isLeaving} onPress={leave} />
       {account?.role === 'resident' && (
         <Button
           kind="plain"

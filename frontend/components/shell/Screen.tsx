@@ -14,7 +14,7 @@ import { size, space } from '@/theme/tokens';
 interface Props {
   title: string;
   /** A screen with a way back has no tab bar under it. */
-  back?: boolean;
+  back?: boolean | (() => void);
   children: ReactNode;
 }
 
@@ -68,7 +68,11 @@ export function Screen({ title, back, children }: Props): ReactElement {
       <View role="main" style={[layout.fill, clearance]}>
         <View style={[layout.page, styles.header]}>
           {back && (
-            <Touchable aria-label={t('common.back')} onPress={goBack} style={styles.side}>
+            <Touchable
+              aria-label={t('common.back')}
+              onPress={back === true ? goBack : back}
+              style={styles.side}
+            >
               <Icon name="chevron-back" colour={theme.accent} size={26} />
             </Touchable>
           )}

@@ -44,7 +44,15 @@ export function Banner({ tone, text, detail, icon = 'alert-circle', live }: Prop
   );
 }
 
-export function FailureBanner({ failure }: { failure?: Failure | null }): ReactElement | null {
+interface FailureProps {
+  failure?: Failure | null;
+  /** What to do instead, when the cause is a lost connection. */
+  offlineStep?: string;
+}
+
+export function FailureBanner({ failure, offlineStep }: FailureProps): ReactElement | null {
   const t = useT();
-  return failure ? <Banner tone="stop" text={errorText(t, failure)} live /> : null;
+  if (!failure) return null;
+  const detail = failure.code === 'no_connection' ? offlineStep : undefined;
+  return <Banner tone="stop" text={errorText(t, failure)} detail={detail} live />;
 }

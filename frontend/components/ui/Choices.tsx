@@ -14,6 +14,11 @@ interface Props<Value extends string> {
   onChange(value: Value): void;
 }
 
+const ICONS = {
+  radio: ['radio-button-off', 'radio-button-on'],
+  checkbox: ['square-outline', 'checkbox'],
+} as const;
+
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   option: {
@@ -25,38 +30,62 @@ const styles = StyleSheet.create({
   },
 });
 
+function Option({
+  role,
+  label,
+  chosen,
+  onPress,
+}: {
+  role: keyof typeof ICONS;
+  label: string;
+  chosen: boolean;
+  onPress(): void;
+}): ReactElement {
+  const theme = useTheme();
+  const look = { backgroundColor: theme.card, borderColor: chosen ? theme.accent : theme.hairline };
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[layout.row, styles.option, look]}
+    >
+      <Icon name={ICONS[role][chosen ? 1 : 0]} colour={chosen ? theme.accent : theme.muted} />
+      <Text style={layout.shrink}>{label}</Text>
+    </Touchable>
+  );
+}
+
+export function Toggle({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}): ReactElement {
+  return <Option role="checkbox" label={label} chosen={value} onPress={() => onChange(!value)} />;
+}
+
 export function Choices<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: Props<Value>): ReactElement {
-  const theme = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={[
-              layout.row,
-              styles.option,
-              { backgroundColor: theme.card, borderColor: chosen ? theme.accent : theme.hairline },
-            ]}
-          >
-            <Icon
-              name={chosen ? 'radio-button-on' : 'radio-button-off'}
-              colour={chosen ? theme.accent : theme.muted}
-            />
-            <Text style={layout.shrink}>{option.label}</Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Option
+          key={option.value}
+          role="radio"
+          label={option.label}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }

@@ -10,12 +10,14 @@ interface Props extends TextProps {
   centred?: boolean;
   /** Tabular figures, for PINs and countdowns. */
   figures?: boolean;
+  struck?: boolean;
   ref?: Ref<NativeText>;
 }
 
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
+  struck: { textDecorationLine: 'line-through' },
   group: { marginTop: space.s },
   figures: { fontVariant: ['tabular-nums'] },
 });
@@ -26,6 +28,7 @@ export const Text = memo(function Text({
   muted,
   centred,
   figures,
+  struck,
   style,
   ...props
 }: Props): ReactElement {
@@ -37,6 +40,7 @@ export const Text = memo(function Text({
         variants[variant],
         centred && styles.centred,
         figures && styles.figures,
+        struck && styles.struck,
         { color },
         style,
       ]}

@@ -70,7 +70,7 @@ export function UnitScreen(): ReactElement {
         list={historyList}
         empty={t('unit.noHistory')}
         data={events}
-        renderItem={({ item }) => <EventRow event={item} place="gate" />}
+        renderItem={({ item }) => <EventRow event={item} />}
         ListHeaderComponent={Records}
       />
     </Screen>
