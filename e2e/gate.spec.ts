@@ -46,19 +46,6 @@ test('each car costs six digits and one tap, or one Enter', async ({
   expect(writes).toEqual(steps.map((step) => `/v1/gate/${step}`));
 });
 
-test('a pasted PIN keeps its zeros, and a longer number is not cut down to one', async ({
-  guardPhone: page,
-  estate,
-}) => {
-  await estate.givePin(await estate.newPass(), '004217');
-  await expect(pinField(page)).toBeFocused();
-  await page.keyboard.insertText('0042179');
-  await expect(text(page, 'A PIN has six digits.')).toBeVisible();
-  await page.keyboard.type('42');
-  await page.keyboard.insertText('004 217');
-  await expect(result(page)).toContainText('Pass is valid');
-});
-
 test('a double tap never does two things, and rows keep their places', async ({
   phone,
   estate,

@@ -7,11 +7,13 @@ import {
   expect,
   field,
   openTab,
+  pinField,
   result,
   seriousAxeFindings,
   signIn,
   test,
   text,
+  typePin,
 } from './support/fixtures';
 
 const LOOKS = {
@@ -19,6 +21,19 @@ const LOOKS = {
   dark: { colorScheme: 'dark', viewport: { width: 360, height: 640 } },
   'french-320': { colorScheme: 'dark', locale: 'fr-FR', viewport: { width: 320, height: 640 } },
 };
+
+const LARGE_LOOKS = { 'large-light': LOOKS.light, 'large-dark': LOOKS.dark };
+
+/** As a phone set to 200% text does, but with none of the caps that the app asks of a phone. */
+function doubleTextSize() {
+  const sheets = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+  const inputs = 'input, textarea { font-size: 32px !important }';
+  for (const { style } of sheets.filter((rule) => rule.style)) {
+    for (const name of ['fontSize', 'lineHeight'])
+      if (style[name].endsWith('px')) style[name] = `${2 * parseFloat(style[name])}px`;
+  }
+  document.styleSheets[0].insertRule(inputs);
+}
 
 const overflowingText = () =>
   [...document.querySelectorAll('[dir=auto], h1, p, dd, button')]
@@ -87,26 +102,34 @@ async function busyEvening(server, estate) {
   };
 }
 
-for (const [look, options] of Object.entries(LOOKS)) {
+for (const [look, options] of Object.entries({ ...LOOKS, ...LARGE_LOOKS })) {
   const t = translator(options.locale ? 'fr' : 'en');
 
   test(`the guard's screens, ${look}`, async ({ phone, server, estate }) => {
     const passes = await busyEvening(server, estate);
     const page = await phone({ as: estate.guard, ...options });
     page.on('dialog', (question) => question.accept());
-    const pin = page.getByLabel(t('gate.pinField'));
+    if (look.startsWith('large')) await page.evaluate(doubleTextSize);
     await expect(text(page, 'Tomás Vega')).toBeVisible();
-    await pin.fill('0482');
+    await typePin(page, '0482');
     await inspect(page, look, 'expected');
+    await field(page, t('gate.search')).focus();
+    await inspect(page, look, 'expected-folded');
+    await pinField(page).click();
+    for (const _ of '0482') await page.keyboard.press('Backspace');
     for (const [name, pass] of Object.entries(passes)) {
-      await pin.fill(pass.pin);
+      await typePin(page, pass.pin);
       await expect(result(page)).toBeVisible();
       await inspect(page, look, `result-${name}`);
+      if (pass.gate_id === estate.north && !look.startsWith('large')) {
+        for (const fact of [pass.visitor_name, pass.plate, t('fact.party'), 'B-12'].filter(Boolean))
+          await expect(result(page).getByText(fact)).toBeInViewport({ ratio: 1 });
+      }
       await button(page, t('result.next'))
         .or(button(page, t('common.back')))
         .click();
     }
-    await pin.fill(passes.late.pin);
+    await typePin(page, passes.late.pin);
     for (const [name, opener] of [
       ['turn-away', 'result.turnAway'],
       ['afterwards', 'gate.enteredEarlier'],
@@ -119,7 +142,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await expect(result(page)).toBeHidden();
     await inspect(page, look, 'confirmation');
     for (const wrong of await estate.unusedPins(4)) await estate.guard.lookUp(wrong);
-    await pin.fill(passes.valid.pin);
+    await typePin(page, passes.valid.pin);
     await expect(text(page, t('gate.locked'))).toBeVisible();
     await inspect(page, look, 'locked');
 
@@ -152,13 +175,17 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await inspect(page, look, 'inside-offline');
     await page.context().setOffline(false);
     server.advance(5 * MINUTE);
-    await page.goto(server.url);
-    await expect(pin).toBeVisible();
+    await openTab(page, t('tab.expected'));
+    await expect(pinField(page)).toBeVisible();
     await page.context().setOffline(true);
-    await pin.fill(passes.valid.pin);
+    await typePin(page, passes.valid.pin);
     await expect(text(page, t('gate.outageSteps'))).toBeVisible();
     await inspect(page, look, 'expected-offline');
   });
+}
+
+for (const [look, options] of Object.entries(LOOKS)) {
+  const t = translator(options.locale ? 'fr' : 'en');
 
   test(`the resident's and the visitor's screens, ${look}`, async ({ phone, server, estate }) => {
     const { valid, unanswered, early, used } = await busyEvening(server, estate);

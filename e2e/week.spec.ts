@@ -10,7 +10,6 @@ import {
   field,
   mainActions,
   openTab,
-  pinField,
   result,
   rows,
   test,
@@ -67,7 +66,6 @@ test('a week at a three-gate estate ends with a true Inside and a whole log', as
     await admit(north, greta);
     await button(north, 'Undo: Checked in, Greta Lund').click();
     await expect(confirmation(north)).toContainText('Check-in undone');
-    await pinField(north).focus();
     await admit(north, greta);
     await openTab(north, 'Inside');
     await button(north, 'Check out Greta Lund').click();

@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: appId, associatedDomains: linkHost ? [`applinks:${linkHost}`] : [] },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0F1115' },
     // Cached lists hold visitors' details, which must not reach a cloud backup.
     allowBackup: false,
     intentFilters: linkHost
@@ -28,19 +29,21 @@ const config: ExpoConfig = {
         ]
       : [],
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: { output: 'single' },
   plugins: [
     'expo-router',
     'expo-secure-store',
     'expo-localization',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#6D43F0' }],
+    // Built with the iOS 27 SDK, an app without scenes crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
       { image: './assets/icon.png', imageWidth: 120, backgroundColor: '#0F1115' },
     ],
   ],
-  extra: { serverUrl },
+  extra: { serverUrl: serverUrl ?? '' },
 };
 
 export default config;

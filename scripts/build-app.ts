@@ -2,8 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { generateSW } from 'workbox-build';
 import { ROOT } from './build-command';
+import { trimFonts } from './web-fonts';
 
 export const WEB_ROOT = join(ROOT, 'dist/web');
 
@@ -25,14 +27,31 @@ export function expoExport(...options: string[]): void {
   });
 }
 
-export function buildWebApp(): void {
+/** It stores the app's own files and nothing else: no API reply, pass page or console page. */
+export async function addServiceWorker(root: string): Promise<void> {
+  await generateSW({
+    swDest: join(root, 'sw.js'),
+    globDirectory: root,
+    globPatterns: ['index.html', 'icon-192.png', '**/*.{js,woff2}', 'assets/assets/*.png'],
+    maximumFileSizeToCacheInBytes: 8 * 1024 ** 2,
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    navigateFallback: 'index.html',
+    navigateFallbackDenylist: [/^\/(v1|p|console|delete-account|healthz|\.well-known)([/?]|$)/],
+    // The open page has loaded all that it needs, and restarts when the guard is between cars.
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+}
+
+export async function buildWebApp(): Promise<void> {
   expoExport('--platform', 'web', '--output-dir', WEB_ROOT);
-  for (const file of filesUnder(WEB_ROOT).filter((name) => /\.(js|css|html|ttf)$/.test(name))) {
+  await trimFonts(filesUnder(WEB_ROOT));
+  await addServiceWorker(WEB_ROOT);
+  for (const file of filesUnder(WEB_ROOT).filter((name) => /\.(js|css|html)$/.test(name))) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-    writeFileSync(
-      `${file}.br`,
-      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
-    );
+    writeFileSync(`${file}.br`, brotliCompressSync(content));
   }
 }

@@ -23,7 +23,9 @@ function checkTranslations(): void {
 
 function appSourcesHash(): string {
   const hash = createHash('sha256');
-  const sources = ['frontend', 'contract'].flatMap((folder) => filesUnder(join(ROOT, folder)));
+  const sources = ['frontend', 'contract', 'scripts'].flatMap((folder) =>
+    filesUnder(join(ROOT, folder)),
+  );
   for (const file of [...sources, join(ROOT, 'package-lock.json')])
     hash.update(file).update(readFileSync(file));
   return hash.digest('hex');
@@ -35,7 +37,7 @@ if (process.env.npm_command !== 'ci') {
   await buildCommand();
   const sources = appSourcesHash();
   if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
-    buildWebApp();
+    await buildWebApp();
     writeFileSync(STAMP, sources);
   }
 }

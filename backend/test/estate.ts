@@ -7,8 +7,10 @@ import { createDatabase } from '../../scripts/postgres';
 import { invite } from '../src/accounts/invitations';
 import { addCommunity, addGate, addUnit } from '../src/communities/actions';
 import { startServer } from '../src/http/server';
+import { inBatches } from '../src/platform/batches';
 import { openDatabase } from '../src/platform/database';
-import { Platform } from '../src/platform/platform';
+import { newId } from '../src/platform/ids';
+import { announceToAllGates, Platform } from '../src/platform/platform';
 import { readSettings } from '../src/platform/settings';
 import { clientFor, PASSWORD, succeeded } from './client';
 
@@ -26,15 +28,25 @@ export async function freshEnvironment(dataDir = mkdtempSync(join(tmpdir(), 'est
   };
 }
 
-/** The real server on loopback, on a clock that stands still unless `running` is set. */
-export async function startTestServer({ env = {}, running = false, ...options } = {}) {
-  const environment = { ...(await freshEnvironment(env.DATA_DIR)), ...env };
+/**
+ * The real server on loopback, on a clock that stands still unless `running` is set. A twin shares
+ * another's database and clock.
+ */
+export async function startTestServer({
+  env = {},
+  running = false,
+  twinOf = undefined,
+  ...options
+} = {}) {
+  const environment = twinOf
+    ? { ...twinOf.environment, PORT: '0' }
+    : { ...(await freshEnvironment(env.DATA_DIR)), ...env };
   const logs = [];
   let offset = running ? 0 : NOON;
   const server = {
     environment,
     logs,
-    now: () => offset + (running ? Date.now() : 0),
+    now: twinOf?.now ?? (() => offset + (running ? Date.now() : 0)),
     advance: (ms) => (offset += ms),
     setTime: (instant) => server.advance(new Date(instant).getTime() - server.now()),
     write: (job) => server.platform.write(job),
@@ -123,6 +135,22 @@ export async function addEstate(
       );
       return pins.filter((pin) => !taken.has(pin)).slice(0, count);
     },
+    /** Copies a pass many times over, far quicker than its host could. */
+    addPassesLike: ({ id: original }, count) =>
+      server.write(async (work) => {
+        const pass = await work.db
+          .selectFrom('passes')
+          .selectAll()
+          .where('id', '=', original)
+          .executeTakeFirst();
+        const copies = Array.from({ length: count }, (_, index) => ({
+          ...pass,
+          ...{ id: newId(work.now), visitor_name: `Guest ${index}`, pin: null, link_token: null },
+        }));
+        for (const batch of inBatches(copies, 500))
+          await work.db.insertInto('passes').values(batch).execute();
+        announceToAllGates(work, id, 'all');
+      }),
     async givePin(pass, pin) {
       await server.write(({ db }) =>
         db.updateTable('passes').set({ pin }).where('id', '=', pass.id).execute(),

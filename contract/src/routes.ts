@@ -97,6 +97,8 @@ export const routes = {
     summary: "The gate's log, newest first" },
   listUnits: { method: 'GET', path: '/v1/gate/units', role: 'guard', reply: listOf(labelled),
     summary: 'Units that a walk-up can visit' },
+  readChanges: { method: 'GET', path: '/v1/gate/changes', role: 'guard', query: pageQuery, reply: gate.gateChanges,
+    summary: "What has changed in all of the guard's lists since the cursor" },
   lookUpPin: { method: 'POST', path: '/v1/gate/lookups', role: 'guard', body: gate.lookupInput, reply: gate.lookup, replays: 'wrong_pin',
     summary: 'Decide what a PIN allows' },
   checkIn: { method: 'POST', path: '/v1/gate/check-ins', role: 'guard', body: gate.checkInInput, reply: gate.visit, replays: 'result',

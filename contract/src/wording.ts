@@ -39,7 +39,7 @@ export const causeText = (t: TFunction, problem: Omit<FieldProblem, 'field'>): s
 
 export const errorText = (
   t: TFunction,
-  error: { code: ErrorCode | 'no_connection'; details?: ErrorDetails },
+  error: { code: ErrorCode | 'no_connection' | 'no_server'; details?: ErrorDetails },
 ): string => t(`error.${error.code}`, { limit: error.details?.limit });
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, es, fr, pt: ptBR };

@@ -36,7 +36,7 @@ export async function startFaultyProxy(target) {
   const server = createServer((request, response) => {
     const { url: path, method, headers } = request;
     const fault = proxy.faultFor(path);
-    proxy.requests.push(path);
+    proxy.requests.push(path.split('?')[0]);
     // Chromium resends by itself on a reused connection, which would hide the fault.
     response.shouldKeepAlive = false;
     if (fault && !fault.reaches) return fault.answer(response);

@@ -12,7 +12,7 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 export const field = (page, name) => page.getByLabel(name, { exact: true });
 export const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-export const pinField = (page) => page.getByLabel('Check in: six-digit PIN');
+export const pinField = (page) => page.getByTestId('pin-digits');
 export const result = (page) => page.getByTestId('result');
 export const mainActions = (page) => result(page).getByTestId('main-actions').getByRole('button');
 export const confirmation = (page) => page.getByTestId('confirmation').filter({ visible: true });
@@ -25,8 +25,14 @@ export async function signIn(page, { email, password = PASSWORD }) {
 }
 
 export async function typePin(page, pin) {
-  await expect(pinField(page)).toBeFocused();
+  await expect(result(page)).toBeHidden();
+  await expect(page.getByRole('tab').first()).toHaveAttribute('aria-selected', 'true');
+  await expect(pinField(page)).toBeVisible();
   await page.keyboard.type(pin);
+}
+
+export async function tapPin(page, pin) {
+  for (const digit of pin) await button(page, digit).tap();
 }
 
 export async function seriousAxeFindings(page) {
@@ -49,7 +55,7 @@ export const test = base.extend({
     const contexts = [];
     const faults = [];
     await provide(async ({ as = undefined, url = server.url, ...options } = {}) => {
-      const context = await browser.newContext({ ...PHONE, ...options });
+      const context = await browser.newContext({ ...PHONE, serviceWorkers: 'block', ...options });
       contexts.push(context);
       const page = await context.newPage();
       const watchHost = (request) => {

@@ -10,12 +10,13 @@ import {
   type RouteName,
 } from '@estate-pass/contract';
 import { setClockOffset } from './clock';
+import { urgently } from './right-of-way';
 import { serverUrl } from './server-address';
 
 const GIVE_UP_AFTER = 5 * SECOND;
 
 export interface Failure {
-  code: ApiError['code'] | 'no_connection';
+  code: ApiError['code'] | 'no_connection' | 'no_server';
   details?: ErrorDetails;
 }
 
@@ -39,15 +40,32 @@ const NO_CONNECTION = { ok: false, failure: { code: 'no_connection' } } as const
 export const leavesDoubt = ({ code }: Failure): boolean =>
   code === 'no_connection' || code === 'internal';
 
+async function readText(response: Response, onBytes: () => void): Promise<string> {
+  const reader = response.body?.getReader();
+  const decoder = new TextDecoder();
+  let text = '';
+  for (let part = await reader?.read(); part && !part.done; part = await reader?.read()) {
+    onBytes();
+    text += decoder.decode(part.value, { stream: true });
+  }
+  return text;
+}
+
 async function exchange(
   route: Route,
   { id = '', body, cursor }: { id?: string; body?: object; cursor?: string | null },
   headers: Record<string, string>,
 ): Promise<Outcome<unknown>> {
+  if (!serverUrl()) return { ok: false, failure: { code: 'no_server' } };
   const query = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
   const url = serverUrl() + route.path.replace(':id', encodeURIComponent(id)) + query;
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), GIVE_UP_AFTER);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function restartTimer(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => abort.abort(), GIVE_UP_AFTER);
+  }
+  restartTimer();
   try {
     const response = await fetch(url, {
       method: route.method,
@@ -59,7 +77,11 @@ async function exchange(
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (!serverTime) return NO_CONNECTION;
     setClockOffset(serverTime - Date.now());
-    const json: unknown = await response.json();
+    // A list may take as long as it needs, while its bytes keep coming.
+    const json: unknown =
+      route.method === 'GET'
+        ? JSON.parse(await readText(response, restartTimer))
+        : await response.json();
     if (response.ok) return { ok: true, value: json };
     const { error } = json as { error: ApiError };
     return error.code === 'unavailable' ? NO_CONNECTION : { ok: false, failure: error };
@@ -78,10 +100,11 @@ export async function request<Name extends RouteName>(
 ): Promise<Outcome<ReplyOf<Name>>> {
   const route: Route = routes[name];
   const sentAs = route.role === 'public' ? null : caller;
-  const outcome = await exchange(route, input, {
+  const reply = exchange(route, input, {
     ...(sentAs && { authorization: `Bearer ${sentAs.token}` }),
     ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
   });
+  const outcome = await (route.method === 'GET' ? reply : urgently(reply));
   if (sentAs) {
     // A reply for someone who has since signed out must not reach the next person's screen.
     if (sentAs !== caller) return { ok: false, failure: { code: 'unauthenticated' } };

@@ -1,9 +1,12 @@
 import type { Language } from '@estate-pass/contract';
+import { getStringAsync } from 'expo-clipboard';
+import { selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import {
   AccessibilityInfo,
   Alert,
   Appearance,
-  Keyboard,
+  BackHandler,
   Platform,
   Share,
   Vibration,
@@ -14,6 +17,10 @@ export interface Question {
   yes: string;
   no: string;
 }
+
+const PULSE_GAP = 120;
+// On iOS every buzz lasts about 400 ms, and a pattern gives the time from one start to the next.
+const IOS_PULSE_PERIOD = 650;
 
 /** What a phone does natively, and a browser in its own way. */
 export const device = {
@@ -32,13 +39,25 @@ export const device = {
 
   /** Each pulse is that many milliseconds. iOS has one length, and keeps only the count. */
   vibrate(pulses: readonly number[]): void {
-    const gaps = pulses.map((_, index) => (index === 0 ? 0 : 120));
-    Vibration.vibrate(
-      Platform.OS === 'ios' ? gaps : pulses.flatMap((pulse, index) => [gaps[index] ?? 0, pulse]),
-    );
+    const isIos = Platform.OS === 'ios';
+    const gaps = pulses.map((_, index) => index && (isIos ? IOS_PULSE_PERIOD : PULSE_GAP));
+    // iOS would ignore this pattern while the last one is still running.
+    Vibration.cancel();
+    Vibration.vibrate(isIos ? gaps : pulses.flatMap((pulse, index) => [gaps[index] ?? 0, pulse]));
   },
 
-  isTyping: (): boolean => Keyboard.isVisible(),
+  tick: (): void => void selectionAsync().catch(() => undefined),
+
+  readClipboard: (): Promise<string> => getStringAsync(),
+
+  /** Each of these two holds until the function that it gives is called. */
+  keepAwake(): () => void {
+    const active = activateKeepAwakeAsync();
+    return () => void active.then(() => deactivateKeepAwake());
+  },
+
+  takeBackButton: (onBack: () => void): (() => void) =>
+    BackHandler.addEventListener('hardwareBackPress', () => (onBack(), true)).remove,
 
   announce: (text: string): void => AccessibilityInfo.announceForAccessibility(text),
 

@@ -21,6 +21,7 @@ export const push: PushService = {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: i18n.t('passes.arrival'),
       importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
     });
     const { granted } = await Notifications.requestPermissionsAsync();
     return granted ? `local:${nanoid()}` : null;

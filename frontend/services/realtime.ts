@@ -28,7 +28,7 @@ export function openRealtime(token: string, listener: RealtimeListener): Realtim
     forceNew: true,
     reconnectionDelay: SECOND / 2,
     reconnectionDelayMax: 10 * SECOND,
-    timeout: 5 * SECOND,
+    timeout: 10 * SECOND,
   });
   for (const event of REALTIME_EVENTS) {
     socket.on(event, (payload: RealtimePayload) => listener.onEvent(event, payload));

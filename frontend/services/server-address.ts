@@ -1,8 +1,5 @@
 import Constants from 'expo-constants';
 
-export function serverUrl(): string {
-  const url: unknown = Constants.expoConfig?.extra?.serverUrl;
-  if (typeof url !== 'string')
-    throw new Error('Set ESTATE_PASS_URL before starting or building the app.');
-  return url.replace(/\/$/, '');
-}
+/** Empty when the app was built without ESTATE_PASS_URL. */
+export const serverUrl = (): string =>
+  String(Constants.expoConfig?.extra?.serverUrl ?? '').replace(/\/$/, '');

@@ -15,10 +15,19 @@ export function saveValue(key: string, value: unknown): void {
   AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => AsyncStorage.removeItem(key));
 }
 
+/** Raised when rows gain fields, so that a new release never draws the last one's lists. */
+const LIST_FORMAT = 2;
+
 /** What belongs to the signed-in account, and goes when they do. */
 export const accountCache = {
   load: <Value>(name: string): Promise<Value | null> => loadValue<Value>(ACCOUNT_PREFIX + name),
   save: (name: string, value: unknown): void => saveValue(ACCOUNT_PREFIX + name, value),
+  async loadList<Value>(name: string): Promise<Value | null> {
+    const saved = await loadValue<Value & { format?: number }>(ACCOUNT_PREFIX + name);
+    return saved?.format === LIST_FORMAT ? saved : null;
+  },
+  saveList: (name: string, value: object): void =>
+    saveValue(ACCOUNT_PREFIX + name, { ...value, format: LIST_FORMAT }),
   async wipe(): Promise<void> {
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ACCOUNT_PREFIX)));

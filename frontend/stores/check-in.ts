@@ -1,12 +1,14 @@
-import { errorText, i18n, LIMITS } from '@estate-pass/contract';
+import { errorText, i18n, LIMITS, plainDigits } from '@estate-pass/contract';
 import { nanoid } from 'nanoid/non-secure';
 import { create } from 'zustand';
 import { leavesDoubt, request, type Failure, type Outcome } from '@/services/api';
 import { serverNow } from '@/services/clock';
 import { device } from '@/services/device';
+import { expectUrgentWork } from '@/services/right-of-way';
 import { holdsAccountData } from './account-data';
 import { acknowledge, clearConfirmation } from './confirmation';
 import { checkOut, entrySummary, exitSummary, showEntry } from './gate';
+import { useGateLists } from './gate-lists';
 import { visitorName } from './names';
 import { lockPinField } from './session';
 import { refusalResult, updatedResult, resultOf, type PinResult } from './pin-result';
@@ -14,11 +16,13 @@ import { clearFailure, save, settleDoubts, useWrites, type Intent } from './writ
 
 interface CheckInState {
   digits: string;
+  /** The number pad has made way for the list. */
+  isFolded: boolean;
   looking: boolean;
   /** The look-up has taken long enough to be worth a word on the screen. */
   isSlow: boolean;
   /** Why the digits have no result. */
-  trouble: Failure | 'not_a_pin' | null;
+  trouble: Failure | 'not_a_pin' | 'no_clipboard' | null;
   result: PinResult | null;
   /** The form of a rarer action, open over the result. */
   aside: 'turn_away' | 'afterwards' | null;
@@ -26,6 +30,7 @@ interface CheckInState {
 
 const READY: CheckInState = {
   digits: '',
+  isFolded: false,
   looking: false,
   isSlow: false,
   trouble: null,
@@ -45,6 +50,8 @@ let unanswered: { pin: string; key: string } | null = null;
 let lookupId = '';
 
 export const setAside = (aside: CheckInState['aside']): void => setState({ aside });
+
+export const setFolded = (isFolded: boolean): void => setState({ isFolded });
 
 export function nextVisitor(): void {
   setState(READY);
@@ -69,12 +76,11 @@ function lockIfTold(failure: Failure): boolean {
   return true;
 }
 
-export async function lookUp(): Promise<void> {
-  const { digits: pin, looking } = getState();
-  if (looking) return;
+export async function lookUp(pin = getState().digits): Promise<void> {
+  if (getState().looking) return;
   const key = unanswered?.pin === pin ? unanswered.key : nanoid();
   const reply = request('lookUpPin', { body: { pin } }, key);
-  setState({ looking: true, trouble: null });
+  setState({ digits: pin, looking: true, trouble: null });
   const patience = setTimeout(() => setState({ isSlow: getState().looking }), NOTICEABLE_WAIT);
   const outcome = await reply;
   clearTimeout(patience);
@@ -86,26 +92,49 @@ export async function lookUp(): Promise<void> {
     : refusalResult(outcome.failure, serverNow());
   const trouble = outcome.ok || result ? null : outcome.failure;
   lookupId = nanoid();
-  setState({ looking: false, isSlow: false, result, trouble });
+  // With no answer, the guard needs the list and the advice more than the pad.
+  setState({ looking: false, isSlow: false, result, trouble, ...(trouble && { isFolded: true }) });
   if (trouble) alarm(trouble);
 }
 
-/** Takes the field's whole text, typed or pasted, and looks the PIN up on its sixth digit. */
-export function typePin(text: string): void {
-  const { digits: before, looking, result } = getState();
-  if (looking || result) return;
-  const typed = text.normalize('NFKC').replace(/\D/g, '');
-  const added = typed.startsWith(before) ? typed.slice(before.length) : '';
-  // A pasted PIN replaces what was there, and so does typing on after six digits that stayed.
-  const startsOver =
-    added.length === LIMITS.pinLength || (added !== '' && before.length === LIMITS.pinLength);
-  const digits = startsOver ? added : typed;
-  if (digits.length > LIMITS.pinLength) return setState({ digits: '', trouble: 'not_a_pin' });
-  if (digits === before && !startsOver) return;
+const takesKeys = ({ looking, result }: CheckInState): boolean => !looking && !result;
 
+function setDigits(digits: string): void {
+  // The request goes first, and the screen is drawn while it travels.
+  if (digits.length === LIMITS.pinLength) void lookUp(digits);
+  else {
+    expectUrgentWork();
+    setState({ digits, trouble: null });
+  }
   clearConfirmation();
-  setState({ digits, trouble: null });
-  if (digits.length === LIMITS.pinLength) void lookUp();
+}
+
+/** Takes a key's digit or pasted text, and looks the PIN up on its sixth digit. */
+export function enterDigits(text: string): void {
+  if (!takesKeys(getState())) return;
+  const added = plainDigits(text).replace(/\D/g, '');
+  if (text.length > 1 && added.length !== LIMITS.pinLength) {
+    return setState({ digits: '', trouble: 'not_a_pin' });
+  }
+  const { digits } = getState();
+  // A pasted PIN replaces what was there, and so does typing on after six digits that stayed.
+  if (added) setDigits(digits.length + added.length > LIMITS.pinLength ? added : digits + added);
+}
+
+export function pastePin(): void {
+  const refused = (): void => setState({ trouble: 'no_clipboard' });
+  // With the spaces, even an empty clipboard counts as a paste and gets its message.
+  void device.readClipboard().then((text) => enterDigits(`${text}  `), refused);
+}
+
+export function deleteDigit(): void {
+  const { digits } = getState();
+  if (digits && takesKeys(getState())) setDigits(digits.slice(0, -1));
+}
+
+/** The next car's digits must not be added to a PIN that was abandoned. */
+export function dropHalfTypedPin(): void {
+  if (takesKeys(getState()) && getState().digits.length < LIMITS.pinLength) nextVisitor();
 }
 
 const isSending = (result: PinResult): boolean =>
@@ -176,6 +205,18 @@ export async function turnAway(reason: string, id: string): Promise<Outcome<unkn
   else if (outcome) lockIfTold(outcome.failure);
   return outcome;
 }
+
+// This also catches an event that was missed, or that came while the look-up was under way.
+useGateLists.subscribe(({ changed, copy }, before) => {
+  const shown = getState().result?.pass;
+  if (!shown || changed === before.changed) return;
+  const listed = copy.expected.find(({ id }) => id === shown.id);
+  const isInside = copy.inside.some(({ id }) => id === shown.id);
+  const agrees = listed
+    ? listed.status === shown.status && listed.revision === shown.revision
+    : isInside === (shown.status === 'inside') && (isInside || !changed.includes(shown.id));
+  if (!agrees) void recheck();
+});
 
 useWrites.subscribe((writes, before) => {
   const { result } = getState();

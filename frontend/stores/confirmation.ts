@@ -19,7 +19,9 @@ export interface Undoable {
 
 export const useConfirmation = create<{ last: Confirmation | null }>(() => ({ last: null }));
 
-export const clearConfirmation = (): void => useConfirmation.setState({ last: null });
+export function clearConfirmation(): void {
+  if (useConfirmation.getState().last) useConfirmation.setState({ last: null });
+}
 holdsAccountData({ reset: clearConfirmation });
 
 export function acknowledge({

@@ -1,5 +1,8 @@
 import {
   i18n,
+  insideOrder,
+  logOrder,
+  mergeRows,
   type CheckOutInput,
   type Departure,
   type Visit,
@@ -9,14 +12,9 @@ import { create } from 'zustand';
 import type { Outcome } from '@/services/api';
 import { holdsAccountData } from './account-data';
 import { acknowledge, type Undoable } from './confirmation';
-import { createListStore } from './list-store';
+import { refreshGateLists, showAtOnce } from './gate-lists';
 import { visitorName } from './names';
 import { save, type Intent } from './writes';
-
-export const expectedList = createListStore('listExpected');
-export const insideList = createListStore('listInside');
-export const logList = createListStore('listLog');
-export const unitList = createListStore('listUnits');
 
 export const useExpectedSearch = create<{ query: string }>(() => ({ query: '' }));
 export const setSearch = (query: string): void => useExpectedSearch.setState({ query });
@@ -38,8 +36,10 @@ export const exitIntent = (visit: Visit): Intent => ({
 });
 
 export function showEntry(visit: Visit): void {
-  expectedList.remove(visit.id);
-  insideList.put(visit);
+  showAtOnce(({ expected, inside }) => ({
+    expected: expected.filter(({ id }) => id !== visit.id),
+    inside: mergeRows(inside, [visit], insideOrder(visit.gate_id)),
+  }));
   // A search for this car would hide the next one.
   setSearch('');
   const kind = visit.kind === 'pass' ? 'check_in' : 'walk_up';
@@ -56,7 +56,8 @@ export async function checkOut(
 ): Promise<Outcome<Departure> | null> {
   const outcome = await save('checkOut', { body }, intent);
   const isOut = outcome?.ok || outcome?.failure.code === 'not_inside';
-  if (isOut && body.visit_id) insideList.remove(body.visit_id);
+  if (isOut)
+    showAtOnce(({ inside }) => ({ inside: inside.filter(({ id }) => id !== body.visit_id) }));
   if (outcome?.ok) {
     const { id, event_id, unit_label, visitor_name } = outcome.value;
     const name = visitorName({ visitor_name, withheld: !id });
@@ -76,7 +77,7 @@ export async function closeOverdue(): Promise<void> {
   const outcome = await save('closeOverdue', {}, intent);
   if (!outcome?.ok) return;
   acknowledge({ summary: i18n.t('gate.closedOverdue', { count: outcome.value.parties }) });
-  await insideList.refresh();
+  await refreshGateLists();
 }
 
 export const undoIntentId = (eventId: string): string => `undo:${eventId}`;
@@ -87,7 +88,7 @@ export async function undo({ eventId, kind, name }: Undoable): Promise<void> {
   const outcome = await save('undoEvent', { body: { event_id: eventId } }, intent);
   if (!outcome?.ok) return;
   acknowledge({ summary, unit: outcome.value.unit_label });
-  await Promise.all([logList, insideList, expectedList].map((list) => list.refresh()));
+  await refreshGateLists();
 }
 
 export async function admitWalkUp(body: WalkUpInput, id: string): Promise<Outcome<Visit> | null> {
@@ -101,6 +102,6 @@ export async function addNote(
   id: string,
 ): Promise<Outcome<unknown> | null> {
   const outcome = await save('addNote', { body }, { id, summary: i18n.t('gate.noted') });
-  if (outcome?.ok) logList.put(outcome.value);
+  if (outcome?.ok) showAtOnce(({ log }) => ({ log: mergeRows(log, [outcome.value], logOrder) }));
   return outcome;
 }

@@ -1,4 +1,4 @@
-import type { HeadCount, List, ReplyOf, RouteName } from '@estate-pass/contract';
+import type { List, ReplyOf, RouteName } from '@estate-pass/contract';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { request, type Failure, type Outcome } from '@/services/api';
 import { serverNow } from '@/services/clock';
@@ -7,12 +7,7 @@ import { holdsAccountData } from './account-data';
 
 type ListRoute = Extract<RouteName, `list${string}`>;
 
-/** Raised when rows gain fields, so that a new release never draws the last one's cache. */
-const CACHE_FORMAT = 2;
-
 export interface ListState<Item> {
-  /** On Inside: those whom other gates' passes let in. */
-  elsewhere?: HeadCount;
   items: Item[];
   hasMore: boolean;
   /** Null until the list has been loaded once, now or before a restart. */
@@ -20,10 +15,13 @@ export interface ListState<Item> {
   failure: Failure | null;
 }
 
-export interface ListStore<Item> {
+export interface ListView<Item> {
   use: UseBoundStore<StoreApi<ListState<Item>>>;
   refresh(): Promise<void>;
   showMore(): Promise<void>;
+}
+
+export interface ListStore<Item> extends ListView<Item> {
   /** Applies what the server has just confirmed, without waiting for a refetch. */
   put(item: Item): void;
   remove(id: string): void;
@@ -45,7 +43,7 @@ function reuseRows<Item extends { id: string }>(before: Item[], after: Item[]): 
     : rows;
 }
 
-/** A list from the server, cached for reading offline. */
+/** One of a resident's lists, cached for reading offline. */
 export function createListStore<Name extends ListRoute>(
   name: Name,
 ): ListStore<ReplyOf<Name>['items'][number]> {
@@ -60,10 +58,10 @@ export function createListStore<Name extends ListRoute>(
 
   function keep(state: Partial<ListState<Item>>): void {
     use.setState(state);
-    accountCache.save(name, { ...use.getState(), failure: null, format: CACHE_FORMAT });
+    accountCache.saveList(name, { ...use.getState(), failure: null });
   }
 
-  async function fetchPages(): Promise<Outcome<List<Item> & { elsewhere?: HeadCount }>> {
+  async function fetchPages(): Promise<Outcome<List<Item>>> {
     const list: List<Item> = { items: [], next_cursor: null };
     for (let page = 0; page < pages && (page === 0 || list.next_cursor); page += 1) {
       const outcome = await request<ListRoute>(name, { cursor: list.next_cursor });
@@ -79,7 +77,7 @@ export function createListStore<Name extends ListRoute>(
       changesWhileLoading = [];
       const resetsAtStart = resets;
       const outcome = await fetchPages();
-      // It was asked for by the last account, or for the guard's last gate.
+      // It was asked for by the last account.
       if (resets !== resetsAtStart) continue;
       if (outcome.ok) {
         // The reply may be older than what the screen knows, and must not undo that.
@@ -87,7 +85,6 @@ export function createListStore<Name extends ListRoute>(
         const items = reuseRows(use.getState().items, fresh);
         keep({
           items,
-          elsewhere: outcome.value.elsewhere,
           hasMore: outcome.value.next_cursor !== null,
           loadedAt: serverNow(),
           failure: null,
@@ -112,10 +109,8 @@ export function createListStore<Name extends ListRoute>(
   }
 
   holdsAccountData({
-    async restore() {
-      const saved = await accountCache.load<ListState<Item> & { format?: number }>(name);
-      use.setState(saved?.format === CACHE_FORMAT ? saved : EMPTY);
-    },
+    restore: async () =>
+      use.setState((await accountCache.loadList<ListState<Item>>(name)) ?? EMPTY),
     reset() {
       pages = 1;
       resets += 1;

@@ -8,8 +8,10 @@ import {
 import debounce from 'lodash.debounce';
 import { AppState } from 'react-native';
 import { openRealtime } from '@/services/realtime';
+import { lookForRelease } from '@/services/releases';
+import { afterUrgentWork } from '@/services/right-of-way';
 import { recheck, useCheckIn } from './check-in';
-import { expectedList, insideList, logList, unitList } from './gate';
+import { expectedList, useGateLists } from './gate-lists';
 import { householdList } from './household';
 import { gateList, passList } from './passes';
 import { refreshRecords } from './records';
@@ -26,18 +28,16 @@ type Refreshable = { refresh(): Promise<void> };
 const records: Refreshable = { refresh: refreshRecords };
 
 const LISTS = {
-  guard: [expectedList, insideList, logList],
+  // One fetch serves all of a guard's lists.
+  guard: [expectedList],
   resident: [passList, householdList, claimList, requestList, historyList],
 };
 
 function staleAfter(role: Role, event: RealtimeEvent): Refreshable[] {
+  if (role === 'guard') return LISTS.guard;
+  if (event === 'lists:changed') return [...LISTS.resident, records];
   const crossedGate = event === 'pass:checked_in' || event === 'pass:checked_out';
-  if (role === 'resident') {
-    if (event === 'lists:changed') return [...LISTS.resident, records];
-    return crossedGate ? [passList, historyList, records] : [passList, records];
-  }
-  if (event === 'lists:changed') return LISTS.guard;
-  return crossedGate ? [insideList, logList] : [expectedList];
+  return crossedGate ? [passList, historyList, records] : [passList, records];
 }
 
 /** Keeps one signed-in account's lists true, until the returned function is called. */
@@ -57,15 +57,22 @@ export function startSync(token: string, role: Role): () => void {
     { maxWait: BURST.maxWait },
   );
 
+  function markStale(lists: Refreshable[]): void {
+    for (const list of lists) stale.add(list);
+    refetchStale();
+  }
+
   async function catchUp(): Promise<void> {
     // A round that is under way may have read the lists already, so the next tick runs another.
     behind = catchingUp;
     if (catchingUp || stopped) return;
     catchingUp = true;
-    if ((await refreshAccount()) && !stopped) {
+    await afterUrgentWork();
+    if (!stopped && (await refreshAccount()) && !stopped) {
       link.revive();
       await settleDoubts();
-      await Promise.all([recheck(), ...[...LISTS[role], records].map((list) => list.refresh())]);
+      // Not awaited: long lists on a slow link must not hold up the next round's receipts.
+      for (const list of [...LISTS[role], records]) void list.refresh();
       caughtUpAt = Date.now();
     } else {
       behind = true;
@@ -74,13 +81,16 @@ export function startSync(token: string, role: Role): () => void {
   }
 
   function onEvent(event: RealtimeEvent, { pass_id }: RealtimePayload): void {
-    // Dropping the row spares refetching the longest list after every car.
-    if (role === 'guard' && event === 'pass:checked_in' && pass_id) expectedList.remove(pass_id);
-    for (const list of staleAfter(role, event)) stale.add(list);
-    refetchStale();
+    markStale(staleAfter(role, event));
     // Android pauses timers in the background, where a notification matters most.
     if (role === 'resident' && event === 'pass:arrived') refetchStale.flush();
     if (pass_id && pass_id === useCheckIn.getState().result?.pass?.id) void recheck();
+  }
+
+  function onLinkChange(): void {
+    void catchUp();
+    // A new release restarts the server, which every phone notices here.
+    if (link.isUp()) lookForRelease();
   }
 
   async function tick(): Promise<void> {
@@ -88,19 +98,24 @@ export function startSync(token: string, role: Role): () => void {
     const anyFailed = LISTS[role].some((list) => list.use.getState().failure);
     if (behind || anyFailed || Math.abs(Date.now() - caughtUpAt) > period) return catchUp();
     if (await settleDoubts()) return catchUp();
-    if (!link.isUp() || useCheckIn.getState().result?.kind === 'awaiting_host') await recheck();
+    if (!link.isUp()) await recheck();
   }
 
-  const link = openRealtime(token, { onEvent, onLinkChange: () => void catchUp() });
+  const link = openRealtime(token, { onEvent, onLinkChange });
   const timer = setInterval(() => void tick(), TICK);
   const foreground = AppState.addEventListener(
     'change',
     (state) => state === 'active' && void catchUp(),
   );
-  const stopWatching = useSession.subscribe(({ online }) => (behind ||= !online));
+  const watchers = [
+    useSession.subscribe(({ online }) => (behind ||= !online)),
+    useGateLists.subscribe(
+      ({ edits }, before) => edits.length > before.edits.length && markStale(LISTS.guard),
+    ),
+  ];
   void catchUp();
-  // Fetched now, so that the pickers open at once.
-  void (role === 'guard' ? unitList : gateList).refresh();
+  // Fetched now, so that the picker opens at once.
+  if (role === 'resident') void gateList.refresh();
 
   return () => {
     stopped = true;
@@ -108,6 +123,6 @@ export function startSync(token: string, role: Role): () => void {
     clearInterval(timer);
     refetchStale.cancel();
     foreground.remove();
-    stopWatching();
+    for (const stop of watchers) stop();
   };
 }

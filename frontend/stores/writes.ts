@@ -16,6 +16,8 @@ import { holdsAccountData } from './account-data';
 
 // A request that the phone gave up on may still be on its way for this long.
 const LONGEST_DELAY = 2 * MINUTE;
+/** After this, a correction is old news: the party may have left, or the step been undone. */
+const CORRECTION_TIME = 10 * MINUTE;
 
 /** One thing that the user means to do, however many taps it takes. */
 export interface Intent {
@@ -27,7 +29,8 @@ export interface Intent {
 export interface Write {
   key: string;
   summary: string;
-  sentAt: number;
+  /** When it reached this stage. */
+  since: number;
   stage: 'sending' | 'in_doubt' | 'not_saved' | 'saved_after_all';
   failure?: Failure;
   dismissed?: boolean;
@@ -53,12 +56,29 @@ holdsAccountData({
   async restore() {
     for (const [id, write] of (await accountCache.load<[string, Write][]>('writes')) ?? []) {
       useWrites.setState({
-        [id]: write.stage === 'sending' ? { ...write, stage: 'in_doubt' } : write,
+        [id]: {
+          ...write,
+          since: serverNow(),
+          stage: write.stage === 'sending' ? 'in_doubt' : write.stage,
+        },
       });
     }
   },
   reset: () => useWrites.setState({}, true),
 });
+
+function foundSaved(id: string, { key, summary }: Write): void {
+  setWrite(id, { key, summary, since: serverNow(), stage: 'saved_after_all' });
+}
+
+export const isCorrection = ({ stage, dismissed }: Write): boolean =>
+  stage === 'saved_after_all' && !dismissed;
+
+export function dismissCorrections(olderThan = Infinity): void {
+  for (const [id, write] of Object.entries(useWrites.getState())) {
+    if (isCorrection(write) && write.since < olderThan) setWrite(id, { ...write, dismissed: true });
+  }
+}
 
 /**
  * Sends a write once. A tap while it is under way does nothing and gives null. A tap after a lost
@@ -74,18 +94,19 @@ export async function save<Name extends RouteName>(
   // Once a write is known to be saved, the next tap is a new action.
   const earlier = last?.stage === 'saved_after_all' ? undefined : last;
   // The key is scoped to the account and is no secret; it only has to differ from its others.
-  const write = { key: earlier?.key ?? nanoid(), summary, sentAt: serverNow() };
+  const write = { key: earlier?.key ?? nanoid(), summary, since: serverNow() };
   setWrite(id, { ...write, stage: 'sending' });
 
   const outcome = await request(name, input, write.key);
   if (outcome.ok) {
     setWrite(id, null);
+    dismissCorrections();
     return outcome;
   }
   const { failure } = outcome;
   if (failure.code === 'unauthenticated') return null;
   if (failure.code === 'key_reused' && earlier) {
-    setWrite(id, { ...earlier, stage: 'saved_after_all', failure: undefined });
+    foundSaved(id, earlier);
     return null;
   }
   // A refusal of this try says nothing about an earlier one whose reply was lost.
@@ -97,6 +118,7 @@ export async function save<Name extends RouteName>(
 
 /** Asks the server what became of each write whose reply was lost. True if any was saved. */
 export async function settleDoubts(): Promise<boolean> {
+  dismissCorrections(serverNow() - CORRECTION_TIME);
   let anySaved = false;
   for (const [id, write] of Object.entries(useWrites.getState())) {
     if (write.stage !== 'in_doubt') continue;
@@ -105,17 +127,12 @@ export async function settleDoubts(): Promise<boolean> {
     if (useWrites.getState()[id] !== write) continue;
     if (receipt.value.saved) {
       anySaved = true;
-      setWrite(id, { ...write, stage: 'saved_after_all', failure: undefined });
-    } else if (serverNow() > write.sentAt + LONGEST_DELAY) {
-      setWrite(id, { ...write, stage: 'not_saved' });
+      foundSaved(id, write);
+    } else if (serverNow() > write.since + LONGEST_DELAY) {
+      setWrite(id, null);
     }
   }
   return anySaved;
-}
-
-export function dismissWrite(id: string): void {
-  const write = useWrites.getState()[id];
-  if (write) setWrite(id, { ...write, dismissed: true });
 }
 
 /** Clears an old message. The key stays, in case the earlier try did arrive. */

@@ -62,6 +62,9 @@ export const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+export async function tapPin(pin) {
+  for (const digit of pin) fireEvent.press(await screen.findByLabelText(digit));
+}
 export const see = async (words) =>
   expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
 

@@ -2,21 +2,10 @@ import { DAY, HOUR, MINUTE, palettes } from '@estate-pass/contract';
 import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, Vibration } from 'react-native';
 import { io } from 'socket.io-client';
-import { newEstate, openAs, press, see, server, type } from './harness';
+import { newEstate, openAs, press, see, server, tapPin } from './harness';
 
-// An event emitter stands in for the socket, so each test decides what the phone has heard.
-jest.mock('socket.io-client', () => {
-  const { EventEmitter } = jest.requireActual('node:events');
-  const socket = Object.assign(new EventEmitter(), {
-    connected: true,
-    active: true,
-    disconnect: () => undefined,
-  });
-  socket.off = () => socket.removeAllListeners();
-  return { io: () => socket };
-});
+jest.mock('socket.io-client', () => jest.requireActual('./socket-stand-in'));
 
-const enter = (pin) => type('Check in: six-digit PIN', pin);
 const otherPin = ({ pin }) => String((Number(pin) + 1) % 1e6).padStart(6, '0');
 const PULSES = { go: 1, wait: 2, info: 2, stop: 3 };
 
@@ -54,9 +43,10 @@ async function expectResult(title, tone, button, advice = undefined) {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     expect.stringContaining(title),
   );
-  expect(Vibration.vibrate.mock.lastCall[0]).toHaveLength(
-    PULSES[tone] * (Platform.OS === 'ios' ? 1 : 2),
-  );
+  const [pattern] = Vibration.vibrate.mock.lastCall;
+  expect(pattern).toHaveLength(PULSES[tone] * (Platform.OS === 'ios' ? 1 : 2));
+  if (Platform.OS === 'ios')
+    for (const period of pattern.slice(1)) expect(period).toBeGreaterThan(400);
 }
 
 test.each([
@@ -89,7 +79,7 @@ test.each([
   const pass = await estate.newPass();
   for (const take of steps) await take(pass);
   await openAs(estate.guard);
-  await enter(pass.pin);
+  await tapPin(pass.pin);
   await expectResult(title, tone, button, advice);
 
   await press(button);
@@ -101,9 +91,10 @@ test('the wait ends by itself when the host answers', async () => {
   const pass = await estate.newPass();
   await step.arrive(pass);
   await openAs(estate.guard);
-  await enter(pass.pin);
+  await tapPin(pass.pin);
   await see('Waiting for the host');
   await step.approve(pass);
+  // Nothing polls this often while the socket is up, so only its event can bring the answer.
   io().emit('pass:answered', { pass_id: pass.id });
   await expectResult('Host approved', 'go', 'Confirm');
 });
@@ -121,7 +112,7 @@ test.each([
 ])('between the look-up and the confirm: %s', async (title, change, tone, button, advice) => {
   const pass = await estate.newPass();
   await openAs(estate.guard);
-  await enter(pass.pin);
+  await tapPin(pass.pin);
   await see('Pass is valid');
   await change(pass);
   await press('Confirm');
@@ -132,7 +123,7 @@ test('unknown PINs count down to the lock', async () => {
   const wrong = otherPin(await estate.newPass());
   await openAs(estate.guard);
   for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
-    await enter(wrong);
+    await tapPin(wrong);
     await expectResult(
       'PIN not recognised',
       'stop',
@@ -141,11 +132,11 @@ test('unknown PINs count down to the lock', async () => {
     );
     await press('Next visitor');
   }
-  await enter(wrong);
+  await tapPin(wrong);
   await see('Too many wrong PINs');
   await see(/^4:[0-5]\d$/);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Too many wrong PINs',
   );
-  expect(screen.queryByLabelText('Check in: six-digit PIN')).toBeNull();
+  expect(screen.queryByTestId('number-pad')).toBeNull();
 });

@@ -22,6 +22,13 @@ jest.mock(
 );
 jest.mock('../services/server-address', () => ({ serverUrl: () => globalThis.testServerUrl }));
 
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(),
+}));
+
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

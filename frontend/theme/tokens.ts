@@ -1,7 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
@@ -10,7 +10,8 @@ export const radius = { control: 12, card: 16, tabBar: 28, pill: 999 } as const;
 export const size = { target: 48, mainButton: 56, tabBar: 68, content: 560 } as const;
 
 const face = (fontFamily: keyof typeof FONTS, fontSize: number, lineHeight: number): TextStyle => ({
-  fontFamily,
+  // The web build's Inter holds Latin letters only. A phone falls back by itself.
+  fontFamily: Platform.OS === 'web' ? `${fontFamily}, system-ui, sans-serif` : fontFamily,
   fontSize,
   lineHeight,
 });

@@ -1,6 +1,5 @@
 import { audit, type Authority } from '../audit/actions';
-import { announcePass } from '../passes/actions';
-import type { Work } from '../platform/platform';
+import { announceToAllGates, type Work } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import { readPerson } from './directory';
 import { retire } from './lifecycle';
@@ -48,7 +47,7 @@ async function eraseStoredReplies(
 
 async function erase(work: Work, communityId: string, person: Residence): Promise<void> {
   const { db } = work;
-  await db
+  const passes = await db
     .updateTable('passes')
     .set({
       visitor_name: null,
@@ -58,7 +57,7 @@ async function erase(work: Work, communityId: string, person: Residence): Promis
       link_token: null,
     })
     .where('host_id', '=', person.id)
-    .execute();
+    .executeTakeFirst();
   // A guard's reason for turning someone away may name them too.
   await db
     .updateTable('visits')
@@ -77,10 +76,8 @@ async function erase(work: Work, communityId: string, person: Residence): Promis
     .where('id', '=', person.id)
     .execute();
 
-  const onGuardLists = hostedBy(work, person).select(['id', 'unit_id', 'tenancy', 'gate_id']);
-  for (const pass of await onGuardLists.where('status', '=', 'inside').execute()) {
-    announcePass(work, 'lists:changed', pass);
-  }
+  // The names may be on any page of a log that a phone holds.
+  if (passes.numUpdatedRows > 0n) announceToAllGates(work, communityId, 'all');
   work.announce({ event: 'lists:changed', household: person });
 }
 

@@ -2,7 +2,7 @@ import { because, fields, LANGUAGES, searchForm } from '@estate-pass/contract';
 import { object } from 'yup';
 import { audit, type Authority } from '../audit/actions';
 import { newId } from '../platform/ids';
-import type { Work } from '../platform/platform';
+import { announceToAllGates, type Work } from '../platform/platform';
 import { invalidField, valid } from '../platform/refusal';
 
 /** Gate names and unit labels are told apart by this: "b-12" and "B-12" are one unit. */
@@ -84,5 +84,6 @@ export async function addUnit(work: Work, by: Authority, input: unknown): Promis
     .executeTakeFirst();
   if (!unit) throw invalidField('label', 'taken');
   await audit(work, by, 'unit_added', unit.id);
+  announceToAllGates(work, by.communityId, [unit.id]);
   return unit;
 }

@@ -1,7 +1,7 @@
 import { LATE_ALLOWANCE, OPEN_STATUSES } from '@estate-pass/contract';
 import { sql } from 'kysely';
 import { audit, type Authority } from '../audit/actions';
-import type { Work } from '../platform/platform';
+import { announceToAllGates, type Work } from '../platform/platform';
 import { found, invalidField, Refusal, valid } from '../platform/refusal';
 import { gateInput, gateNamed, nameKey, unitInput, unitLabelled } from './actions';
 import { findUnit, gatesOf, unitQuery } from './queries';
@@ -32,6 +32,7 @@ export async function renameGate(
     throw invalidField('name', 'taken');
   await work.db.updateTable('gates').set(gateNamed(name)).where('id', '=', id).execute();
   await audit(work, by, 'gate_renamed', id);
+  announceToAllGates(work, by.communityId, 'all');
 }
 
 export async function renameUnit(
@@ -46,6 +47,7 @@ export async function renameUnit(
   if (namesake && namesake.id !== id) throw invalidField('label', 'taken');
   await work.db.updateTable('units').set(unitLabelled(label)).where('id', '=', id).execute();
   await audit(work, by, 'unit_renamed', id);
+  announceToAllGates(work, by.communityId, 'all');
 }
 
 /** Closing a gate in use would leave its passes, and its list of who is inside, with no guard. */

@@ -146,7 +146,8 @@ test('a cancellation or an edit after the look-up refuses the confirm', async ({
 
 test('a PIN keeps its leading zeros', async ({ estate, guard }) => {
   await estate.givePin(await estate.newPass(), '004217');
-  for (const pin of ['004217', '004 217']) expect((await guard.lookUp(pin)).status).toBe(200);
+  for (const pin of ['004217', '004 217', '٠٠٤٢١٧', '००४२१७', '００４２１７'])
+    expect((await guard.lookUp(pin)).status).toBe(200);
   for (const pin of ['4217', 4217, 104217, '0042170'])
     expect((await guard.lookUp(pin)).code).toBe('invalid_input');
 });

@@ -38,7 +38,7 @@ describe('any gate is an exit', () => {
       { undoes: 'check_out', withheld: true },
       { kind: 'check_out', undone: true, withheld: true, party_size: null },
     ]);
-    await expect.poll(() => listener.heard).toEqual(Array(3).fill(['lists:changed', {}]));
+    await expect.poll(() => listener.heard).toEqual(Array(5).fill(['lists:changed', {}]));
     const learnt = [inside, exit, undo, log].map(({ text }) => text).join();
     for (const secret of ['Lucía', 'Ana Reis', 'B-12', 'KJA', 'North', pass.id, estate.north])
       expect(learnt).not.toContain(secret);

@@ -12,7 +12,7 @@ import type { Guard } from '../accounts/queries';
 import { stepQuery, stepView } from '../passes/timeline';
 import type { Db } from '../platform/database';
 import { newId } from '../platform/ids';
-import { iso } from '../platform/iso';
+import { isoOrNull } from '../platform/iso';
 import type { Work } from '../platform/platform';
 import type { Tables } from '../platform/tables';
 
@@ -25,7 +25,7 @@ export type Marks = Partial<
 
 /** The log only grows: nothing that an event says is ever changed or removed. */
 export async function recordEvent(
-  { db, now }: Work,
+  { db, now, announce }: Work,
   guard: Guard,
   kind: EventKind,
   visit: { id: string; gate_id: string; unit_id: string; tenancy: number } | null,
@@ -49,6 +49,11 @@ export async function recordEvent(
       ...marks,
     })
     .execute();
+  // Otherwise the visit's own news brings the event along.
+  if (visit?.gate_id !== guard.gate_id) {
+    const rowIds = marks.undoes_id ? [id, marks.undoes_id] : [id];
+    announce({ event: 'lists:changed', gateIds: [guard.gate_id], rowIds });
+  }
   return id;
 }
 
@@ -121,17 +126,16 @@ const WITHHELD = {
   withheld: true,
 };
 
-export function guardsView(row: EventRow, gateId: string, now: number): GateEvent {
-  const deadline = undoDeadline(row, gateId) ?? now;
+export function guardsView(row: EventRow, gateId: string): GateEvent {
   const isForeignPass = row.pass_id !== null && (row.entry_gate_id ?? gateId) !== gateId;
   return {
     ...eventView(row),
     ...(isForeignPass && WITHHELD),
-    undo_until: deadline > now ? iso(deadline) : null,
+    undo_until: isoOrNull(undoDeadline(row, gateId)),
   };
 }
 
-export async function readEvent({ db, now }: Work, guard: Guard, id: string): Promise<GateEvent> {
+export async function readEvent({ db }: Work, guard: Guard, id: string): Promise<GateEvent> {
   const row = await eventQuery(db).where('event.id', '=', id).executeTakeFirstOrThrow();
-  return guardsView(row, guard.gate_id, now);
+  return guardsView(row, guard.gate_id);
 }

@@ -1,12 +1,18 @@
-import type { ReplyOf, Visit } from '@estate-pass/contract';
+import { insideOrder, type HeadCount, type Visit } from '@estate-pass/contract';
 import { sql } from 'kysely';
 import type { Guard } from '../accounts/queries';
-import { wholeList } from '../platform/paging';
 import type { Work } from '../platform/platform';
 import { IS_INSIDE, visitQuery, visitView } from './visits';
 
 const LATEST_EVENT = sql<string>`(
   select id from gate_events where visit_id = visits.id order by at desc, id desc limit 1)`;
+
+/** The id that the API gives a visit. */
+export const PARTY_ID = sql<string>`coalesce(visits.pass_id, visits.id)`;
+
+/** A guard sees their own gate's parties and every walk-up. Of the rest, only a count. */
+const isListedFor = ({ gate_id }: Guard) =>
+  sql<boolean>`(visits.gate_id = ${gate_id} or visits.pass_id is null)`;
 
 function insideQuery({ db }: Work, communityId: string) {
   return visitQuery(db)
@@ -15,24 +21,22 @@ function insideQuery({ db }: Work, communityId: string) {
     .where(IS_INSIDE);
 }
 
-async function newestFirst(query: ReturnType<typeof insideQuery>): Promise<Visit[]> {
-  const rows = await query
-    .orderBy('visits.entered_at', 'desc')
-    .orderBy('visits.id', 'desc')
-    .execute();
-  return rows.map((row) => visitView(row, row.event_id));
+export const listedInside = (work: Work, guard: Guard) =>
+  insideQuery(work, guard.community_id).where(isListedFor(guard));
+
+export async function visitsFrom(
+  query: ReturnType<typeof insideQuery>,
+  gateId?: string,
+): Promise<Visit[]> {
+  const visits = (await query.execute()).map((row) => visitView(row, row.event_id));
+  return visits.sort(insideOrder(gateId));
 }
 
 export const everyoneInside = (work: Work, communityId: string): Promise<Visit[]> =>
-  newestFirst(insideQuery(work, communityId));
+  visitsFrom(insideQuery(work, communityId));
 
-/** This gate's parties, then other gates' walk-ups. Of other gates' passes, only a count. */
-export async function insideFor(work: Work, guard: Guard): Promise<ReplyOf<'listInside'>> {
-  const isListed = sql<boolean>`(visits.gate_id = ${guard.gate_id} or visits.pass_id is null)`;
-  const listed = insideQuery(work, guard.community_id)
-    .where(isListed)
-    .orderBy(sql`visits.gate_id = ${guard.gate_id}`, 'desc');
-  const elsewhere = await work.db
+export function countElsewhere({ db }: Work, guard: Guard): Promise<HeadCount> {
+  return db
     .selectFrom('visits')
     .select(({ fn }) => [
       fn.countAll<number>().as('parties'),
@@ -40,7 +44,6 @@ export async function insideFor(work: Work, guard: Guard): Promise<ReplyOf<'list
     ])
     .where('community_id', '=', guard.community_id)
     .where(IS_INSIDE)
-    .where(({ not }) => not(isListed))
+    .where(({ not }) => not(isListedFor(guard)))
     .executeTakeFirstOrThrow();
-  return { ...wholeList(await newestFirst(listed)), elsewhere };
 }

@@ -29,7 +29,7 @@ export function logWords(query: string): string[] {
   throw invalidFields([{ field: 'q', cause: 'too_short', limit: INDEXED_LENGTH }]);
 }
 
-function matching({ db, eventIndex }: Work, filter: LogFilter) {
+function matching({ db, dialect: { eventIndex } }: Work, filter: LogFilter) {
   const { communityId, gateId, unitId, start, end, words } = filter;
   let events = eventQuery(db)
     .leftJoin('accounts as host', 'host.id', 'visits.host_id')
@@ -51,7 +51,7 @@ export async function searchLog(
   filter: LogFilter,
   { direction, cursor, count }: { direction: 'asc' | 'desc'; cursor?: string; count: number },
 ): Promise<LoggedEvent[]> {
-  const { order, placeOf } = filter.words.length > 0 ? work.eventIndex : BY_ID;
+  const { order, placeOf } = filter.words.length > 0 ? work.dialect.eventIndex : BY_ID;
   // An event's id carries the time of its recording, so dates give a range to read in the index.
   const first =
     filter.start &&

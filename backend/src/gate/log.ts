@@ -1,4 +1,4 @@
-import type { GateEvent, List } from '@estate-pass/contract';
+import { logOrder, type GateEvent, type List } from '@estate-pass/contract';
 import type { Guard, Resident } from '../accounts/queries';
 import { mapList, newestFirst, pageFrom } from '../platform/paging';
 import type { Work } from '../platform/platform';
@@ -6,17 +6,38 @@ import { eventQuery, guardsView, readEvent, recordEvent, residentsView } from '.
 
 /** What was recorded at this gate, and what other gates recorded of its parties. */
 export async function gateLog(
-  { db, now }: Work,
+  { db }: Work,
   { gate_id }: Guard,
   cursor?: string | null,
 ): Promise<List<GateEvent>> {
   const pageBy = (column: 'event.gate_id' | 'event.entry_gate_id') =>
     newestFirst(eventQuery(db).where(column, '=', gate_id), 'event.id', cursor);
   const [here, elsewhere] = [await pageBy('event.gate_id'), await pageBy('event.entry_gate_id')];
-  const rows = [...here.items, ...elsewhere.items].sort((a, b) => (a.id < b.id ? 1 : -1));
+  const rows = [...here.items, ...elsewhere.items].sort(logOrder);
   const page = pageFrom(rows, (last) => last.id);
   const next_cursor = page.next_cursor ?? here.next_cursor ?? elsewhere.next_cursor;
-  return mapList({ ...page, next_cursor }, (row) => guardsView(row, gate_id, now));
+  return mapList({ ...page, next_cursor }, (row) => guardsView(row, gate_id));
+}
+
+/** The gate's events that have one of these ids, or concern a pass or a walk-up that has. */
+export async function eventsOf(
+  { db }: Work,
+  { gate_id }: Guard,
+  ids: string[],
+): Promise<GateEvent[]> {
+  const visits = db
+    .selectFrom('visits')
+    .select('id')
+    .where((visit) => visit.or([visit('id', 'in', ids), visit('pass_id', 'in', ids)]));
+  const wanted = db
+    .selectFrom('gate_events')
+    .select('id')
+    .where('id', 'in', ids)
+    .unionAll(db.selectFrom('gate_events').select('id').where('visit_id', 'in', visits));
+  const rows = await eventQuery(db).where('event.id', 'in', wanted).execute();
+  return rows
+    .filter((row) => row.gate_id === gate_id || row.entry_gate_id === gate_id)
+    .map((row) => guardsView(row, gate_id));
 }
 
 export async function unitHistory(
@@ -31,6 +52,5 @@ export async function unitHistory(
 }
 
 export async function addNote(work: Work, guard: Guard, note: string): Promise<GateEvent> {
-  work.announce({ event: 'lists:changed', gateIds: [guard.gate_id] });
   return readEvent(work, guard, await recordEvent(work, guard, 'note', null, { note }));
 }

@@ -1,19 +1,25 @@
 import { unitsOf } from '../communities/queries';
 import type { Handlers } from '../http/handlers';
 import { wholeList } from '../platform/paging';
+import { readChanges } from './changes';
 import { checkIn, lookUpPin, turnAway } from './check-in';
 import { checkOut, closeOverdue } from './check-out';
-import { expectedToday } from './expected';
-import { insideFor } from './inside';
+import { expectedFrom, expectedQuery } from './expected';
+import { countElsewhere, listedInside, visitsFrom } from './inside';
 import { addNote, gateLog } from './log';
 import { undoEvent } from './undo';
 import { admitWalkUp } from './walk-up';
 
 export const gateRoutes = {
-  listExpected: async (work, guard) => wholeList(await expectedToday(work, guard)),
-  listInside: insideFor,
+  listExpected: async (work, guard) =>
+    wholeList(await expectedFrom(work, expectedQuery(work, guard))),
+  listInside: async (work, guard) => ({
+    ...wholeList(await visitsFrom(listedInside(work, guard), guard.gate_id)),
+    elsewhere: await countElsewhere(work, guard),
+  }),
   listUnits: async (work, guard) => wholeList(await unitsOf(work, guard.community_id)),
   listLog: (work, guard, { cursor }) => gateLog(work, guard, cursor),
+  readChanges: (work, guard, { cursor }) => readChanges(work, guard, cursor),
 
   lookUpPin: (work, guard, { body }) => lookUpPin(work, guard, body.pin),
   checkIn: (work, guard, { body }) => checkIn(work, guard, body),

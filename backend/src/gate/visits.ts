@@ -72,10 +72,14 @@ export function timeOf({ now }: Work, given?: string | null, enteredAt?: number)
 
 /** Only the gate of entry and the household may hear which pass it was. */
 export function announceVisit(work: Work, visit: VisitRow, passEvent?: RealtimeEvent): void {
+  if (!visit.pass_id) {
+    const everyGate = { otherGatesOf: visit.community_id, rowIds: [visit.id] };
+    return work.announce({ event: 'lists:changed', household: visit, ...everyGate });
+  }
   const wasRefused = visit.status === 'denied' || visit.status === 'turned_away';
   work.announce({
-    event: (visit.pass_id && passEvent) || 'lists:changed',
-    passId: visit.pass_id ?? undefined,
+    event: passEvent ?? 'lists:changed',
+    passId: visit.pass_id,
     household: visit,
     gateIds: [visit.gate_id],
     otherGatesOf: wasRefused ? undefined : visit.community_id,

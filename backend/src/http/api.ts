@@ -36,6 +36,18 @@ type AnyHandler = (
 
 const handlers: Handlers = { ...accountRoutes, ...passRoutes, ...gateRoutes, ...unitRoutes };
 const LONGEST_KEY = 200;
+// These guard pages. On JSON they would only outweigh most replies.
+const PAGE_HEADERS = [
+  'content-security-policy',
+  'cross-origin-opener-policy',
+  'origin-agent-cluster',
+  'referrer-policy',
+  'x-dns-prefetch-control',
+  'x-download-options',
+  'x-frame-options',
+  'x-permitted-cross-domain-policies',
+  'x-xss-protection',
+];
 
 function readInput(route: Route, request: FastifyRequest): object {
   const { id } = request.params as { id?: string };
@@ -76,7 +88,8 @@ export async function api(
   const countRequest = app.createRateLimit({
     max: limit,
     timeWindow: MINUTE,
-    keyGenerator: (request) => request.actor?.id ?? '',
+    // Reading lists must never use up what a check-in needs.
+    keyGenerator: ({ actor, method }) => `${actor?.id} ${method === 'GET' ? 'reads' : 'writes'}`,
   });
 
   async function admit(work: Work, route: Route, request: FastifyRequest): Promise<SignedIn> {
@@ -110,6 +123,7 @@ export async function api(
   }
 
   app.addHook('onSend', (_request, reply, _payload, done) => {
+    for (const name of PAGE_HEADERS) reply.removeHeader(name);
     reply.header(SERVER_TIME_HEADER, platform.clock()).header('cache-control', 'no-store');
     done();
   });
@@ -122,7 +136,7 @@ export async function api(
       // The serializer writes declared fields only, so a reply cannot carry anything else.
       schema: { response: { 200: jsonSchema(route.reply) } },
       // Lists can be long and the signal poor.
-      compress: route.method === 'GET' && { threshold: 4096 },
+      compress: route.method === 'GET' && { threshold: 512 },
       handler: (request) => serve(name, route, request),
     });
   }

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { expect } from 'vitest';
 import { addEstate, startTestServer } from '../../test/estate';
 import { tally, test, times } from '../../test/fixtures';
-import { newId } from '../platform/ids';
 import { addClaim } from '../units/records';
 
 test('text is taken up to its limit, and refused past it with the limit', async ({
@@ -60,15 +59,7 @@ test('a unit has at most 1,000 open passes, even when its residents race', async
   estate,
   resident,
 }) => {
-  await estate.newPass();
-  const [template] = await server.rows('passes');
-  const copies = Array.from({ length: 997 }, () => ({
-    ...template,
-    id: newId(server.now()),
-    pin: null,
-    link_token: null,
-  }));
-  await server.write(({ db }) => db.insertInto('passes').values(copies).execute());
+  await estate.addPassesLike(await estate.newPass(), 997);
   const hosts = [resident, await estate.addResident(), await estate.addResident()];
   const answers = await times(6, (index) =>
     hosts[index % 3].post('/v1/passes', estate.passInput()),
@@ -81,7 +72,9 @@ test('a unit has at most 1,000 open passes, even when its residents race', async
   expect((await resident.post('/v1/passes', estate.passInput())).status).toBe(200);
 });
 
-test('an account gets 600 requests a minute by default', async ({ onTestFinished }) => {
+test('an account gets 600 reads a minute by default, which leave its writes alone', async ({
+  onTestFinished,
+}) => {
   const server = await startTestServer({ env: { RATE_LIMIT_PER_MINUTE: '' } });
   onTestFinished(server.close);
   const { guard, resident } = await addEstate(server);
@@ -95,6 +88,7 @@ test('an account gets 600 requests a minute by default', async ({ onTestFinished
     refused.body.error.details.limit,
     refused.headers.has('retry-after'),
   ]).toEqual([429, 600, true]);
+  expect((await guard.post('/v1/gate/notes', { note: 'Still here' })).status).toBe(200);
   expect((await resident.get('/v1/me')).status).toBe(200);
 });
 

@@ -48,9 +48,6 @@ export function gatePassQuery(db: Db) {
 }
 export type GatePassRow = InferResult<ReturnType<typeof gatePassQuery>>[number];
 
-export const passesAt = ({ db }: Work, gateId: string) =>
-  gatePassQuery(db).where('passes.gate_id', '=', gateId);
-
 export function fullPassQuery(db: Db) {
   return gatePassQuery(db)
     .innerJoin('gates', 'gates.id', 'passes.gate_id')

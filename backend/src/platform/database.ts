@@ -17,6 +17,8 @@ export interface Database {
   db: Db;
   dialect: 'sqlite' | 'postgres';
   eventIndex: EventIndex;
+  /** Every row of `gate_changes` that has yet to commit will have this stamp or a higher one. */
+  changeHorizon: RawBuilder<number>;
   /** Runs `job` atomically, and resolves once its writes are durable. */
   transact<Result>(job: (db: Db) => Promise<Result>): Promise<Result>;
   /** Ends a SELECT so that it holds its rows of `table` until the transaction ends. */

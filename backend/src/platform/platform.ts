@@ -1,10 +1,10 @@
 import type { RealtimeEvent } from '@estate-pass/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { inBatches } from './batches';
 import type { Database, Db, LockMode } from './database';
 import { RecordedRefusal } from './refusal';
 import type { Settings } from './settings';
 import type { Tables } from './tables';
-import type { EventIndex } from './text-search';
 
 export type Clock = () => number;
 
@@ -21,6 +21,8 @@ export interface Signal {
   passId?: string;
   /** This community's other gates are told too, but only that their lists have changed. */
   otherGatesOf?: string;
+  /** The rows that guards must fetch again: at `gateIds`, or else at all gates. Default: the pass. */
+  rowIds?: string[] | 'all';
 }
 
 /** What an action works with: one transaction and one reading of the clock. */
@@ -28,7 +30,7 @@ export interface Work {
   db: Db;
   now: number;
   publicUrl: string;
-  eventIndex: EventIndex;
+  dialect: Pick<Database, 'eventIndex' | 'changeHorizon'>;
   lock(table: keyof Tables, mode?: LockMode): RawBuilder<unknown>;
   announce(signal: Signal): void;
 }
@@ -52,7 +54,7 @@ export class Platform {
       db: this.database.db,
       now: this.clock(),
       publicUrl: this.settings.publicUrl,
-      eventIndex: this.database.eventIndex,
+      dialect: this.database,
       lock: () => NO_LOCK,
       announce() {
         throw new Error('A read has nothing to announce');
@@ -63,11 +65,12 @@ export class Platform {
   async write<Result>(job: Job<Result>): Promise<Result> {
     const { outcome, signals } = await this.database.transact(async (db) => {
       const signals: Signal[] = [];
+      const now = this.clock();
       const outcome = await job({
         db,
-        now: this.clock(),
+        now,
         publicUrl: this.settings.publicUrl,
-        eventIndex: this.database.eventIndex,
+        dialect: this.database,
         lock: (table, mode = 'exclusive') => this.database.rowLock(table, mode),
         announce: ({ household, ...signal }) =>
           signals.push({
@@ -79,6 +82,7 @@ export class Platform {
         if (error instanceof RecordedRefusal) return error;
         throw error;
       });
+      await noteChanges(db, signals, now);
       if (!this.deliver) await leaveForServer(db, signals);
       return { outcome, signals };
     });
@@ -87,6 +91,23 @@ export class Platform {
     return outcome;
   }
 }
+
+/** Sockets only say that there is news. This is what lets a phone fetch the news alone. */
+async function noteChanges(db: Db, signals: Signal[], at: number): Promise<void> {
+  const changes = signals.flatMap(({ gateIds, otherGatesOf, passId, rowIds }) => {
+    const audiences = gateIds ?? (otherGatesOf ? [otherGatesOf] : []);
+    const rows = rowIds === 'all' ? [null] : (rowIds ?? [passId ?? null]);
+    return audiences.flatMap((audience_id) => rows.map((row_id) => ({ audience_id, row_id, at })));
+  });
+  for (const batch of inBatches(changes, 1000))
+    await db.insertInto('gate_changes').values(batch).execute();
+}
+
+export const announceToAllGates = (
+  work: Work,
+  communityId: string,
+  rowIds: Signal['rowIds'],
+): void => work.announce({ event: 'lists:changed', otherGatesOf: communityId, rowIds });
 
 async function leaveForServer(db: Db, signals: Signal[]): Promise<void> {
   for (const signal of signals) {

@@ -81,6 +81,8 @@ export function openPostgres(connectionString: string): Database {
     dialect: 'postgres',
     // The planner turns to the trigram index by itself.
     eventIndex: { narrow: (events) => events, order: sql`event.id`, placeOf: (id) => sql`${id}` },
+    // Transactions commit in any order, so this is the oldest one still running.
+    changeHorizon: sql`pg_snapshot_xmin(pg_current_snapshot())::text::bigint`,
     transact,
     // NO KEY leaves other transactions free to insert rows that refer to the locked one.
     rowLock: (table, mode) =>

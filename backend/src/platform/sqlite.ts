@@ -87,6 +87,7 @@ export function openSqlite(file: string): Database {
     db,
     dialect: 'sqlite',
     eventIndex,
+    changeHorizon: sql`1 + coalesce((select seq from sqlite_sequence where name = 'gate_changes'), 0)`,
     transact: groupCommits(db),
     // BEGIN IMMEDIATE has already shut every other writer out.
     rowLock: () => NOTHING,

@@ -1,4 +1,4 @@
-import { PIN_LOCK } from '@estate-pass/contract';
+import { DAY, PIN_LOCK } from '@estate-pass/contract';
 import { expireLapsedPasses } from '../passes/actions';
 import { KEY_LIFETIME } from './idempotency';
 import type { Platform } from './platform';
@@ -14,6 +14,11 @@ export async function sweep(platform: Platform): Promise<void> {
     await db
       .deleteFrom('pin_attempts')
       .where('at', '<=', now - PIN_LOCK.window)
+      .execute();
+    // A phone starts afresh each day, so it never asks for older ones.
+    await db
+      .deleteFrom('gate_changes')
+      .where('at', '<=', now - 2 * DAY)
       .execute();
     await db.deleteFrom('sessions').where('expires_at', '<=', now).execute();
     await db.deleteFrom('throttles').where('resets_at', '<=', now).execute();

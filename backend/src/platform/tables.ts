@@ -143,6 +143,13 @@ export interface Tables {
     happened_at: Instant;
     at: Instant;
   };
+  /** Which row of a guard's lists has changed, for a gate or all of a community's. Null is all rows. */
+  gate_changes: {
+    stamp: Generated<number>;
+    audience_id: string;
+    row_id: string | null;
+    at: Instant;
+  };
   household_members: UnitRecord & {
     name: string;
     relation: string;

@@ -8,7 +8,7 @@ import { nameKey, newUnit } from '../communities/actions';
 import { gatesOf, unitsOf } from '../communities/queries';
 import { inBatches } from '../platform/batches';
 import { toCsv } from '../platform/csv';
-import type { Work } from '../platform/platform';
+import { announceToAllGates, type Work } from '../platform/platform';
 import type { Entry, Roster } from './entries';
 import { RosterRefusal } from './problems';
 
@@ -167,6 +167,7 @@ export async function importRoster(
       .execute();
   }
   await audit(work, by, 'roster_imported', null);
+  if (plan.newUnits.length > 0) announceToAllGates(work, by.communityId, 'all');
   const invitations = invited.map(({ entry, invitation }) => invitationRow(entry, invitation));
   return { invitations, housemates };
 }

@@ -25,6 +25,9 @@ export const en = {
     home: 'Go to the start',
     parties_one: '{{count}} party',
     parties_other: '{{count}} parties',
+    backOnline: 'The signal is back. Try again.',
+    waiting_one: '{{count}} waiting',
+    waiting_other: '{{count}} waiting',
   },
   date: { today: 'Today', pattern: 'EEE d MMM', patternWithYear: 'EEE d MMM yyyy' },
   role: { resident: 'Resident', guard: 'Guard', administrator: 'Administrator' },
@@ -252,6 +255,9 @@ export const en = {
       turnedAway: 'Matches someone turned away today',
       inside: 'Matches a party already inside',
     },
+    paste: 'Paste',
+    deleteDigit: 'Delete digit',
+    openPad: 'Number pad',
   },
   result: {
     confirm: 'Confirm',
@@ -438,6 +444,7 @@ export const en = {
     before_entry: 'An exit cannot come before its entry.',
     unseen_has_no_time: 'An exit that was not seen has no time.',
     visit_or_pin: 'Give visit_id or pin.',
+    no_clipboard: 'The clipboard could not be read. Type the PIN.',
   },
   error: {
     no_connection: 'No connection — action not saved',
@@ -482,6 +489,8 @@ export const en = {
     too_late_to_undo: 'Undo works for 10 minutes only. Add a note instead.',
     not_undoable:
       'Only a party’s latest entry or exit can be undone, once, at the gate that recorded it.',
+    no_server:
+      'This app was built without its server’s address (ESTATE_PASS_URL). Tell your administrator.',
   },
   move: {
     inviteTo: 'Invite to unit {{label}}',

@@ -27,6 +27,9 @@ export const es: Translation = {
     home: 'Ir al inicio',
     parties_one: '{{count}} grupo',
     parties_other: '{{count}} grupos',
+    backOnline: 'Ha vuelto la señal. Inténtelo de nuevo.',
+    waiting_one: '{{count}} esperando',
+    waiting_other: '{{count}} esperando',
   },
   date: { today: 'Hoy', pattern: 'EEE d MMM', patternWithYear: 'EEE d MMM yyyy' },
   role: { resident: 'Residente', guard: 'Guardia', administrator: 'Administrador' },
@@ -256,6 +259,9 @@ export const es: Translation = {
       turnedAway: 'Coincide con alguien rechazado hoy',
       inside: 'Coincide con un grupo que ya está dentro',
     },
+    paste: 'Pegar',
+    deleteDigit: 'Borrar dígito',
+    openPad: 'Teclado numérico',
   },
   result: {
     confirm: 'Confirmar',
@@ -443,6 +449,7 @@ export const es: Translation = {
     before_entry: 'La salida no puede ser anterior a la entrada.',
     unseen_has_no_time: 'Una salida no vista no lleva hora.',
     visit_or_pin: 'Indique visit_id o pin.',
+    no_clipboard: 'No se pudo leer el portapapeles. Escriba el PIN.',
   },
   error: {
     no_connection: 'Sin conexión — acción no guardada',
@@ -488,6 +495,8 @@ export const es: Translation = {
     too_late_to_undo: 'Solo se puede deshacer durante 10 minutos. Añada una nota.',
     not_undoable:
       'Solo se puede deshacer la última entrada o salida de un grupo, una vez y en la puerta que la registró.',
+    no_server:
+      'Esta app se compiló sin la dirección de su servidor (ESTATE_PASS_URL). Avise a su administrador.',
   },
   move: {
     inviteTo: 'Invitar a la unidad {{label}}',

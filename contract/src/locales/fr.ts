@@ -27,6 +27,9 @@ export const fr: Translation = {
     home: 'Aller à l’accueil',
     parties_one: '{{count}} groupe',
     parties_other: '{{count}} groupes',
+    backOnline: 'Le réseau est revenu. Réessayez.',
+    waiting_one: '{{count}} en attente',
+    waiting_other: '{{count}} en attente',
   },
   date: { today: 'Aujourd’hui', pattern: 'EEE d MMM', patternWithYear: 'EEE d MMM yyyy' },
   role: { resident: 'Résident', guard: 'Gardien', administrator: 'Administrateur' },
@@ -258,6 +261,9 @@ export const fr: Translation = {
       turnedAway: 'Correspond à une personne refoulée aujourd’hui',
       inside: 'Correspond à un groupe déjà sur place',
     },
+    paste: 'Coller',
+    deleteDigit: 'Effacer le chiffre',
+    openPad: 'Pavé numérique',
   },
   result: {
     confirm: 'Confirmer',
@@ -445,6 +451,7 @@ export const fr: Translation = {
     before_entry: 'La sortie ne peut pas précéder l’entrée.',
     unseen_has_no_time: 'Une sortie non vue n’a pas d’heure.',
     visit_or_pin: 'Indiquez visit_id ou pin.',
+    no_clipboard: 'Le presse-papiers est illisible. Tapez le code.',
   },
   error: {
     no_connection: 'Pas de connexion — action non enregistrée',
@@ -490,6 +497,8 @@ export const fr: Translation = {
     too_late_to_undo: 'L’annulation n’est possible que pendant 10 minutes. Ajoutez une note.',
     not_undoable:
       'Seule la dernière entrée ou sortie d’un groupe peut être annulée, une fois, au portail qui l’a enregistrée.',
+    no_server:
+      'Cette application a été compilée sans l’adresse de son serveur (ESTATE_PASS_URL). Prévenez votre administrateur.',
   },
   move: {
     inviteTo: 'Inviter au logement {{label}}',

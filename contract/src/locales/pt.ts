@@ -27,6 +27,9 @@ export const pt: Translation = {
     home: 'Ir para o início',
     parties_one: '{{count}} grupo',
     parties_other: '{{count}} grupos',
+    backOnline: 'O sinal voltou. Tente de novo.',
+    waiting_one: '{{count}} aguardando',
+    waiting_other: '{{count}} aguardando',
   },
   date: { today: 'Hoje', pattern: "EEEEEE, d 'de' MMM", patternWithYear: "d 'de' MMM 'de' yyyy" },
   role: { resident: 'Morador', guard: 'Porteiro', administrator: 'Administrador' },
@@ -255,6 +258,9 @@ export const pt: Translation = {
       turnedAway: 'Corresponde a alguém barrado hoje',
       inside: 'Corresponde a um grupo que já está dentro',
     },
+    paste: 'Colar',
+    deleteDigit: 'Apagar dígito',
+    openPad: 'Teclado numérico',
   },
   result: {
     confirm: 'Confirmar',
@@ -441,6 +447,7 @@ export const pt: Translation = {
     before_entry: 'A saída não pode ser anterior à entrada.',
     unseen_has_no_time: 'Uma saída não vista não tem horário.',
     visit_or_pin: 'Informe visit_id ou pin.',
+    no_clipboard: 'Não foi possível ler a área de transferência. Digite o PIN.',
   },
   error: {
     no_connection: 'Sem conexão — ação não salva',
@@ -485,6 +492,8 @@ export const pt: Translation = {
     too_late_to_undo: 'Só dá para desfazer em até 10 minutos. Adicione uma nota.',
     not_undoable:
       'Só a última entrada ou saída de um grupo pode ser desfeita, uma vez, na portaria que a registrou.',
+    no_server:
+      'Este app foi compilado sem o endereço do servidor (ESTATE_PASS_URL). Avise o administrador.',
   },
   move: {
     inviteTo: 'Convidar para a unidade {{label}}',

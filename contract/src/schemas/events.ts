@@ -39,7 +39,7 @@ export const gateEvent = gateStep.shape({
   withheld: sent.flag,
   /** On the note that records an undo: what was undone. */
   undoes: sent.oneOf(MOVEMENTS).nullable(),
-  /** Set while the reader's gate could undo it. */
+  /** On a party's latest movement, if the reader's gate recorded it. */
   undo_until: sent.maybeText,
 });
 export type GateEvent = InferType<typeof gateEvent>;

@@ -1,5 +1,6 @@
 import { isValid, parseISO } from 'date-fns';
 import { array, boolean, number, object, string, type AnyObjectSchema, type Schema } from 'yup';
+import { plainDigits } from '../digits';
 import { because } from '../input';
 import { LIMITS } from '../limits';
 
@@ -47,7 +48,7 @@ export const newPassword = () =>
   password().min(LIMITS.passwordMin, because('too_short', LIMITS.passwordMin));
 
 export const pin = () =>
-  uncast(string(), (value) => value.replace(/[\s-]/g, ''))
+  uncast(string(), (value) => plainDigits(value).replace(/[\s-]/g, ''))
     .required()
     .matches(/^[0-9]{6}$/, because('not_a_pin'));
 

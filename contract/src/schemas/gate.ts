@@ -1,8 +1,10 @@
-import { object, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
 import { LIMITS } from '../limits';
+import { gateEvent } from './events';
 import {
   flag,
   instant,
+  labelled,
   listOf,
   optionalText,
   partySize,
@@ -84,3 +86,21 @@ export type HeadCount = InferType<typeof headCount>;
 /** `elsewhere` counts those inside on other gates' passes. */
 export const insideList = listOf(visit).shape({ elsewhere: headCount });
 export const closedVisits = object({ parties: sent.count });
+
+/** `applyChanges` brings a copy of the gate's lists up to date with this. */
+export const gateChanges = object({
+  cursor: sent.text,
+  /** Rows with these ids have left their lists, unless they are given here. */
+  changed: array(sent.text).defined(),
+  /** While lists are sent whole: so have those with ids in this range. More follows `last`. */
+  range: object({ after: sent.text, last: sent.maybeText }).nullable(),
+  /** Then `log` is the log's first page, and `log_cursor` leads to its second. */
+  restarted: sent.flag,
+  log_cursor: sent.maybeText,
+  expected: array(gatePass).defined(),
+  inside: array(visit).defined(),
+  elsewhere: headCount,
+  units: array(labelled).defined(),
+  log: array(gateEvent).defined(),
+});
+export type GateChanges = InferType<typeof gateChanges>;

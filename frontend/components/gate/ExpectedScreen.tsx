@@ -1,7 +1,15 @@
 import { partyIndex, type GatePass } from '@estate-pass/contract';
-import { router } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Platform, useWindowDimensions, View, type ListRenderItem } from 'react-native';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type FlatList,
+  type ListRenderItem,
+} from 'react-native';
 import { ListTop, Rows } from '@/components/shell/ListParts';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
@@ -9,15 +17,31 @@ import { SearchInput } from '@/components/ui/Input';
 import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useSearch } from '@/hooks/useSearch';
+import { useServerTime } from '@/hooks/useServerTime';
 import { useT } from '@/hooks/useWording';
-import { expectedList, setSearch, useExpectedSearch } from '@/stores/gate';
+import {
+  deleteDigit,
+  dropHalfTypedPin,
+  enterDigits,
+  setFolded,
+  useCheckIn,
+} from '@/stores/check-in';
+import { setSearch, useExpectedSearch } from '@/stores/gate';
+import { expectedList } from '@/stores/gate-lists';
 import { useSession } from '@/stores/session';
 import { ExpectedRow } from './ExpectedRow';
-import { PinCard } from './PinCard';
+import { HardwareKeys } from './HardwareKeys';
+import { NumberPad } from './NumberPad';
+import { LockedCard, PinCard, PinTrouble } from './PinCard';
 
 const TYPING_PAUSE = 350;
 const SHORTEST_ROW = 100;
 const CONTROLS_HEIGHT = 330;
+
+// With large text the controls scroll, so that the pad keeps its place.
+const styles = StyleSheet.create({ top: { flexGrow: 0 } });
+
+const fold = (): void => setFolded(true);
 
 const renderRow: ListRenderItem<GatePass> = ({ item }) => <ExpectedRow pass={item} />;
 // Keyed by place, so a search rewrites the rows on the screen instead of building new ones.
@@ -56,8 +80,21 @@ function Matches(): ReactElement {
     [isTyping, matches, screenful],
   );
 
+  const list = useRef<FlatList<GatePass>>(null);
+  // Waiting visitors are at the top, which must be what shows above the open pad.
+  useEffect(
+    () =>
+      useCheckIn.subscribe(({ isFolded }, before) => {
+        if (before.isFolded && !isFolded)
+          list.current?.scrollToOffset({ offset: 0, animated: false });
+      }),
+    [],
+  );
+
   return (
     <Rows
+      ref={list}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && fold()}
       list={expectedList}
       empty={t(query ? 'gate.noMatch' : 'gate.noneExpected')}
       testID={`matches:${query}`}
@@ -65,8 +102,6 @@ function Matches(): ReactElement {
       renderItem={renderRow}
       keyExtractor={placeKey}
       ListFooterComponent={NoPinHint}
-      // On the web any scroll counts as a drag, and would take the focus from the PIN field.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       initialNumToRender={screenful}
       maxToRenderPerBatch={4}
       windowSize={3}
@@ -76,28 +111,77 @@ function Matches(): ReactElement {
 
 function Search(): ReactElement {
   const query = useExpectedSearch((search) => search.query);
-  return <SearchInput label={useT()('gate.search')} value={query} onChangeText={setSearch} />;
+  return (
+    <SearchInput
+      label={useT()('gate.search')}
+      value={query}
+      onChangeText={setSearch}
+      onFocus={fold}
+    />
+  );
 }
+
+function openPad(): void {
+  Keyboard.dismiss();
+  setFolded(false);
+}
+
+function Keys(): ReactElement {
+  const t = useT();
+  const isFolded = useCheckIn((state) => state.isFolded);
+  const isOnScreen = useIsFocused();
+  return (
+    <>
+      {/* A new one takes a phone's focus back from the search field when the pad opens. */}
+      {isOnScreen && (
+        <HardwareKeys
+          key={String(isFolded)}
+          isPadOpen={!isFolded}
+          onText={enterDigits}
+          onDelete={deleteDigit}
+        />
+      )}
+      {isFolded ? (
+        <View style={layout.page}>
+          <Button kind="outline" label={t('gate.openPad')} onPress={openPad} />
+        </View>
+      ) : (
+        <NumberPad />
+      )}
+    </>
+  );
+}
+
+const dropOnLeaving = (): (() => void) => dropHalfTypedPin;
 
 export function ExpectedScreen(): ReactElement {
   const t = useT();
   const gateName = useSession((session) => session.account?.gate?.name ?? '');
+  const lockedUntil = useSession((session) => Date.parse(session.account?.pin_locked_until ?? ''));
+  const isLocked = useServerTime((now) => now < lockedUntil);
+  useFocusEffect(dropOnLeaving);
   return (
     <Screen title={gateName}>
-      <ListTop list={expectedList}>
-        <PinCard />
-        <View style={layout.row}>
-          <View style={layout.fill}>
-            <Search />
+      <ScrollView style={styles.top} keyboardShouldPersistTaps="handled">
+        <ListTop list={expectedList}>
+          {isLocked ? <LockedCard until={lockedUntil} /> : <PinCard onPress={openPad} />}
+          <PinTrouble />
+          <View style={layout.row}>
+            <View style={layout.fill}>
+              <Search />
+            </View>
+            <Button
+              kind="outline"
+              label={t('gate.walkUp')}
+              onPress={() => router.navigate('/walk-up')}
+            />
           </View>
-          <Button
-            kind="outline"
-            label={t('gate.walkUp')}
-            onPress={() => router.navigate('/walk-up')}
-          />
-        </View>
-      </ListTop>
-      <Matches />
+        </ListTop>
+      </ScrollView>
+      <View style={layout.fill}>
+        <Matches />
+      </View>
+      {!isLocked && <Keys />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/components/ui/Layout';
 import { TapShield } from '@/components/ui/TapShield';
+import { device } from '@/services/device';
 import { useCheckIn } from '@/stores/check-in';
 import { useConfirmation } from '@/stores/confirmation';
 import { ResultForms } from './ResultForms';
@@ -34,9 +35,17 @@ export function GateShell(): ReactElement {
     [],
   );
 
+  useEffect(() => device.keepAwake(), []);
+
   return (
     <>
-      <View style={layout.fill} aria-hidden={isCovered} {...{ inert: isCovered }}>
+      {/* Were it collapsable, Android would rebuild the navigator each time it is hidden. */}
+      <View
+        collapsable={false}
+        style={layout.fill}
+        aria-hidden={isCovered}
+        {...{ inert: isCovered }}
+      >
         {screens}
       </View>
       <Overlay onSettled={() => setIsCovered(true)} />

@@ -81,7 +81,7 @@ export const InsideRow = memo(function InsideRow({ visit, gone, hold }: Props): 
         </Touchable>
         <View>
           {/* The button keeps its room after the check-out, so that no row moves. */}
-          <View style={gone && styles.unseen} aria-hidden={gone}>
+          <View collapsable={false} style={gone && styles.unseen} aria-hidden={gone}>
             <Button
               kind="outline"
               label={t('gate.checkOut')}

@@ -15,7 +15,8 @@ import { useSteadyRows, type SteadyRow } from '@/hooks/useSteadyRows';
 import { useT } from '@/hooks/useWording';
 import { serverNow } from '@/services/clock';
 import { device } from '@/services/device';
-import { closeOverdue, CLOSING_OVERDUE, insideList } from '@/stores/gate';
+import { closeOverdue, CLOSING_OVERDUE } from '@/stores/gate';
+import { insideList, useGateLists } from '@/stores/gate-lists';
 import { useSession } from '@/stores/session';
 import { useWrites } from '@/stores/writes';
 import { Confirmation } from './Confirmation';
@@ -46,7 +47,7 @@ function CloseOverdue({ visits }: { visits: Visit[] }): ReactElement | null {
 
 function Elsewhere(): ReactElement | null {
   const t = useT();
-  const count = insideList.use((list) => list.elsewhere?.people);
+  const count = useGateLists(({ copy }) => copy.elsewhere.people);
   return count ? (
     <Text variant="small" muted centred>
       {t('gate.elsewhere', { count })}

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/Layout';
 import { TapShield } from '@/components/ui/TapShield';
 import { useT } from '@/hooks/useWording';
-import { logList } from '@/stores/gate';
+import { logList } from '@/stores/gate-lists';
 import { visitorName } from '@/stores/names';
 import { UndoButton, UndoFailure } from './Confirmation';
 import { EventRow } from './EventRow';

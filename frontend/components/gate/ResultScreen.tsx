@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import {
-  BackHandler,
   Platform,
   ScrollView,
   StyleSheet,
@@ -42,6 +41,9 @@ function Advice({ result, step }: { result: PinResult; step: string }): ReactEle
     <>
       {kind === 'unanswered' && pass && isLate(pass, serverNow()) && (
         <Banner tone="wait" icon="time" text={t('result.title.late')} />
+      )}
+      {kind === 'late' && pass?.status === 'approved' && (
+        <Banner tone="go" icon="checkmark-circle" text={t('result.title.approved')} />
       )}
       {kind === 'awaiting_host' && pass && <HostCountdown pass={pass} />}
       <Card>
@@ -96,16 +98,11 @@ export function ResultScreen({
     else scroller.current?.scrollTo({ y: 0, animated: false });
   }, [result]);
 
-  useEffect(() => {
-    if (!result || Platform.OS !== 'android') return undefined;
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      if (hasForm) setAside(null);
-      else if (!busy) nextVisitor();
-      return true;
-    }).remove;
-  }, [result, busy, hasForm]);
+  const goBack = useEffectEvent(() => (hasForm ? setAside(null) : busy || nextVisitor()));
+  const isShown = result !== null;
+  useEffect(() => (isShown ? device.takeBackButton(() => goBack()) : undefined), [isShown]);
 
-  // The button takes the focus only now, so an Enter typed straight after the digits admits nobody.
+  // On the web the button takes the focus only now, so an Enter typed straight after the digits admits nobody.
   function settle(): void {
     button.current?.focus();
     onSettled();

@@ -9,7 +9,7 @@ import { SearchInput } from '@/components/ui/Input';
 import type { FormValues } from '@/hooks/useCheckedForm';
 import { useSearch } from '@/hooks/useSearch';
 import { useT } from '@/hooks/useWording';
-import { unitList } from '@/stores/gate';
+import { unitList } from '@/stores/gate-lists';
 
 const SHOWN = 8;
 const indexOf = (unit: { label: string }): string => searchForm(unit.label);
@@ -36,7 +36,6 @@ export function UnitPicker<Values extends FormValues>({
   const { items, failure } = unitList.use();
   const [query, setQuery] = useState('');
   const matches = useSearch(items, query, indexOf);
-  useEffect(() => void unitList.refresh(), []);
 
   // Unit "1" must be reachable among "A-1", "10" and "101", and the chosen one must stay in view.
   const exact = namedBy(query, matches);

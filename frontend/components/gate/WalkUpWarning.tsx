@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { dotted } from '@/components/ui/Layout';
 import { useT, useZone } from '@/hooks/useWording';
 import { serverNow } from '@/services/clock';
-import { expectedList, insideList, logList } from '@/stores/gate';
+import { expectedList, insideList, logList } from '@/stores/gate-lists';
 import { visitorName } from '@/stores/names';
 import { looksLike } from './look-alikes';
 

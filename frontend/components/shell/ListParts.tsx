@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   ActivityIndicator,
   FlatList,
@@ -13,12 +13,12 @@ import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/hooks/useWording';
 import type { Failure } from '@/services/api';
-import type { ListStore } from '@/stores/list-store';
+import type { ListView } from '@/stores/list-store';
 import { useTheme } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
-import { OfflineBar, SavedAfterAll, useIsOffline } from './Notices';
+import { Notices, useIsOffline } from './Notices';
 
-type AnyList = Pick<ListStore<never>, 'refresh' | 'showMore'> & {
+type AnyList = Pick<ListView<never>, 'refresh' | 'showMore'> & {
   use(): { loadedAt: number | null; failure: Failure | null; hasMore: boolean };
 };
 
@@ -84,9 +84,8 @@ export function ListTop({
   const { loadedAt, failure } = list.use();
   return (
     <View style={[layout.page, layout.column, styles.top]} {...view}>
-      <OfflineBar loadedAt={loadedAt} failure={failure} />
+      <Notices loadedAt={loadedAt} failure={failure} />
       <Retry failure={failure} retry={list.refresh} />
-      <SavedAfterAll />
       {children}
     </View>
   );
@@ -96,7 +95,7 @@ export function Rows<Row extends { id: string }>({
   list,
   empty,
   ...props
-}: FlatListProps<Row> & { list: AnyList; empty: string }): ReactElement {
+}: FlatListProps<Row> & { list: AnyList; empty: string; ref?: Ref<FlatList<Row>> }): ReactElement {
   return (
     <FlatList
       tabIndex={0}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { refreshRecords, type RecordState } from '@/stores/records';
 import { Retry, Waiting } from './ListParts';
-import { OfflineBar, SavedAfterAll } from './Notices';
+import { Notices } from './Notices';
 import { ScrollScreen } from './Screen';
 
 interface Props<Value> {
@@ -17,9 +17,8 @@ export function RecordScreen<Value>({
 }: Props<Value>): ReactElement {
   return (
     <ScrollScreen title={title} back>
-      <OfflineBar failure={failure} />
+      <Notices failure={failure} />
       <Retry failure={failure} retry={refreshRecords} />
-      <SavedAfterAll />
       {value && children ? children(value) : <Waiting failure={failure} />}
     </ScrollScreen>
   );

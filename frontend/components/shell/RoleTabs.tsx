@@ -1,12 +1,16 @@
 import type { Translation } from '@estate-pass/contract';
+import { useFocusEffect } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { layout } from '@/components/ui/Layout';
+import { dotted, layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useT } from '@/hooks/useWording';
+import { switchReleaseWhenIdle } from '@/services/releases';
+import { useCheckIn } from '@/stores/check-in';
+import { useWrites } from '@/stores/writes';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius, size, space } from '@/theme/tokens';
 
@@ -14,6 +18,8 @@ export interface Tab {
   route: string;
   label: keyof Translation['tab'];
   icon: IconName;
+  /** How many visitors wait behind this tab. */
+  waiting?: number;
 }
 
 const styles = StyleSheet.create({
@@ -23,6 +29,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderWidth: 1,
     borderRadius: radius.tabBar,
+  },
+  count: {
+    position: 'absolute',
+    top: space.xs,
+    left: '55%',
+    paddingHorizontal: space.s,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });
@@ -48,14 +62,17 @@ function TabBar({
         role="tablist"
         style={[styles.bar, { backgroundColor: theme.card, borderColor: theme.hairline }]}
       >
-        {tabs.map(({ route, label, icon }) => {
+        {tabs.map(({ route, label, icon, waiting }) => {
           const selected = state.routes[state.index]?.name === route;
           const colour = selected ? theme.accent : theme.muted;
           return (
             <Touchable
               key={route}
               role="tab"
-              aria-label={t(`tab.${label}`)}
+              aria-label={dotted(
+                t(`tab.${label}`),
+                !!waiting && t('common.waiting', { count: waiting }),
+              )}
               aria-selected={selected}
               onPress={() => navigation.navigate(route)}
               style={styles.tab}
@@ -64,6 +81,17 @@ function TabBar({
               <Text variant="tab" colour={colour} centred maxFontSizeMultiplier={1.3}>
                 {t(`tab.${label}`)}
               </Text>
+              {waiting ? (
+                <Text
+                  variant="tab"
+                  testID="waiting-count"
+                  colour={theme.tones.wait.tint}
+                  maxFontSizeMultiplier={1.3}
+                  style={[styles.count, { backgroundColor: theme.tones.wait.ink }]}
+                >
+                  {waiting}
+                </Text>
+              ) : null}
             </Touchable>
           );
         })}
@@ -72,7 +100,16 @@ function TabBar({
   );
 }
 
+function isBetweenCars(): boolean {
+  const writes = Object.values(useWrites.getState());
+  return !useCheckIn.getState().digits && !writes.some(({ stage }) => stage === 'sending');
+}
+
+const switchBetweenCars = (): (() => void) => switchReleaseWhenIdle(isBetweenCars);
+
 export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactElement {
+  // Only while a tab is in front, so never with a form open.
+  useFocusEffect(switchBetweenCars);
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '@/hooks/useWording';
 import type { Failure } from '@/services/api';
 import { device } from '@/services/device';
+import { useSession } from '@/stores/session';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -15,6 +16,7 @@ interface Props {
   text: string;
   detail?: string;
   icon?: IconName;
+  endIcon?: IconName;
   /** Announced to screen readers when it appears. */
   live?: boolean;
 }
@@ -23,7 +25,14 @@ const styles = StyleSheet.create({
   banner: { paddingHorizontal: 12, paddingVertical: space.s + 2, borderRadius: radius.control },
 });
 
-export function Banner({ tone, text, detail, icon = 'alert-circle', live }: Props): ReactElement {
+export function Banner({
+  tone,
+  text,
+  detail,
+  icon = 'alert-circle',
+  endIcon,
+  live,
+}: Props): ReactElement {
   const { ink, tint } = useTheme().tones[tone];
   useEffect(() => {
     if (live) device.announce(text);
@@ -40,6 +49,7 @@ export function Banner({ tone, text, detail, icon = 'alert-circle', live }: Prop
         </Text>
         {detail ? <Text variant="small">{detail}</Text> : null}
       </View>
+      {endIcon && <Icon name={endIcon} colour={ink} />}
     </View>
   );
 }
@@ -52,7 +62,11 @@ interface FailureProps {
 
 export function FailureBanner({ failure, offlineStep }: FailureProps): ReactElement | null {
   const t = useT();
+  const isOnline = useSession((session) => session.token !== null && session.online);
   if (!failure) return null;
+  if (failure.code === 'no_connection' && isOnline) {
+    return <Banner tone="wait" text={t('common.backOnline')} live />;
+  }
   const detail = failure.code === 'no_connection' ? offlineStep : undefined;
   return <Banner tone="stop" text={errorText(t, failure)} detail={detail} live />;
 }

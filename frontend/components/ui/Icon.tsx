@@ -1,7 +1,8 @@
+import type { ICON_NAMES } from '@estate-pass/contract';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = (typeof ICON_NAMES)[number];
 
 /** Always beside words, so screen readers skip it. */
 export const Icon = memo(function Icon({

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // Longer than a double tap, shorter than reading a name.
-export const SHIELD_TIME = 400;
+const SHIELD_TIME = 400;
 const NEVER = Symbol('never');
 
 interface Props {
