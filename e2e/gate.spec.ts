@@ -124,9 +124,12 @@ test('after ten minutes the row and the result say that the host has not answere
   const pass = await estate.newPass();
   await server.anyone.arrive(pass);
   const page = await phone({ as: estate.guard });
+  await page.clock.install();
+  await page.reload();
   await typePin(page, pass.pin);
   await expect(result(page).getByRole('timer')).toContainText(/9:[0-5]\d/);
   server.advance(10 * MINUTE);
+  await page.clock.fastForward(10 * MINUTE);
   await expect(result(page)).toContainText('Host has not answered');
   await button(page, 'Back').click();
   await expect(rows(page, 'expected')).toContainText('Host has not answered');

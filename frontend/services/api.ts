@@ -40,15 +40,9 @@ const NO_CONNECTION = { ok: false, failure: { code: 'no_connection' } } as const
 export const leavesDoubt = ({ code }: Failure): boolean =>
   code === 'no_connection' || code === 'internal';
 
-async function readText(response: Response, onBytes: () => void): Promise<string> {
-  const reader = response.body?.getReader();
-  const decoder = new TextDecoder();
-  let text = '';
-  for (let part = await reader?.read(); part && !part.done; part = await reader?.read()) {
-    onBytes();
-    text += decoder.decode(part.value, { stream: true });
-  }
-  return text;
+async function watchBytes(response: Response, onBytes: () => void): Promise<void> {
+  const reader = response.clone().body?.getReader();
+  while (reader && !(await reader.read()).done) onBytes();
 }
 
 async function exchange(
@@ -78,10 +72,8 @@ async function exchange(
     if (!serverTime) return NO_CONNECTION;
     setClockOffset(serverTime - Date.now());
     // A list may take as long as it needs, while its bytes keep coming.
-    const json: unknown =
-      route.method === 'GET'
-        ? JSON.parse(await readText(response, restartTimer))
-        : await response.json();
+    const watching = route.method === 'GET' && watchBytes(response, restartTimer);
+    const [json]: unknown[] = await Promise.all([response.json(), watching]);
     if (response.ok) return { ok: true, value: json };
     const { error } = json as { error: ApiError };
     return error.code === 'unavailable' ? NO_CONNECTION : { ok: false, failure: error };

@@ -67,12 +67,12 @@ export const InsideRow = memo(function InsideRow({ visit, gone, hold }: Props): 
   const name = visitorName(visit);
   return (
     <Card tone={gone ? 'go' : undefined} style={layout.column} testID="inside-row">
-      <View style={layout.row}>
+      <View style={layout.pair}>
         <Touchable
           role="link"
           disabled={gone}
           onPress={() => router.navigate(`/visit/${visit.id}`)}
-          style={layout.fill}
+          style={layout.lead}
         >
           <Text variant="strong">
             {name} <Icon name="chevron-forward" colour={muted} size={14} />

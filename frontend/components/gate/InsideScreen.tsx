@@ -89,8 +89,8 @@ export function InsideScreen(): ReactElement {
         list={insideList}
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
       >
-        <View style={layout.row}>
-          <View style={layout.fill}>
+        <View style={layout.pair}>
+          <View style={layout.lead}>
             <SearchInput label={t('gate.findInside')} value={query} onChangeText={setQuery} />
           </View>
           <Toggle

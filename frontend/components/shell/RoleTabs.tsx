@@ -78,7 +78,7 @@ function TabBar({
               style={styles.tab}
             >
               <Icon name={icon} colour={colour} size={24} />
-              <Text variant="tab" colour={colour} centred maxFontSizeMultiplier={1.3}>
+              <Text variant="tab" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {t(`tab.${label}`)}
               </Text>
               {waiting ? (

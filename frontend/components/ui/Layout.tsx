@@ -12,6 +12,9 @@ export const layout = StyleSheet.create({
   column: { gap: space.s },
   roomy: { gap: space.m },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  /** With large text, the control beside a `lead` moves under it. */
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  lead: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -16,6 +16,8 @@ interface Props extends TextProps {
 
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
+  // In a browser, a word longer than its card would otherwise widen it.
+  contained: { minWidth: 0, maxWidth: '100%' },
   centred: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
   group: { marginTop: space.s },
@@ -38,6 +40,7 @@ export const Text = memo(function Text({
     <NativeText
       style={[
         variants[variant],
+        styles.contained,
         centred && styles.centred,
         figures && styles.figures,
         struck && styles.struck,
