@@ -144,3 +144,13 @@ test("a form's button stays above a keyboard that covers the page", async ({ pag
   const { y, height } = await button(page, 'Save and admit').boundingBox();
   expect(y + height).toBeLessThanOrEqual(340);
 });
+
+test('a long list draws only the rows near the screen, at any height', async ({ page, estate }) => {
+  await estate.addPassesLike(await estate.newPass(), 300);
+  await expect(text(page, /^Guest/)).toBeVisible();
+  for (let height = 630; height < 700; height += 3) {
+    await page.setViewportSize({ width: 360, height });
+    await page.waitForTimeout(250);
+    expect(await rows(page, 'expected').count()).toBeLessThan(12);
+  }
+});

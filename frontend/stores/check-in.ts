@@ -18,7 +18,6 @@ interface CheckInState {
   digits: string;
   /** The number pad has made way for the list. */
   isFolded: boolean;
-  looking: boolean;
   /** The look-up has taken long enough to be worth a word on the screen. */
   isSlow: boolean;
   /** Why the digits have no result. */
@@ -31,13 +30,14 @@ interface CheckInState {
 const READY: CheckInState = {
   digits: '',
   isFolded: false,
-  looking: false,
   isSlow: false,
   trouble: null,
   result: null,
   aside: null,
 };
 const NOTICEABLE_WAIT = 150;
+// An answer this quick should not have to wait for the sixth digit to be drawn.
+const QUICK_ANSWER = 50;
 export const REFUSAL_PULSES = [200, 200, 200];
 
 export const useCheckIn = create<CheckInState>(() => READY);
@@ -45,6 +45,9 @@ const { getState, setState } = useCheckIn;
 
 /** Trying a look-up again after a lost reply reuses its key, so a wrong PIN counts once. */
 let unanswered: { pin: string; key: string } | null = null;
+
+/** The look-up under way. */
+let looking: Promise<unknown> | null = null;
 
 /** Names the result's write. Were it named by the pass, an entry after an undo would replay the first. */
 let lookupId = '';
@@ -54,6 +57,7 @@ export const setAside = (aside: CheckInState['aside']): void => setState({ aside
 export const setFolded = (isFolded: boolean): void => setState({ isFolded });
 
 export function nextVisitor(): void {
+  looking = null;
   setState(READY);
 }
 holdsAccountData({ reset: nextVisitor });
@@ -77,15 +81,21 @@ function lockIfTold(failure: Failure): boolean {
 }
 
 export async function lookUp(pin = getState().digits): Promise<void> {
-  if (getState().looking) return;
+  if (looking) return;
   const key = unanswered?.pin === pin ? unanswered.key : nanoid();
   const reply = request('lookUpPin', { body: { pin } }, key);
-  setState({ digits: pin, looking: true, trouble: null });
-  const patience = setTimeout(() => setState({ isSlow: getState().looking }), NOTICEABLE_WAIT);
+  looking = reply;
+  const showAfter = (wait: number, state: Partial<CheckInState>) =>
+    setTimeout(() => looking === reply && setState(state), wait);
+  const timers = [
+    showAfter(QUICK_ANSWER, { digits: pin, trouble: null }),
+    showAfter(NOTICEABLE_WAIT, { isSlow: true }),
+  ];
   const outcome = await reply;
-  clearTimeout(patience);
+  timers.forEach(clearTimeout);
   unanswered = !outcome.ok && leavesDoubt(outcome.failure) ? { pin, key } : null;
-  if (!getState().looking || (!outcome.ok && lockIfTold(outcome.failure))) return;
+  if (looking !== reply || (!outcome.ok && lockIfTold(outcome.failure))) return;
+  looking = null;
 
   const result = outcome.ok
     ? resultOf(outcome.value, serverNow())
@@ -93,11 +103,11 @@ export async function lookUp(pin = getState().digits): Promise<void> {
   const trouble = outcome.ok || result ? null : outcome.failure;
   lookupId = nanoid();
   // With no answer, the guard needs the list and the advice more than the pad.
-  setState({ looking: false, isSlow: false, result, trouble, ...(trouble && { isFolded: true }) });
+  setState({ digits: pin, isSlow: false, result, trouble, ...(trouble && { isFolded: true }) });
   if (trouble) alarm(trouble);
 }
 
-const takesKeys = ({ looking, result }: CheckInState): boolean => !looking && !result;
+const takesKeys = ({ result }: CheckInState): boolean => !looking && !result;
 
 function setDigits(digits: string): void {
   // The request goes first, and the screen is drawn while it travels.

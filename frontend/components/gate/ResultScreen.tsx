@@ -31,6 +31,8 @@ const NARROW = 360;
 const styles = StyleSheet.create({
   // A browser keeps the layout of what is merely invisible, which saves it a frame.
   hidden: (Platform.OS === 'web' ? { visibility: 'hidden' } : { display: 'none' }) as ViewStyle,
+  // And with this, it lays the result out without the screens around it.
+  apart: (Platform.OS === 'web' ? { contain: 'strict' } : {}) as ViewStyle,
   content: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
 });
 
@@ -116,6 +118,7 @@ export function ResultScreen({
       aria-label={look.title}
       style={[
         StyleSheet.absoluteFill,
+        styles.apart,
         { backgroundColor: tint, paddingTop: top, paddingBottom: bottom },
         (!result || hasForm) && styles.hidden,
       ]}

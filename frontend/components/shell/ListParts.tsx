@@ -25,6 +25,9 @@ type AnyList = Pick<ListView<never>, 'refresh' | 'showMore'> & {
 const styles = StyleSheet.create({
   top: { paddingBottom: space.s },
   rows: { paddingBottom: space.m },
+  header: { marginBottom: space.s },
+  separator: { height: space.s },
+  footer: { marginTop: space.s },
   placeholder: { paddingVertical: space.l, paddingHorizontal: space.m },
 });
 
@@ -91,6 +94,9 @@ export function ListTop({
   );
 }
 
+// Not a gap: when its window ends in one, the list finds no row there and draws all of them.
+const Separator = (): ReactElement => <View style={styles.separator} />;
+
 export function Rows<Row extends { id: string }>({
   list,
   empty,
@@ -99,7 +105,10 @@ export function Rows<Row extends { id: string }>({
   return (
     <FlatList
       tabIndex={0}
-      contentContainerStyle={[layout.page, layout.column, styles.rows]}
+      contentContainerStyle={[layout.page, styles.rows]}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
       keyboardShouldPersistTaps="handled"
       windowSize={5}
       // Without this, a change to any prop draws every row again.
