@@ -1,4 +1,4 @@
-import { HOUR, toWallTime } from '@estate-pass/contract';
+import { HOUR, toWallTime, UTC } from '@estate-pass/contract';
 import { PASSWORD } from '../backend/test/client';
 import {
   button,
@@ -57,7 +57,7 @@ test('3. Empty start', async ({ residentPhone: page }) => {
 });
 
 test('4. Create pass', async ({ residentPhone: page, server }) => {
-  const inHours = (hours) => toWallTime(server.now() + hours * HOUR, 'UTC');
+  const inHours = (hours) => toWallTime(server.now() + hours * HOUR, UTC);
   await button(page, 'New pass').click();
   await field(page, 'Visitor name').fill('Lucía Díaz');
   await page.getByRole('radio', { name: 'North Gate' }).click();

@@ -2,7 +2,10 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { COMMAND } from '../scripts/build-command';
 import { commandLine } from '../backend/test/command';
-import { button, expect, field, openTab, test, text } from './support/fixtures';
+import { PASSWORD } from '../backend/test/client';
+import { addConsoleUser } from '../backend/test/console-client';
+import { addClaim } from '../backend/src/units/records';
+import { agree, button, expect, field, openTab, test, text } from './support/fixtures';
 import { inviteAndAdmit, joinByLink, setPassword } from './support/journeys';
 
 const open = (page, name) => page.getByRole('link', { name, exact: true }).click();
@@ -94,6 +97,7 @@ test('an administrator takes an empty community to 800 households, and handles a
   await button(admin, 'Add request').click();
   await openTab(resident, 'Unit');
   await resident.getByRole('button', { name: /Parking/ }).click();
+  agree(resident);
   await button(resident, 'Accept').click();
   await expect(resident.getByTestId('request')).toContainText('Accepted');
   await admin.reload();
@@ -103,7 +107,10 @@ test('an administrator takes an empty community to 800 households, and handles a
   await open(admin, 'Résident 7');
   await button(admin, 'Reissue access').click();
   await expect(text(resident, 'You have been signed out.')).toBeVisible();
-  await inviteAndAdmit(await joinByLink(phone, await admin.locator('#link').innerText()), guard);
+  const rejoined = await joinByLink(phone, await admin.locator('#link').innerText());
+  await admin.reload();
+  await expect(text(admin, 'Already done')).toBeVisible();
+  await inviteAndAdmit(rejoined, guard);
 
   await openPerson(admin, 'Sam Okoro');
   await admin.getByRole('checkbox').check();
@@ -115,3 +122,30 @@ test('an administrator takes an empty community to 800 households, and handles a
     { Unit: '007', Guard: 'Sam Okoro' },
   ]);
 });
+
+for (const ending of ['its twelve hours', 'the browser']) {
+  test(`a reply outlives a session ended by ${ending}`, async ({ phone, server, estate }) => {
+    const claim = await estate.act(addClaim, { unit: estate.unit, title: 'Leak' });
+    const { email } = await addConsoleUser(server, estate);
+    const page = await phone({ url: `${server.url}/console` });
+    async function signInWith(password) {
+      await field(page, 'Email').fill(email);
+      await field(page, 'Password').fill(password);
+      await page.keyboard.press('Enter');
+    }
+    await signInWith(PASSWORD);
+    await open(page, 'Claims');
+    await open(page, 'Leak');
+    await field(page, 'Message').fill('On Friday,\n"early" <b>');
+    if (ending === 'the browser') await page.context().clearCookies();
+    else server.advance(13 * 3_600_000);
+    await button(page, 'Send reply').click();
+    await signInWith('not-the-password');
+    await expect(text(page, 'Wrong email or password.')).toBeVisible();
+    await signInWith(PASSWORD);
+    await page.waitForURL(`**/claims/${claim}`);
+    expect(await server.rows('thread_messages')).toMatchObject([
+      { body: 'On Friday,\r\n"early" <b>' },
+    ]);
+  });
+}

@@ -3,7 +3,9 @@ import { addClaim, addRequest } from '../backend/src/units/records';
 import { PASSWORD } from '../backend/test/client';
 import { addEstate } from '../backend/test/estate';
 import {
+  agree,
   button,
+  card,
   expect,
   field,
   openTab,
@@ -13,8 +15,6 @@ import {
   text,
   typePin,
 } from './support/fixtures';
-
-const card = (page, words) => page.getByRole('button', { name: words });
 
 async function startPass(page, start, end) {
   await button(page, 'New pass').click();
@@ -93,28 +93,41 @@ test("a denial reaches the guard's row and the visitor's page", async ({
   const visitor = await phone({ url: pass.link });
   await card(residentPhone, /Lucía Díaz/).click();
   await button(visitor, 'Arrived').click();
+  agree(residentPhone);
   await button(residentPhone, 'Deny').click();
   await expect(rows(guardPhone, 'expected')).toContainText('Denied');
   await expect(text(visitor, 'Your host declined this visit.')).toBeVisible();
   await expect(visitor.locator('body')).not.toContainText(pass.pin);
 });
 
-test('passes are grouped by status and paged', async ({ phone, server, estate }) => {
+test("today's passes come before later days', and Show more adds only below", async ({
+  phone,
+  server,
+  estate,
+}) => {
   const made = [];
-  for (let index = 0; index < 55; index += 1)
-    made.push(await estate.newPass({ visitor_name: `Guest ${index}` }));
+  for (let index = 0; index < 55; index += 1) {
+    const start = server.now() + (index > 11 ? 2 * DAY : 0);
+    made.push(await estate.newPass({ visitor_name: `Guest ${index}`, start }));
+  }
   await server.anyone.arrive(made[1]);
-  await estate.resident.answer(made[54], 'cancel');
+  for (const pass of made.slice(3, 12)) await estate.resident.answer(pass, 'cancel');
+  await estate.guard.checkIn(made[2]);
+  await estate.guard.checkOut(made[2]);
   const page = await phone({ as: estate.resident, viewport: { width: 360, height: 6000 } });
-  await expect(card(page, /^Guest/).first()).toContainText('Guest 1Arrived');
-  await expect(card(page, /^Guest/).nth(1)).toContainText('Guest 53');
+  await expect(card(page, /^Guest/)).toHaveCount(50);
+  const firstPage = await card(page, /^Guest/).allInnerTexts();
+  expect(firstPage.slice(0, 3).map((row) => Number(/\d+/.exec(row)))).toEqual([1, 0, 54]);
   await button(page, 'Show more').click();
+  await expect(card(page, /^Guest/)).toHaveCount(55);
+  expect((await card(page, /^Guest/).allInnerTexts()).slice(0, 50)).toEqual(firstPage);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     'Waiting for you',
     'Expected',
+    'Expected after today',
     'Cancelled',
+    'Older',
   ]);
-  await expect(card(page, /^Guest/)).toHaveCount(55);
 });
 
 test('a household member is added, edited and deleted, and a failed save keeps the text', async ({
@@ -167,7 +180,11 @@ test('a claim takes replies, and a tenant request can be declined', async ({
   await expect(text(page, 'Any news?')).toBeVisible();
   await button(page, 'Back').click();
   await card(page, /Parking/).click();
+  await field(page, 'Message').fill('It is taken.');
+  agree(page);
   await button(page, 'Decline').click();
+  await expect(page.getByTestId('request')).toContainText(/Declined.*AnswerIt is taken./);
+  await expect(field(page, 'Message')).toHaveValue('');
   await button(page, 'Back').click();
   await expect(card(page, /Parking/)).toContainText('Declined');
 });

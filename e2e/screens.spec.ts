@@ -22,6 +22,7 @@ const LOOKS = {
   'french-320': { colorScheme: 'dark', locale: 'fr-FR', viewport: { width: 320, height: 640 } },
 };
 
+const LONG_WORD = 'W'.repeat(120);
 const LARGE_LOOKS = { 'large-light': LOOKS.light, 'large-dark': LOOKS.dark };
 
 /** As a phone set to 200% text does, but with none of the caps that the app asks of a phone. */
@@ -116,7 +117,7 @@ for (const [look, options] of Object.entries({ ...LOOKS, ...LARGE_LOOKS })) {
     await field(page, t('gate.search')).focus();
     await inspect(page, look, 'expected-folded');
     await pinField(page).click();
-    for (const _ of '0482') await page.keyboard.press('Backspace');
+    for (let count = 0; count < 4; count += 1) await page.keyboard.press('Backspace');
     for (const [name, pass] of Object.entries(passes)) {
       await typePin(page, pass.pin);
       await expect(result(page)).toBeVisible();
@@ -194,6 +195,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await resident.post('/v1/household', { name: 'Rui Reis', relation: 'Son', plate: 'MBX 215' })
     ).body;
     const claim = await estate.act(addClaim, { unit, title: 'Water damage in the garage' });
+    await estate.act(addClaim, { unit, title: LONG_WORD });
+    await resident.post('/v1/household', { name: LONG_WORD, relation: LONG_WORD });
+    await estate.newPass({ visitor_name: LONG_WORD, plate: LONG_WORD });
     await resident.post(`/v1/unit/claims/${claim}/messages`, { body: 'Friday morning suits me.' });
     const request = await estate.act(addRequest, {
       unit,
@@ -263,6 +267,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await page.waitForURL('**/people');
 
     await estate.invite({ role: 'resident', name: 'Rui Reis', unit: estate.unit });
+    await estate.invite({ role: 'resident', name: LONG_WORD, unit: estate.unit });
+    await estate.act(addClaim, { unit: estate.unit, title: LONG_WORD });
     const paths = {
       person: `people/${estate.guard.id}`,
       resident: `people/${estate.resident.id}`,
@@ -282,9 +288,12 @@ for (const [look, options] of Object.entries(LOOKS)) {
     ]) {
       await page.goto(`${server.url}/console/${paths[name] ?? name}`);
       await inspect(page, look, `console-${name}`);
+      const hidden = (tables) => tables.filter((one) => one.scrollWidth > one.clientWidth).length;
+      if (!options.locale)
+        expect([name, await page.locator('.scroll').evaluateAll(hidden)]).toEqual([name, 0]);
     }
     const buffer = Buffer.from(
-      'unit,name,email,role\n007,Mei Tan,mei@example.com,resident\nB-12,Ivo,ivo@example.com,resident',
+      'unit,name,email,role\n007,Mei Tan,mei@example.com,resident\nB-12,Ivo,ivo@example.com,resident\nb 12,Al,al@example.com,resident\nB-12,Ivo,ivo@example.com,resident',
     );
     await page
       .getByLabel(t('console.file'))

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { DAY, HOUR, MINUTE, toWallTime } from '@estate-pass/contract';
+import { DAY, HOUR, MINUTE, toWallTime, UTC } from '@estate-pass/contract';
 import { parse } from 'csv-parse/sync';
 import { addGate, addUnit } from '../backend/src/communities/actions';
 import { addConsoleUser } from '../backend/test/console-client';
@@ -40,7 +40,7 @@ test('a week at a three-gate estate ends with a true Inside and a whole log', as
   const eastGuard = await estate.addGuard({ name: 'Ivo Costa', gate: east });
   const southGuard = await estate.addGuard({ name: 'Lena Park', gate: estate.south });
   const [north, south] = [await phone({ as: estate.guard }), await phone({ as: southGuard })];
-  const minutesAgo = (minutes) => toWallTime(server.now() - minutes * MINUTE, 'UTC');
+  const minutesAgo = (minutes) => toWallTime(server.now() - minutes * MINUTE, UTC);
 
   const lucia = await estate.newPass({ plate: 'KJA 482' });
   await test.step('a visitor enters at North and leaves by South', async () => {

@@ -1,4 +1,5 @@
 import type { FieldProblem } from './input';
+import type { Receipt } from './schemas/accounts';
 import type { ShownPass } from './schemas/gate';
 
 export const ERROR_STATUS = {
@@ -31,6 +32,7 @@ export const ERROR_STATUS = {
   already_answered: 409,
   too_many_passes: 409,
   gate_in_use: 409,
+  gate_has_guards: 409,
   gate_inactive: 409,
   former_household: 409,
   household_changed: 409,
@@ -53,6 +55,10 @@ export interface ErrorDetails {
   tries_left?: number;
   retry_at?: string;
   limit?: number;
+  /** With `key_reused`: what the key's first use saved. */
+  receipt?: Receipt;
+  /** With `unauthenticated`: the account was deleted. */
+  deleted?: boolean;
 }
 
 export interface ApiError {

@@ -8,6 +8,7 @@ export * from './limits';
 export * from './locales';
 export type { Translation } from './locales/en';
 export * from './palettes';
+export * from './pass-groups';
 export * from './pass-states';
 export * from './pass-window';
 export * from './realtime';

@@ -41,6 +41,10 @@ interface Party {
 export const partyIndex = ({ visitor_name, host_name, unit_label, plate }: Party): string =>
   searchIndex([visitor_name, host_name, unit_label, plate]);
 
+/** The same for "b-12", "B 12" and "B12", but not for "1-12" and "11-2". */
+export const labelParts = (label: string): string =>
+  (label.normalize('NFC').match(/\d+|\p{L}+/gu) ?? [label]).map(searchForm).join();
+
 const LEADING_ZEROS = '0'.repeat(12);
 
 /** A key that sorts "A-2" before "A-10", and "1-10" before "2-1". */

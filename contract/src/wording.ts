@@ -4,12 +4,12 @@ import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { createInstance, type TFunction } from 'i18next';
-import type { ErrorCode, ErrorDetails } from './errors';
+import type { ErrorDetails } from './errors';
 import type { FieldProblem } from './input';
 import { translations } from './locales';
 import type { Translation } from './locales/en';
 import { LANGUAGES, type Language } from './schemas/accounts';
-import { dateIn, daysBetween, toWallTime } from './time-zone';
+import { dateIn, daysBetween, toWallTime, type Zone } from './time-zone';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -39,7 +39,7 @@ export const causeText = (t: TFunction, problem: Omit<FieldProblem, 'field'>): s
 
 export const errorText = (
   t: TFunction,
-  error: { code: ErrorCode | 'no_connection' | 'no_server'; details?: ErrorDetails },
+  error: { code: keyof Translation['error']; details?: ErrorDetails },
 ): string => t(`error.${error.code}`, { limit: error.details?.limit });
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, es, fr, pt: ptBR };
@@ -53,12 +53,14 @@ export interface Dates {
   moment(at: Instant): string;
   /** Always names the day. */
   window(start: Instant, end: Instant): string;
+  /** Never says "Today", for a message that may be read on another day. */
+  datedWindow(start: Instant, end: Instant): string;
   /** Leaves "Today" out, for lists that are about today. */
   shortWindow(start: Instant, end: Instant): string;
 }
 
 /** Dates as the community reads them, whatever zone this device is in. */
-export function datesFor(language: Language, zone: string, now: () => number): Dates {
+export function datesFor(language: Language, zone: Zone, now: () => number): Dates {
   const t = translator(language);
   const ms = (at: Instant): number => new Date(at).getTime();
   const sameDay = (a: Instant, b: Instant): boolean => daysBetween(ms(a), ms(b), zone) === 0;
@@ -79,6 +81,7 @@ export function datesFor(language: Language, zone: string, now: () => number): D
     moment,
     window: (start, end) =>
       `${sameDay(start, now()) ? t('date.today') : date(start)} ${time(start)}${until(start, end)}`,
+    datedWindow: (start, end) => `${date(start)} ${time(start)}${until(start, end)}`,
     shortWindow: (start, end) => `${moment(start)}${until(start, end)}`,
   };
 }

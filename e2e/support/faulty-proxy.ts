@@ -22,8 +22,8 @@ export async function startFaultyProxy(target) {
   const { port } = new URL(target);
   const tunnels = new Set();
   const proxy = {
-    /** Gives the fault for a request's path, if any. */
-    faultFor: (_path) => undefined,
+    /** Gives the fault for a request, if any. */
+    faultFor: (_path, _method) => undefined,
     requests: [],
     socketsAllowed: true,
     dropSockets() {
@@ -35,7 +35,7 @@ export async function startFaultyProxy(target) {
 
   const server = createServer((request, response) => {
     const { url: path, method, headers } = request;
-    const fault = proxy.faultFor(path);
+    const fault = proxy.faultFor(path, method);
     proxy.requests.push(path.split('?')[0]);
     // Chromium resends by itself on a reused connection, which would hide the fault.
     response.shouldKeepAlive = false;

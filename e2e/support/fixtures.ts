@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from '../../backend/test/client';
 import { addEstate, startTestServer } from '../../backend/test/estate';
 import { WEB_ROOT } from '../../scripts/build-app';
+import { startFaultyProxy } from './faulty-proxy';
 
 export { expect };
 
@@ -11,6 +12,8 @@ export const PHONE = { viewport: { width: 360, height: 740 }, locale: 'en-GB', t
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, name) => page.getByLabel(name, { exact: true });
 export const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
+export const card = (page, words) => page.getByRole('button', { name: words });
+export const agree = (page) => page.once('dialog', (question) => question.accept());
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const pinField = (page) => page.getByTestId('pin-digits');
 export const result = (page) => page.getByTestId('result');
@@ -49,6 +52,12 @@ export const test = base.extend({
     await server.close();
   },
   estate: async ({ server }, provide) => provide(await addEstate(server)),
+
+  network: async ({ server }, provide) => {
+    const network = await startFaultyProxy(server.url);
+    await provide(network);
+    network.close();
+  },
 
   /** Opens a phone of its own. Any script error or request to another host fails the test. */
   phone: async ({ browser, server }, provide) => {

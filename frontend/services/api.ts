@@ -16,7 +16,7 @@ import { serverUrl } from './server-address';
 const GIVE_UP_AFTER = 5 * SECOND;
 
 export interface Failure {
-  code: ApiError['code'] | 'no_connection' | 'no_server';
+  code: ApiError['code'] | 'no_connection' | 'no_server' | 'joined_already';
   details?: ErrorDetails;
 }
 
@@ -25,7 +25,7 @@ export type Outcome<Value> = { ok: true; value: Value } | { ok: false; failure: 
 interface Caller {
   token: string;
   onReach(reached: boolean): void;
-  onSignedOut(): void;
+  onSignedOut(wasDeleted: boolean): void;
 }
 
 let caller: Caller | null = null;
@@ -88,20 +88,22 @@ async function exchange(
 export async function request<Name extends RouteName>(
   name: Name,
   input: InputOf<Name> & object,
-  idempotencyKey?: string,
+  { key, attempt }: { key?: string; attempt?: string } = {},
 ): Promise<Outcome<ReplyOf<Name>>> {
   const route: Route = routes[name];
   const sentAs = route.role === 'public' ? null : caller;
   const reply = exchange(route, input, {
     ...(sentAs && { authorization: `Bearer ${sentAs.token}` }),
-    ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+    ...(key && { 'idempotency-key': key }),
+    ...(attempt && { 'idempotency-attempt': attempt }),
   });
   const outcome = await (route.method === 'GET' ? reply : urgently(reply));
   if (sentAs) {
     // A reply for someone who has since signed out must not reach the next person's screen.
     if (sentAs !== caller) return { ok: false, failure: { code: 'unauthenticated' } };
     sentAs.onReach(outcome !== NO_CONNECTION);
-    if (!outcome.ok && outcome.failure.code === 'unauthenticated') sentAs.onSignedOut();
+    if (!outcome.ok && outcome.failure.code === 'unauthenticated')
+      sentAs.onSignedOut(outcome.failure.details?.deleted === true);
   }
   return outcome as Outcome<ReplyOf<Name>>;
 }

@@ -32,6 +32,7 @@ export const device = {
       ]),
     ),
 
+  /** Where there is no share sheet, the link is copied. */
   async share(message: string, _link: string): Promise<'shared' | 'copied'> {
     await Share.share({ message });
     return 'shared';

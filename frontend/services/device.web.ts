@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { device as native } from './device';
 
 const AFTER_DRAWING = 50;
@@ -14,8 +13,14 @@ visualViewport?.addEventListener('resize', () => {
 export const device: typeof native = {
   ask: async ({ text }) => window.confirm(text),
 
-  async share(_message, link) {
-    if (!(await setStringAsync(link))) throw new Error('The browser refused the clipboard');
+  async share(text, link) {
+    // Closing the sheet is the user's own choice. Any other failure falls back on the clipboard.
+    const hadSheet = await navigator.share?.({ text }).then(
+      () => true,
+      ({ name }: Error) => name === 'AbortError' || name === 'InvalidStateError',
+    );
+    if (hadSheet) return 'shared';
+    await navigator.clipboard.writeText(link);
     return 'copied';
   },
 

@@ -1,7 +1,8 @@
 import type { PushService } from './push-service';
-import { showToast } from './toast';
+import { hideToast, showToast } from './toast';
 
 let openPass: ((passId: string) => void) | undefined;
+let shownFor: string | undefined;
 
 export const inAppPush: PushService = {
   register: async () => null,
@@ -9,6 +10,9 @@ export const inAppPush: PushService = {
     openPass = handler;
     return () => (openPass = undefined);
   },
-  present: async ({ passId, title, body }) =>
-    showToast({ tone: 'wait', title, body, onPress: () => openPass?.(passId) }),
+  async present({ passId, title, body }) {
+    shownFor = passId;
+    showToast({ tone: 'wait', title, body, onPress: () => openPass?.(passId) });
+  },
+  withdraw: (passId = shownFor) => passId === shownFor && hideToast(),
 };

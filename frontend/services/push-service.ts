@@ -10,4 +10,6 @@ export interface PushService {
   register(): Promise<string | null>;
   onOpen(handler: (passId: string) => void): () => void;
   present(notice: ArrivalNotice): Promise<void>;
+  /** Takes one pass's notice away, or all of them. */
+  withdraw(passId?: string): void;
 }

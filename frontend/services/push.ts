@@ -48,8 +48,17 @@ export const push: PushService = {
     if (!(await Notifications.getPermissionsAsync()).granted) return inAppPush.present(notice);
     const { passId, title, body } = notice;
     await Notifications.scheduleNotificationAsync({
+      identifier: passId,
       content: { title, body, data: { passId } },
       trigger: { channelId: CHANNEL },
     });
+  },
+
+  withdraw(passId) {
+    inAppPush.withdraw(passId);
+    const dismissal = passId
+      ? Notifications.dismissNotificationAsync(passId)
+      : Notifications.dismissAllNotificationsAsync();
+    dismissal.catch(() => undefined);
   },
 };

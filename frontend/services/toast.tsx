@@ -21,6 +21,8 @@ export function showToast({ tone, title, body, onPress }: ToastMessage): void {
   });
 }
 
+export const hideToast = (): void => Toast.hide();
+
 export function ToastHost({ children }: { children: ReactElement }): ReactElement {
   return <AlertNotificationRoot theme={useTheme().scheme}>{children}</AlertNotificationRoot>;
 }

@@ -12,7 +12,7 @@ import { useGateLists } from './gate-lists';
 import { visitorName } from './names';
 import { lockPinField } from './session';
 import { refusalResult, updatedResult, resultOf, type PinResult } from './pin-result';
-import { clearFailure, save, settleDoubts, useWrites, type Intent } from './writes';
+import { clearFailure, save, settleDoubts, useWrites, type Draft, type Intent } from './writes';
 
 interface CheckInState {
   digits: string;
@@ -83,7 +83,7 @@ function lockIfTold(failure: Failure): boolean {
 export async function lookUp(pin = getState().digits): Promise<void> {
   if (looking) return;
   const key = unanswered?.pin === pin ? unanswered.key : nanoid();
-  const reply = request('lookUpPin', { body: { pin } }, key);
+  const reply = request('lookUpPin', { body: { pin } }, { key });
   looking = reply;
   const showAfter = (wait: number, state: Partial<CheckInState>) =>
     setTimeout(() => looking === reply && setState(state), wait);
@@ -207,10 +207,10 @@ async function showRefusal(failure: Failure, result: PinResult, intent: Intent):
   else alarm(failure);
 }
 
-export async function turnAway(reason: string, id: string): Promise<Outcome<unknown> | null> {
+export async function turnAway(reason: string, draft: Draft): Promise<Outcome<unknown> | null> {
   const { result, digits: pin } = getState();
   const summary = i18n.t('gate.turnedAway', { name: visitorName(result?.pass ?? {}) });
-  const outcome = await save('turnAway', { body: { pin, reason } }, { id, summary });
+  const outcome = await save('turnAway', { body: { pin, reason } }, { ...draft, summary });
   if (outcome?.ok) acknowledge({ summary, unit: outcome.value.unit_label });
   else if (outcome) lockIfTold(outcome.failure);
   return outcome;

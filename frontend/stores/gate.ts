@@ -14,7 +14,7 @@ import { holdsAccountData } from './account-data';
 import { acknowledge, type Undoable } from './confirmation';
 import { refreshGateLists, showAtOnce } from './gate-lists';
 import { visitorName } from './names';
-import { save, type Intent } from './writes';
+import { excerpt, save, type Draft, type Intent } from './writes';
 
 export const useExpectedSearch = create<{ query: string }>(() => ({ query: '' }));
 export const setSearch = (query: string): void => useExpectedSearch.setState({ query });
@@ -82,26 +82,28 @@ export async function closeOverdue(): Promise<void> {
 
 export const undoIntentId = (eventId: string): string => `undo:${eventId}`;
 
-export async function undo({ eventId, kind, name }: Undoable): Promise<void> {
+export async function undo({ eventId, kind, name }: Undoable): Promise<Outcome<unknown> | null> {
   const summary = `${i18n.t(`event.undo.${kind}`)} · ${name}`;
   const intent = { id: undoIntentId(eventId), summary };
   const outcome = await save('undoEvent', { body: { event_id: eventId } }, intent);
-  if (!outcome?.ok) return;
-  acknowledge({ summary, unit: outcome.value.unit_label });
-  await refreshGateLists();
+  if (outcome?.ok) {
+    acknowledge({ summary, unit: outcome.value.unit_label });
+    void refreshGateLists();
+  }
+  return outcome;
 }
 
-export async function admitWalkUp(body: WalkUpInput, id: string): Promise<Outcome<Visit> | null> {
-  const outcome = await save('logWalkUp', { body }, { id, summary: entrySummary(body) });
+export async function admitWalkUp(body: WalkUpInput, draft: Draft): Promise<Outcome<Visit> | null> {
+  const outcome = await save('logWalkUp', { body }, { ...draft, summary: entrySummary(body) });
   if (outcome?.ok) showEntry(outcome.value);
   return outcome;
 }
 
 export async function addNote(
   body: { note: string },
-  id: string,
+  draft: Draft,
 ): Promise<Outcome<unknown> | null> {
-  const outcome = await save('addNote', { body }, { id, summary: i18n.t('gate.noted') });
+  const outcome = await save('addNote', { body }, { ...draft, summary: excerpt(body.note) });
   if (outcome?.ok) showAtOnce(({ log }) => ({ log: mergeRows(log, [outcome.value], logOrder) }));
   return outcome;
 }

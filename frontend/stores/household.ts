@@ -1,22 +1,25 @@
 import { i18n, type Member, type MemberInput } from '@estate-pass/contract';
 import type { Outcome } from '@/services/api';
 import { createListStore } from './list-store';
-import { save } from './writes';
+import { save, type Intent } from './writes';
 
 export const householdList = createListStore('listHousehold');
 
-export async function saveMember(
-  body: MemberInput,
-  intentId: string,
-  id?: string,
-): Promise<Outcome<Member> | null> {
-  const intent = { id: intentId, summary: body.name };
-  const outcome = await (id
-    ? save('editMember', { id, body }, intent)
-    : save('addMember', { body }, intent));
+function shown(outcome: Outcome<Member> | null): Outcome<Member> | null {
   if (outcome?.ok) householdList.put(outcome.value);
   return outcome;
 }
+
+export const addMember = async (
+  body: MemberInput,
+  intent: Intent,
+): Promise<Outcome<Member> | null> => shown(await save('addMember', { body }, intent));
+
+export const editMember = async (
+  id: string,
+  body: Partial<MemberInput>,
+  intent: Intent,
+): Promise<Outcome<Member> | null> => shown(await save('editMember', { id, body }, intent));
 
 export const removalIntentId = (id: string): string => `remove-member:${id}`;
 

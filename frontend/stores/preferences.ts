@@ -1,22 +1,59 @@
-import type { LanguageChoice, ThemeChoice } from '@estate-pass/contract';
+import type { Account } from '@estate-pass/contract';
 import { create } from 'zustand';
+import { request } from '@/services/api';
 import { loadValue, saveValue } from '@/services/storage';
 
-export interface Preferences {
-  theme: ThemeChoice;
-  locale: LanguageChoice;
-}
+export type Preferences = Pick<Account, 'theme' | 'locale'>;
 
 const KEY = 'preferences';
+const NO_CHOICE: Preferences = { theme: 'system', locale: 'system' };
 
-/** They belong to the device, so they also hold on the Sign in screen and offline. */
-export const usePreferences = create<Preferences>(() => ({ theme: 'system', locale: 'system' }));
+export const usePreferences = create<Preferences>(() => NO_CHOICE);
 
-export async function restorePreferences(): Promise<void> {
-  usePreferences.setState((await loadValue<Preferences>(KEY)) ?? {});
+/** Choices that the server has not had yet. They wait for their account, also across a sign-out. */
+let unsent: Partial<Preferences> = {};
+let unsentKey = '';
+let isSending = false;
+
+function show(preferences: Partial<Preferences>): void {
+  usePreferences.setState(preferences);
+  saveValue(KEY, usePreferences.getState());
 }
 
-export function setPreferences(changes: Partial<Preferences>): void {
-  usePreferences.setState(changes);
-  saveValue(KEY, usePreferences.getState());
+function setUnsent(choices: Partial<Preferences>): void {
+  unsent = choices;
+  saveValue(unsentKey, choices);
+}
+
+/** After a restart, what this phone showed last is newer than the account that it saved. */
+export async function applyPreferences(
+  { id, theme, locale }: Account,
+  occasion: 'sign-in' | 'restart',
+): Promise<void> {
+  unsentKey = `unsent-preferences:${id}`;
+  unsent = (await loadValue<Preferences>(unsentKey)) ?? {};
+  const shown = occasion === 'restart' ? await loadValue<Preferences>(KEY) : null;
+  show({ theme, locale, ...shown, ...unsent });
+}
+
+export function dropPreferences(): void {
+  unsent = {};
+  show(NO_CHOICE);
+}
+
+/** A setting is no record, so unlike any other write it is sent when the signal is back. */
+export async function sendPreferences(): Promise<void> {
+  const body = unsent;
+  if (isSending || Object.keys(body).length === 0) return;
+  isSending = true;
+  const { ok } = await request('savePreferences', { body });
+  isSending = false;
+  if (unsent !== body) return sendPreferences();
+  if (ok) setUnsent({});
+}
+
+export function choosePreferences(changes: Partial<Preferences>): void {
+  show(changes);
+  setUnsent({ ...unsent, ...changes });
+  void sendPreferences();
 }

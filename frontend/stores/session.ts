@@ -6,13 +6,13 @@ import {
   type Session,
 } from '@estate-pass/contract';
 import { create } from 'zustand';
-import { request, setCaller, type Outcome } from '@/services/api';
+import { leavesDoubt, request, setCaller, type Outcome } from '@/services/api';
 import { clockOffset, setClockOffset } from '@/services/clock';
 import { device } from '@/services/device';
 import { accountCache } from '@/services/storage';
 import { tokenVault } from '@/services/token-vault';
 import { restoreAccountData, wipeAccountData } from './account-data';
-import { setPreferences, type Preferences } from './preferences';
+import { applyPreferences, dropPreferences } from './preferences';
 
 interface SessionState {
   token: string | null;
@@ -46,6 +46,7 @@ function setAccount(account: Account): void {
 
 async function leave(farewell: SessionState['farewell']): Promise<void> {
   setCaller(null);
+  dropPreferences();
   useSession.setState({ token: null, account: null, online: true, farewell });
   await Promise.all([wipeAccountData(), tokenVault.forget()]);
 }
@@ -54,7 +55,7 @@ function callAs(token: string): void {
   setCaller({
     token,
     onReach: (online) => useSession.setState({ online }),
-    onSignedOut: () => void leave('ended'),
+    onSignedOut: (wasDeleted) => void leave(wasDeleted ? 'deleted' : 'ended'),
   });
   useSession.setState({ token, online: true, farewell: null });
 }
@@ -65,7 +66,7 @@ export async function restoreSession(): Promise<void> {
   const saved = await accountCache.load<SavedAccount>('profile');
   if (!token || !saved) return leave(null);
   setClockOffset(saved.clockOffset);
-  await restoreAccountData();
+  await Promise.all([restoreAccountData(), applyPreferences(saved.account, 'restart')]);
   callAs(token);
   useSession.setState({ account: saved.account });
 }
@@ -75,8 +76,7 @@ async function enter(outcome: Outcome<Session>): Promise<Outcome<Session>> {
   const { token, account } = outcome.value;
   await wipeAccountData();
   await tokenVault.keep(token);
-  if (account.theme !== 'system') setPreferences({ theme: account.theme });
-  if (account.locale !== 'system') setPreferences({ locale: account.locale });
+  await applyPreferences(account, 'sign-in');
   callAs(token);
   setAccount(account);
   return outcome;
@@ -85,8 +85,21 @@ async function enter(outcome: Outcome<Session>): Promise<Outcome<Session>> {
 export const signIn = async (body: InputOf<'signIn'>['body']): Promise<Outcome<Session>> =>
   enter(await request('signIn', { body }));
 
-export const join = async (body: InputOf<'join'>['body']): Promise<Outcome<Session>> =>
-  enter(await request('join', { body }));
+let codeInDoubt: string | undefined;
+
+/** A try whose reply was lost may have used the code up. Then the password opens the account. */
+export async function join(
+  body: InputOf<'join'>['body'],
+  email: string,
+): Promise<Outcome<Session>> {
+  const outcome = await enter(await request('join', { body }));
+  if (outcome.ok) return outcome;
+  if (leavesDoubt(outcome.failure)) codeInDoubt = body.code;
+  if (outcome.failure.code !== 'invitation_invalid' || codeInDoubt !== body.code) return outcome;
+  const signedIn = await signIn({ email, password: body.password });
+  const isOtherPassword = !signedIn.ok && signedIn.failure.code === 'wrong_credentials';
+  return isOtherPassword ? { ok: false, failure: { code: 'joined_already' } } : signedIn;
+}
 
 export const previewInvitation = (code: string): Promise<Outcome<InvitationPreview>> =>
   request('previewInvitation', { body: { code } });
@@ -129,9 +142,4 @@ export async function refreshAccount(): Promise<boolean> {
 export function lockPinField(until: string): void {
   const { account } = useSession.getState();
   if (account) setAccount({ ...account, pin_locked_until: until });
-}
-
-export function choosePreferences(changes: Partial<Preferences>): void {
-  setPreferences(changes);
-  void request('savePreferences', { body: changes });
 }

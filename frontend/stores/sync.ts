@@ -14,6 +14,7 @@ import { recheck, useCheckIn } from './check-in';
 import { expectedList, useGateLists } from './gate-lists';
 import { householdList } from './household';
 import { gateList, passList } from './passes';
+import { sendPreferences } from './preferences';
 import { refreshRecords } from './records';
 import { refreshAccount, useSession } from './session';
 import { claimList, historyList, requestList } from './unit';
@@ -70,6 +71,7 @@ export function startSync(token: string, role: Role): () => void {
     await afterUrgentWork();
     if (!stopped && (await refreshAccount()) && !stopped) {
       link.revive();
+      void sendPreferences();
       await settleDoubts();
       // Not awaited: long lists on a slow link must not hold up the next round's receipts.
       for (const list of [...LISTS[role], records]) void list.refresh();

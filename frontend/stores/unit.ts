@@ -1,8 +1,8 @@
-import { i18n, type TenantRequest } from '@estate-pass/contract';
+import type { TenantRequest } from '@estate-pass/contract';
 import type { Outcome } from '@/services/api';
 import { createListStore } from './list-store';
 import { putRecord } from './records';
-import { save } from './writes';
+import { excerpt, save, type Draft } from './writes';
 
 export const claimList = createListStore('listClaims');
 export const requestList = createListStore('listRequests');
@@ -15,9 +15,9 @@ export async function sendReply(
   route: ReplyRoute,
   id: string,
   body: { body: string },
-  intentId: string,
+  draft: Draft,
 ): Promise<Outcome<unknown> | null> {
-  const outcome = await save(route, { id, body }, { id: intentId, summary: i18n.t('unit.send') });
+  const outcome = await save(route, { id, body }, { ...draft, summary: excerpt(body.body) });
   if (outcome?.ok) putRecord(outcome.value);
   return outcome;
 }
@@ -27,10 +27,11 @@ export const answerIntentId = (answer: RequestAnswer, id: string): string => `${
 export async function answerRequest(
   answer: RequestAnswer,
   { id, subject }: TenantRequest,
+  reply: string,
 ): Promise<void> {
   const outcome = await save(
     answer,
-    { id, body: {} },
+    { id, body: { reply } },
     { id: answerIntentId(answer, id), summary: subject },
   );
   if (!outcome?.ok) return;

@@ -3,6 +3,7 @@ import {
   i18n,
   MINUTE,
   type InputOf,
+  type Receipt,
   type ReplyOf,
   type RouteName,
 } from '@estate-pass/contract';
@@ -18,10 +19,16 @@ import { holdsAccountData } from './account-data';
 const LONGEST_DELAY = 2 * MINUTE;
 /** After this, a correction is old news: the party may have left, or the step been undone. */
 const CORRECTION_TIME = 10 * MINUTE;
+const EXCERPT_LENGTH = 80;
 
 /** One thing that the user means to do, however many taps it takes. */
-export interface Intent {
+export interface Draft {
   id: string;
+  /** Tells a form's tries apart, since its text may change between them. */
+  attempt?: string;
+}
+
+export interface Intent extends Draft {
   /** Names the write if it turns out to have been saved after all. */
   summary: string;
 }
@@ -29,6 +36,9 @@ export interface Intent {
 export interface Write {
   key: string;
   summary: string;
+  /** The summary of each attempt, until it is known which one arrived. */
+  summaries?: Record<string, string>;
+  receipt?: Receipt;
   /** When it reached this stage. */
   since: number;
   stage: 'sending' | 'in_doubt' | 'not_saved' | 'saved_after_all';
@@ -67,8 +77,13 @@ holdsAccountData({
   reset: () => useWrites.setState({}, true),
 });
 
-function foundSaved(id: string, { key, summary }: Write): void {
-  setWrite(id, { key, summary, since: serverNow(), stage: 'saved_after_all' });
+function foundSaved(
+  id: string,
+  { key, summary: latest, summaries }: Write,
+  receipt: Receipt,
+): void {
+  const summary = summaries?.[receipt.attempt ?? ''] ?? latest;
+  setWrite(id, { key, summary, receipt, since: serverNow(), stage: 'saved_after_all' });
 }
 
 export const isCorrection = ({ stage, dismissed }: Write): boolean =>
@@ -87,17 +102,19 @@ export function dismissCorrections(olderThan = Infinity): void {
 export async function save<Name extends RouteName>(
   name: Name,
   input: InputOf<Name> & object,
-  { id, summary }: Intent,
+  { id, attempt, summary }: Intent,
 ): Promise<Outcome<ReplyOf<Name>> | null> {
   const last = useWrites.getState()[id];
   if (last?.stage === 'sending') return null;
   // Once a write is known to be saved, the next tap is a new action.
   const earlier = last?.stage === 'saved_after_all' ? undefined : last;
   // The key is scoped to the account and is no secret; it only has to differ from its others.
-  const write = { key: earlier?.key ?? nanoid(), summary, since: serverNow() };
+  const key = earlier?.key ?? nanoid();
+  const summaries = attempt ? { ...earlier?.summaries, [attempt]: summary } : undefined;
+  const write = { key, summary, summaries, since: serverNow() };
   setWrite(id, { ...write, stage: 'sending' });
 
-  const outcome = await request(name, input, write.key);
+  const outcome = await request(name, input, { key, attempt });
   if (outcome.ok) {
     setWrite(id, null);
     dismissCorrections();
@@ -105,8 +122,8 @@ export async function save<Name extends RouteName>(
   }
   const { failure } = outcome;
   if (failure.code === 'unauthenticated') return null;
-  if (failure.code === 'key_reused' && earlier) {
-    foundSaved(id, earlier);
+  if (failure.details?.receipt && earlier) {
+    foundSaved(id, earlier, failure.details.receipt);
     return null;
   }
   // A refusal of this try says nothing about an earlier one whose reply was lost.
@@ -127,13 +144,17 @@ export async function settleDoubts(): Promise<boolean> {
     if (useWrites.getState()[id] !== write) continue;
     if (receipt.value.saved) {
       anySaved = true;
-      foundSaved(id, write);
+      foundSaved(id, write, receipt.value);
     } else if (serverNow() > write.since + LONGEST_DELAY) {
       setWrite(id, null);
     }
   }
   return anySaved;
 }
+
+/** Quotes the start of a text, for a summary. */
+export const excerpt = (text: string): string =>
+  `“${text.length > EXCERPT_LENGTH ? `${[...text].slice(0, EXCERPT_LENGTH).join('')}…` : text}”`;
 
 /** Clears an old message. The key stays, in case the earlier try did arrive. */
 export function clearFailure(id: string): void {

@@ -3,7 +3,8 @@ import { configure } from '@testing-library/react-native';
 // Hermes lacks these, so the app must not lean on Node's.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter'])
   delete Intl[name];
-delete Intl.DateTimeFormat.prototype.formatRange;
+// Its zone data is the phone's, and may be old.
+delete Intl.DateTimeFormat;
 delete Array.prototype.toSorted;
 jest.requireActual('../services/intl');
 
@@ -50,6 +51,8 @@ jest.mock('expo-notifications', () => {
     requestPermissionsAsync: permission,
     getPermissionsAsync: permission,
     scheduleNotificationAsync: jest.fn(),
+    dismissNotificationAsync: jest.fn(async () => undefined),
+    dismissAllNotificationsAsync: jest.fn(async () => undefined),
     getLastNotificationResponse: () => null,
     clearLastNotificationResponse: jest.fn(),
     addNotificationResponseReceivedListener(listener) {

@@ -1,9 +1,10 @@
-import { DAY, toWallTime } from '@estate-pass/contract';
+import { DAY, toWallTime, UTC } from '@estate-pass/contract';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Alert, Platform, Share } from 'react-native';
 import { PASSWORD } from '../../backend/test/client';
+import { signOut } from '../stores/session';
 import { launch, newEstate, openAs, press, see, server, type } from './harness';
 
 async function pick(label, wall) {
@@ -21,13 +22,13 @@ async function pick(label, wall) {
 test("a resident makes a pass in the community's zone and shares it", async () => {
   Notifications.state.granted = true;
   jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const estate = await newEstate({ time_zone: 'Asia/Kolkata' });
+  const estate = await newEstate({ time_zone: 'America/Coyhaique' });
   await openAs(estate.resident);
   await see('No passes yet — invite your first visitor.');
   await press('New pass');
   await type('Visitor name', 'Lucía Díaz');
   await press('North Gate', 'radio');
-  const day = toWallTime((await server('now')) + 2 * DAY, 'UTC').slice(0, 10);
+  const day = toWallTime((await server('now')) + 2 * DAY, UTC).slice(0, 10);
   await pick('Window start', `${day}T09:00`);
   await pick('Window end', `${day}T11:00`);
   await press('Save');
@@ -35,10 +36,12 @@ test("a resident makes a pass in the community's zone and shares it", async () =
   await press('Share');
 
   const [pass] = await estate.resident.items('/v1/passes');
-  expect(pass.window_start).toBe(`${day}T03:30:00.000Z`);
+  expect(pass.window_start).toBe(`${day}T12:00:00.000Z`);
   await see(pass.pin);
   expect(Share.share).toHaveBeenCalledWith({
-    message: `Your visitor pass for Cedar Hills: ${pass.link}`,
+    message: expect.stringMatching(
+      `North Gate\nTime: .* 09:00–11:00\nPIN: ${pass.pin}\n${pass.link}$`,
+    ),
   });
   expect(screen.queryByText(/Notifications are off/)).toBeNull();
 });
@@ -58,6 +61,11 @@ test('an arrival raises a notification that opens the pass to approve', async ()
   await press('Approve');
   await see('Approved');
   expect((await estate.guard.lookUp(pass.pin)).body.pass.status).toBe('approved');
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(request.identifier);
+
+  Notifications.dismissAllNotificationsAsync.mockClear();
+  await act(signOut);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test('with notifications refused the hint shows, and a pass can be cancelled', async () => {

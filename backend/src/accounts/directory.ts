@@ -3,15 +3,15 @@ import { newestFirst } from '../platform/paging';
 import type { Work } from '../platform/platform';
 import { found } from '../platform/refusal';
 import { holdsWord } from '../platform/text-search';
-import { STANDING } from './households';
-import { actorQuery, type Actor } from './queries';
+import { standingAt, type Standing } from './households';
+import { actorQuery, IS_LIVE, type Actor } from './queries';
 
-export type Person = Actor & { standing: Actor['status'] | 'shut_out' };
+export type Person = Actor & { standing: Standing };
 
 /** Residents and guards. Administrators are managed by the operator, not by each other. */
-export function people({ db }: Work, communityId: string) {
+export function people({ db, now }: Work, communityId: string) {
   return actorQuery(db)
-    .select(STANDING.as('standing'))
+    .select(standingAt(now).as('standing'))
     .where('accounts.community_id', '=', communityId)
     .where('accounts.role', '!=', 'administrator')
     .where('accounts.status', '!=', 'deleted');
@@ -22,13 +22,14 @@ const SEARCHED = ['accounts.search_text', 'units.search_text', 'gates.search_tex
 export function searchPeople(
   work: Work,
   communityId: string,
-  query: string,
+  { query, notJoined }: { query: string; notJoined: boolean },
   cursor?: string,
 ): Promise<List<Person>> {
   const matching = people(work, communityId).where(({ and, or }) =>
     and(searchWords(query).map((word) => or(SEARCHED.map((index) => holdsWord(index, word))))),
   );
-  return newestFirst(matching, 'accounts.id', cursor);
+  const waiting = matching.where(IS_LIVE).where('accounts.password_hash', 'is', null);
+  return newestFirst(notJoined ? waiting : matching, 'accounts.id', cursor);
 }
 
 export async function readPerson(work: Work, communityId: string, id: string): Promise<Person> {

@@ -20,26 +20,39 @@ export const IS_OCCUPIED = sql<boolean>`exists (
 export const IS_SHUT_OUT = sql<boolean>`(accounts.tenancy is not null
   and accounts.tenancy != units.tenancy and ${IS_OCCUPIED})`;
 
-export const STANDING = sql<AccountStatus | 'shut_out'>`
-  case when ${IS_LIVE} and ${IS_SHUT_OUT} then 'shut_out' else accounts.status end`;
+/** Someone whose access was reissued is invited again, until they have set a new password. */
+export type Standing = AccountStatus | 'shut_out' | 'lapsed';
+
+export const standingAt = (now: number) => sql<Standing>`case
+  when not ${IS_LIVE} then accounts.status
+  when ${IS_SHUT_OUT} then 'shut_out'
+  when accounts.password_hash is not null then 'active'
+  when exists (
+    select 1 from invitations as code
+    where code.account_id = accounts.id and code.expires_at > ${now}) then 'invited'
+  else 'lapsed' end`;
 
 export interface Occupant {
   id: string;
   unit_id: string;
   name: string;
   email: string;
-  standing: 'active' | 'invited' | 'shut_out';
+  status: AccountStatus;
+  standing: Exclude<Standing, 'closed' | 'deleted'>;
 }
 
+export const hasJoined = ({ status, standing }: Occupant): boolean =>
+  status === 'active' && standing !== 'shut_out';
+
 /** Everyone who lives in these units or holds an invitation to one. */
-export async function occupantsOf({ db }: Work, unitIds: string[]): Promise<Occupant[]> {
+export async function occupantsOf({ db, now }: Work, unitIds: string[]): Promise<Occupant[]> {
   const occupants: Occupant[] = [];
   for (const batch of inBatches(unitIds, 500)) {
     const rows = await db
       .selectFrom('accounts')
       .innerJoin('units', 'units.id', 'accounts.unit_id')
-      .select(['accounts.id', 'units.id as unit_id', 'display_name as name', 'email'])
-      .select(STANDING.$castTo<Occupant['standing']>().as('standing'))
+      .select(['accounts.id', 'units.id as unit_id', 'display_name as name', 'email', 'status'])
+      .select(standingAt(now).$castTo<Occupant['standing']>().as('standing'))
       .where('accounts.unit_id', 'in', batch)
       .where(IS_LIVE)
       .orderBy('accounts.id')

@@ -29,9 +29,15 @@ export interface Invitee {
   gate_id?: string | null;
 }
 
-/** Crockford Base32 reads I and L as 1, and O as 0. */
+/** Crockford Base32 reads I and L as 1, and O as 0. A link may end in its sentence's full stop. */
 export function codeHash(typed: string): string {
-  return digest(typed.toUpperCase().replace(/[\s-]/g, '').replace(/[IL]/g, '1').replace(/O/g, '0'));
+  return digest(
+    typed
+      .toUpperCase()
+      .replace(/[\s\p{P}\p{S}]/gu, '')
+      .replace(/[IL]/g, '1')
+      .replace(/O/g, '0'),
+  );
 }
 
 function randomCode(length: number): string {

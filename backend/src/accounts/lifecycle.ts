@@ -3,17 +3,17 @@ import { findActiveGate, lockUnit } from '../communities/queries';
 import { withdrawPassesOf } from '../passes/actions';
 import type { Work } from '../platform/platform';
 import { found, invalidField, valid } from '../platform/refusal';
-import { endHousehold, moveIn, occupantsOf } from './households';
+import { endHousehold, hasJoined, moveIn, occupantsOf } from './households';
 import { addInvitee, issueInvitation, personInput, type Invitation } from './invitations';
 import { findLiveAccount, holdLiveAccount, type Actor } from './queries';
 
+/** No session works without a password. */
 async function endAccess({ db }: Work, accountId: string): Promise<void> {
   await db
     .updateTable('accounts')
     .set({ password_hash: null, push_token: null })
     .where('id', '=', accountId)
     .execute();
-  await db.deleteFrom('sessions').where('account_id', '=', accountId).execute();
   await db.deleteFrom('invitations').where('account_id', '=', accountId).execute();
 }
 
@@ -21,6 +21,7 @@ async function endAccess({ db }: Work, accountId: string): Promise<void> {
 export async function reissue(work: Work, by: Authority, accountId: string): Promise<Invitation> {
   const account = found(await holdLiveAccount(work, by.communityId, accountId));
   await endAccess(work, account.id);
+  await work.db.deleteFrom('sessions').where('account_id', '=', account.id).execute();
   if (account.unit_id) {
     await lockUnit(work, account.unit_id);
     await moveIn(work, account.unit_id, account.id);
@@ -40,7 +41,7 @@ export async function retire(work: Work, account: Actor): Promise<void> {
   const { tenancy } = await lockUnit(work, account.unit_id);
   const remaining = await occupantsOf(work, [account.unit_id]);
   // Someone left over from an earlier household has no part in this one, and cannot end it.
-  if (account.tenancy === tenancy && !remaining.some(({ standing }) => standing === 'active')) {
+  if (account.tenancy === tenancy && !remaining.some(hasJoined)) {
     await endHousehold(work, account.unit_id);
   }
   await withdrawPassesOf(work, account.id);

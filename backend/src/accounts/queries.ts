@@ -1,5 +1,6 @@
 import type { Account, Role } from '@estate-pass/contract';
 import { sql, type InferResult } from 'kysely';
+import { offsetsForPhone } from '../communities/zones';
 import type { Db } from '../platform/database';
 import { iso } from '../platform/iso';
 import type { Work } from '../platform/platform';
@@ -69,6 +70,7 @@ export function accountView(actor: Actor, now: number): Account {
       id: actor.community_id,
       name: actor.community_name,
       time_zone: actor.time_zone,
+      utc_offsets: offsetsForPhone(actor.time_zone, now),
       default_locale: actor.default_locale,
     },
     unit: actor.unit_id ? { id: actor.unit_id, label: actor.unit_label ?? '' } : null,

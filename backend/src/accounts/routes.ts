@@ -1,6 +1,6 @@
 import { ROLES, type Role } from '@estate-pass/contract';
 import type { Handlers } from '../http/handlers';
-import { wasSaved } from '../platform/idempotency';
+import { readReceipt } from '../platform/idempotency';
 import { deleteResident } from './deletion';
 import { join, previewInvitation } from './join';
 import { accountView } from './queries';
@@ -55,5 +55,5 @@ export const accountRoutes = {
     return { ok: true };
   },
 
-  readReceipt: async (work, actor, { id }) => ({ saved: await wasSaved(work, actor.id, id) }),
+  readReceipt: (work, actor, { id }) => readReceipt(work, actor.id, id),
 } satisfies Partial<Handlers>;

@@ -9,8 +9,11 @@ const CONSOLE_SESSION = 12 * HOUR;
 
 export type SignedIn = Actor & { token_hash: string; session_expires_at: number };
 
-export async function openSession({ db, now }: Work, account: Actor): Promise<string> {
-  const token = randomToken(32);
+export async function openSession(
+  { db, now }: Work,
+  account: Actor,
+  token = randomToken(32),
+): Promise<string> {
   const lifetime = account.role === 'administrator' ? CONSOLE_SESSION : APP_SESSION;
   await db
     .insertInto('sessions')
@@ -27,6 +30,17 @@ export function liveSessions({ db, now }: Work) {
     .where('accounts.password_hash', 'is not', null);
 }
 
+/** Sessions outlive a deletion, though they open nothing, so that a lost reply can be made good. */
+export async function wasDeleted({ db }: Work, token = ''): Promise<boolean> {
+  const account = await db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.account_id')
+    .select('accounts.status')
+    .where('sessions.token_hash', '=', digest(token))
+    .executeTakeFirst();
+  return account?.status === 'deleted';
+}
+
 /**
  * In a write this also holds the account's row, so one account's writes take turns. That keeps
  * parallel requests from outrunning the PIN count, an idempotency key or a closure.
@@ -41,7 +55,8 @@ export async function authenticate(
     .modifyEnd(work.lock('accounts'))
     .executeTakeFirst();
   if (!actor || (actor.role === 'administrator') !== (place === 'console')) {
-    throw new Refusal('unauthenticated');
+    const deleted = await wasDeleted(work, token);
+    throw new Refusal('unauthenticated', deleted ? { deleted } : undefined);
   }
   return actor;
 }

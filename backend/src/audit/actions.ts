@@ -17,6 +17,7 @@ export type AuditAction =
   | 'unit_renamed'
   | 'invited'
   | 'reissued'
+  | 'person_corrected'
   | 'closed'
   | 'deleted'
   | 'household_moved_out'

@@ -19,6 +19,7 @@ export interface HouseholdOptions {
 const STANDINGS: Record<Occupant['standing'], string> = {
   active: 'joined',
   invited: 'invited',
+  lapsed: 'invited, but their code has expired',
   shut_out: 'invited before the last household left; reissue their code if they live here',
 };
 

@@ -1,5 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
-import { LIMITS } from '@estate-pass/contract';
+import { LIMITS, translator } from '@estate-pass/contract';
 import type { Command } from 'commander';
 import type { Work } from '../platform/platform';
 import {
@@ -12,6 +12,7 @@ import {
   planImport,
 } from '../roster/actions';
 import { readRoster } from '../roster/entries';
+import { lookAlikeUnits, skippedLines } from '../roster/notes';
 import { tooLarge } from '../roster/sheet';
 import { occupantLine } from './households';
 import { COMMUNITY, operatorOf, withPlatform } from './provisioning';
@@ -36,9 +37,10 @@ async function runImport(
     return {
       invitations: [...plan.newPeople, ...renewed].map((entry) => invitationRow(entry)),
       housemates: await housematesOf(work, plan),
+      plan,
     };
   }
-  const { invitations, housemates } = await withPlatform((platform) =>
+  const { invitations, housemates, plan } = await withPlatform((platform) =>
     dryRun
       ? platform.read(preview)
       : platform.write(async (work) =>
@@ -47,9 +49,16 @@ async function runImport(
   );
 
   const others = housemates.map((one) => `${one.unit}: ${occupantLine(one)}`);
-  if (command.optsWithGlobals().json) return console.log(JSON.stringify({ invitations, others }));
+  const t = translator('en');
+  const notes = [
+    ...lookAlikeUnits(plan).map((labels) => `${t('roster.lookAlike')} ${labels}`),
+    ...skippedLines(t, roster, plan),
+  ];
+  if (command.optsWithGlobals().json)
+    return console.log(JSON.stringify({ invitations, others, notes }));
   process.stdout.write(invitationsCsv(invitations));
   for (const line of others) console.error(`Already in unit ${line}`);
+  if (notes.length > 0) console.error(notes.join('\n'));
   const unchanged = roster.entries.length - invitations.length;
   console.error(
     `Invitations: ${invitations.length}. Left as they were: ${unchanged}.${dryRun ? ' Dry run: nothing was saved.' : ''}`,

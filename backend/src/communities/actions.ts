@@ -4,6 +4,7 @@ import { audit, type Authority } from '../audit/actions';
 import { newId } from '../platform/ids';
 import { announceToAllGates, type Work } from '../platform/platform';
 import { invalidField, valid } from '../platform/refusal';
+import { findZone, zoneNamed } from './zones';
 
 /** Gate names and unit labels are told apart by this: "b-12" and "B-12" are one unit. */
 export const nameKey = (name: string): string =>
@@ -21,21 +22,16 @@ export const unitLabelled = (label: string) => ({
   search_text: searchForm(label),
 });
 
-function canonicalZone(zone: string): string | undefined {
-  try {
-    const resolved = new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions().timeZone;
-    // A bare offset or an abbreviation such as "EST" would miss the clock changes.
-    return zone.includes('/') || resolved === 'UTC' ? resolved : undefined;
-  } catch {
-    return undefined;
-  }
-}
+/** An abbreviation such as "EST" would miss the clock changes. */
+const isPlace = (zone: string): boolean =>
+  /\/|^(utc|uct|universal|zulu|greenwich|gmt([+-]?0)?)$/i.test(zone) &&
+  findZone(zone) !== undefined;
 
 const communityInput = object({
   name: fields.requiredText(),
   time_zone: fields
     .requiredText()
-    .test('zone', because('not_a_zone'), (zone) => !zone || canonicalZone(zone) !== undefined),
+    .test('zone', because('not_a_zone'), (zone) => !zone || isPlace(zone)),
   locale: fields.choice(LANGUAGES).default('en'),
 });
 export const gateInput = object({ name: fields.requiredText() });
@@ -43,13 +39,10 @@ export const unitInput = object({ label: fields.requiredText() });
 
 export async function addCommunity(work: Work, input: unknown): Promise<{ id: string }> {
   const { name, time_zone, locale } = valid(communityInput, input);
-  const canonical = canonicalZone(time_zone) ?? time_zone;
-  // ICU answers with old names for some zones (Asia/Calcutta), so only the case is corrected.
-  const zone = canonical.toLowerCase() === time_zone.toLowerCase() ? canonical : time_zone;
   const id = newId(work.now);
   await work.db
     .insertInto('communities')
-    .values({ id, name, time_zone: zone, default_locale: locale })
+    .values({ id, name, time_zone: zoneNamed(time_zone).name, default_locale: locale })
     .execute();
   await audit(work, { communityId: id, actorId: null }, 'community_added', id);
   return { id };

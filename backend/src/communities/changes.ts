@@ -15,6 +15,16 @@ async function holdGate(work: Work, by: Authority, id: string): Promise<void> {
   found(await gate.modifyEnd(work.lock('gates')).executeTakeFirst());
 }
 
+export function guardsOf({ db }: Work, communityId: string) {
+  return db
+    .selectFrom('accounts')
+    .select(['gate_id', 'display_name'])
+    .where('community_id', '=', communityId)
+    .where('role', '=', 'guard')
+    .where('status', 'in', ['invited', 'active'])
+    .execute();
+}
+
 export function findUnitByLabel(work: Work, communityId: string, label: string) {
   return unitQuery(work, communityId).where('label_key', '=', nameKey(label)).executeTakeFirst();
 }
@@ -67,14 +77,17 @@ async function isInUse({ db, now }: Work, by: Authority, gateId: string): Promis
   return (await open.unionAll(inside).limit(1).execute()).length > 0;
 }
 
+/** A gate's guards can do nothing once it is deactivated, so that takes `despiteGuards`. */
 export async function setGateActive(
   work: Work,
   by: Authority,
   id: string,
-  active: boolean,
+  { active, despiteGuards }: { active: boolean; despiteGuards?: boolean },
 ): Promise<void> {
   await holdGate(work, by, id);
   if (!active && (await isInUse(work, by, id))) throw new Refusal('gate_in_use');
+  const hasGuards = (await guardsOf(work, by.communityId)).some(({ gate_id }) => gate_id === id);
+  if (!active && hasGuards && !despiteGuards) throw new Refusal('gate_has_guards');
   await work.db
     .updateTable('gates')
     .set({ active: active ? 1 : 0 })

@@ -123,7 +123,7 @@ test('an administrator reaches nothing of another community', async ({
     gate: other.south,
   };
   for (const form of [
-    ...['reissue', 'close', 'move'].map((action) => `people/${guard.id}/${action}`),
+    ...['reissue', 'close', 'move', 'details'].map((action) => `people/${guard.id}/${action}`),
     ...['', '/activate', '/deactivate'].map((action) => `places/gates/${estate.south}${action}`),
     `places/units/${unit}`,
     `claims/${claim}/status`,
@@ -153,7 +153,11 @@ test('a gate in use cannot be deactivated, and a deactivated one admits nobody',
   await guard.checkIn(pass);
   expect((await deactivate()).status).toBe(409);
   await guard.checkOut(pass);
-  expect((await deactivate()).status).toBe(303);
+  expect((await deactivate()).text).toContain('these guards work here: Sam Okoro');
+  const confirmed = await admin.post(`places/gates/${estate.north}/deactivate`, {
+    confirmed: 'on',
+  });
+  expect(confirmed.status).toBe(303);
 
   expect(await resident.items('/v1/gates')).toEqual([{ id: estate.south, name: 'South Gate' }]);
   expect((await resident.post('/v1/passes', estate.passInput())).code).toBe('invalid_input');

@@ -1,10 +1,9 @@
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import type { FastifyInstance } from 'fastify';
-import { authenticate } from '../accounts/sessions';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
-import { Desk, SESSION_COOKIE } from './desk';
+import { Desk } from './desk';
 import { addEntrance, addSignOut } from './entrance';
 import { rosterImport } from './import';
 import { addInside } from './inside';
@@ -12,6 +11,7 @@ import { addLog } from './log';
 import { addPeople } from './people';
 import { addPlaces } from './places';
 import { addRecords } from './records';
+import { requireSession } from './session';
 
 export async function adminConsole(
   app: FastifyInstance,
@@ -32,15 +32,8 @@ export async function adminConsole(
   addEntrance(app, platform);
 
   await app.register(async (signedIn) => {
-    // Before the body is read, so that a stranger cannot send a large one.
-    signedIn.addHook('onRequest', async (request) => {
-      await platform.read((work) => authenticate(work, request.cookies[SESSION_COOKIE], 'console'));
-    });
-    signedIn.setErrorHandler((error, _request, reply) => {
-      if (error instanceof Refusal && error.code === 'unauthenticated')
-        return reply.redirect('/console/sign-in', 303);
-      throw error;
-    });
+    requireSession(signedIn, platform);
+    signedIn.get('/*', () => Promise.reject(new Refusal('not_found')));
     signedIn.get('/', (_request, reply) => reply.redirect('/console/people'));
     const desk = new Desk(signedIn, platform);
     for (const add of [addSignOut, addPeople, addPlaces, addRecords, addInside, addLog]) add(desk);

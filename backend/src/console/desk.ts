@@ -5,6 +5,9 @@ import { authenticate, type SignedIn } from '../accounts/sessions';
 import type { Authority } from '../audit/actions';
 import { findUnitByLabel } from '../communities/changes';
 import { withStatus } from '../http/errors';
+import { html } from '../pages/html';
+import { runOnce } from '../platform/idempotency';
+import { digest } from '../platform/ids';
 import type { Platform, Work } from '../platform/platform';
 import { invalidField, Refusal, valid } from '../platform/refusal';
 import { View, type ConsolePage } from './view';
@@ -23,6 +26,14 @@ export interface Call {
 }
 
 export type Screen = (call: Call) => Promise<ConsolePage>;
+
+/** What follows a form: an address, a screen shown once, or a question before anything is done. */
+export type Next = string | Screen | { ask: Screen };
+
+const alreadyDoneScreen: Screen = async ({ view: { t } }) => ({
+  title: t('console.alreadyDone'),
+  content: html`<p class="notice info">${t('console.alreadyDoneNote')}</p>`,
+});
 
 /** Registers the console's signed-in pages and forms. */
 export class Desk {
@@ -84,11 +95,36 @@ export class Desk {
     });
   }
 
-  /** A submission that is one transaction. */
-  form(path: string, origin: Screen, act: (call: Call) => Promise<Screen | string>): void {
-    this.submission(path, origin, (request, reply) =>
-      this.platform.write(async (work) => act(await this.open(work, request, reply))),
-    );
+  /**
+   * Acts in one transaction, and only once for one filled-in form, however often the browser sends
+   * it. Each page that is drawn has a CSRF token of its own, which tells a reload from a new action.
+   */
+  once(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    act: (call: Call) => Promise<Next>,
+  ): Promise<Screen | string> {
+    const key = digest(JSON.stringify([request.url, request.body]));
+    return this.platform.write(async (work) => {
+      const call = await this.open(work, request, reply);
+      const keyed = { accountId: call.administrator.id, key, identity: key };
+      let screen: Screen | undefined;
+      const done = await runOnce<{ address?: string } | undefined>(
+        work,
+        { ...keyed, route: { replays: 'result' } },
+        async () => {
+          const next = await act(call);
+          if (typeof next === 'string') return { address: next };
+          screen = typeof next === 'function' ? next : next.ask;
+          return typeof next === 'function' ? {} : undefined;
+        },
+      );
+      return done?.address ?? screen ?? alreadyDoneScreen;
+    });
+  }
+
+  form(path: string, origin: Screen, act: (call: Call) => Promise<Next>): void {
+    this.submission(path, origin, (request, reply) => this.once(request, reply, act));
   }
 }
 
@@ -97,6 +133,6 @@ const typedUnit = object({ unit: fields.requiredText() });
 /** An administrator types a unit's label: a menu of thousands would be no help. */
 export async function unitIdFrom({ work, by }: Call, input: unknown): Promise<string> {
   const unit = await findUnitByLabel(work, by.communityId, valid(typedUnit, input).unit);
-  if (!unit) throw invalidField('unit', 'not_found');
+  if (!unit) throw invalidField('unit', 'no_such_unit');
   return unit.id;
 }

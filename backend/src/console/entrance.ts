@@ -11,7 +11,7 @@ import { invalidField, Refusal, valid } from '../platform/refusal';
 import { SESSION_COOKIE, type Desk } from './desk';
 import { View, type ConsolePage } from './view';
 
-const entranceOf = (request: FastifyRequest): Entrance => ({
+export const entranceOf = (request: FastifyRequest): Entrance => ({
   address: request.ip,
   roles: ['administrator'],
 });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@estate-pass/contract';
 import multipart from '@fastify/multipart';
 import type { FastifyError, FastifyInstance } from 'fastify';
-import { html } from '../pages/html';
+import { html, type Content } from '../pages/html';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import {
@@ -13,6 +13,7 @@ import {
   type RosterInvitation,
 } from '../roster/actions';
 import { readRoster, type Roster } from '../roster/entries';
+import { lookAlikeUnits, skippedLines } from '../roster/notes';
 import { fileRefusal, RosterRefusal } from '../roster/problems';
 import { tooLarge } from '../roster/sheet';
 import { Desk, type Screen } from './desk';
@@ -50,6 +51,15 @@ const uploadScreen: Screen = async ({ view }) => {
   };
 };
 
+const listed = (tone: 'wait' | 'info', heading: string, lines: string[]): Content =>
+  lines.length > 0 &&
+  html`<div class="card stack">
+    <p class="notice ${tone}">${heading}</p>
+    <ul>
+      ${lines.map((line) => html`<li>${line}</li>`)}
+    </ul>
+  </div>`;
+
 const previewScreen =
   (file: Buffer, roster: Roster): Screen =>
   async ({ work, by, view }) => {
@@ -57,7 +67,7 @@ const previewScreen =
     const plan = await planImport(work, by, roster);
     const number = notYetJoined(plan).length;
     const housemates = (await housematesOf(work, plan)).map(
-      (occupant) => html`<li>${occupant.unit}: ${describeOccupant(t, occupant)}</li>`,
+      (occupant) => `${occupant.unit}: ${describeOccupant(t, occupant)}`,
     );
     const counts = { newPeople: plan.newPeople, newUnits: plan.newUnits, known: plan.known };
     const extra = html`<dl>
@@ -76,19 +86,19 @@ const previewScreen =
       title: t('console.preview'),
       content: [
         html`<p class="notice info">${t('console.notYetSaved')}</p>`,
-        housemates.length > 0 &&
-          html`<div class="card stack">
-            <p class="notice wait">${t('move.rosterNote')}</p>
-            <ul>
-              ${housemates}
-            </ul>
-          </div>`,
+        listed('wait', t('move.rosterNote'), housemates),
+        listed('wait', t('roster.lookAlike'), lookAlikeUnits(plan)),
         view.form({ action: 'import', submit: t('console.importNow'), extra }),
+        rows.length < plan.newPeople.length &&
+          html`<p>
+            ${t('roster.firstRows', { shown: rows.length, total: plan.newPeople.length })}
+          </p>`,
         rows.length > 0 &&
           view.table(
             [t('field.name'), t('field.email'), t('console.role'), t('console.place')],
             rows,
           ),
+        listed('info', t('roster.skipped'), skippedLines(t, roster, plan)),
       ],
     };
   };
@@ -139,10 +149,9 @@ export async function rosterImport(
     async (request, reply) => {
       const { roster: encoded, renew } = request.body as { roster?: unknown; renew?: unknown };
       const roster = await readRoster(Buffer.from(String(encoded), 'base64url'));
-      const { invitations } = await platform.write(async (work) =>
-        importRoster(work, (await desk.open(work, request, reply)).by, roster, Boolean(renew)),
+      return desk.once(request, reply, async ({ work, by }) =>
+        doneScreen((await importRoster(work, by, roster, Boolean(renew))).invitations),
       );
-      return doneScreen(invitations);
     },
     { bodyLimit: CONFIRMATION_BYTES },
   );

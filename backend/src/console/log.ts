@@ -9,6 +9,7 @@ import {
   LIMITS,
   toWallTime,
   type List,
+  type Zone,
 } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
 import { object } from 'yup';
@@ -39,7 +40,7 @@ const filterInput = object({
 });
 
 async function filterOf(call: Call): Promise<LogFilter> {
-  const { work, by, view, administrator } = call;
+  const { work, by, view } = call;
   const { q, from, to, gate, unit } = valid(filterInput, view.query);
   if (from && to && to < from) throw invalidField('to', 'end_before_start');
   if (gate && !(await gatesOf(work, by.communityId)).some(({ id }) => id === gate))
@@ -48,8 +49,8 @@ async function filterOf(call: Call): Promise<LogFilter> {
     communityId: by.communityId,
     gateId: gate,
     unitId: unit && (await unitIdFrom(call, { unit })),
-    start: from ? daySpan(from, administrator.time_zone).start : null,
-    end: to ? daySpan(to, administrator.time_zone).end : null,
+    start: from ? daySpan(from, view.zone).start : null,
+    end: to ? daySpan(to, view.zone).end : null,
     words: logWords(q ?? ''),
   };
 }
@@ -68,13 +69,10 @@ const headings = (t: TFunction): string[] => [
   t('console.marks'),
 ];
 
-const stamp = (at: string, zone: string): string =>
+const stamp = (at: string, zone: Zone): string =>
   toWallTime(Date.parse(at), zone).replace('T', ' ') + at.slice(16, 19);
 
-function cellWriter(
-  t: TFunction,
-  zone: string,
-): (event: LoggedEvent) => (string | number | null)[] {
+function cellWriter(t: TFunction, zone: Zone): (event: LoggedEvent) => (string | number | null)[] {
   // Most of an export's time would otherwise go on looking up the same few words.
   const words = t('event', { returnObjects: true });
   const [formerVisitor, formerResident] = [t('common.formerVisitor'), t('common.formerResident')];
@@ -98,9 +96,8 @@ function cellWriter(
 }
 
 const logScreen: Screen = async (call) => {
-  const { work, by, view, administrator } = call;
-  const { t } = view;
-  const zone = administrator.time_zone;
+  const { work, by, view } = call;
+  const { t, zone } = view;
   let events: List<LoggedEvent> = { items: [], next_cursor: null };
   try {
     const page = {
@@ -138,7 +135,7 @@ const logScreen: Screen = async (call) => {
         html`<button>${t('console.show')}</button
           ><button formaction="/console/log/export">${t('console.download')}</button>`,
       ),
-      html`<p class="muted">${t('passes.zoneHint', { zone })}</p>`,
+      html`<p class="muted">${t('passes.zoneHint', { zone: zone.name })}</p>`,
       !view.refusal && view.table(headings(t), rows),
       view.nextPage(events),
     ],
@@ -150,7 +147,7 @@ async function* csvOf(
   platform: Platform,
   filter: LogFilter,
   t: TFunction,
-  zone: string,
+  zone: Zone,
 ): AsyncGenerator<string> {
   yield toCsv([[...headings(t), t('console.recorded'), t('console.zone')]], { opensFile: true });
   const cellsOf = cellWriter(t, zone);
@@ -159,7 +156,7 @@ async function* csvOf(
     const events: LoggedEvent[] = await platform.read((work) => searchLog(work, filter, batch));
     if (events.length === 0) return;
     cursor = events.at(-1)?.id;
-    const rows = events.map((event) => [...cellsOf(event), stamp(event.at, zone), zone]);
+    const rows = events.map((event) => [...cellsOf(event), stamp(event.at, zone), zone.name]);
     yield toCsv(rows, { opensFile: false });
   }
 }
@@ -173,7 +170,7 @@ export function addLog(desk: Desk): void {
         const call = await desk.open(work, request, reply);
         const filter = await filterOf(call);
         await audit(work, call.by, 'log_exported', null);
-        return csvOf(platform, filter, call.view.t, call.administrator.time_zone);
+        return csvOf(platform, filter, call.view.t, call.view.zone);
       });
       reply
         .type('text/csv; charset=utf-8')

@@ -1,16 +1,19 @@
 import { fields } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
 import { object } from 'yup';
+import { correctPerson } from '../accounts/corrections';
 import { eraseResident } from '../accounts/deletion';
 import { readPerson, searchPeople, type Person } from '../accounts/directory';
 import { othersInUnit } from '../accounts/households';
 import { invite, personInput, type Invitation } from '../accounts/invitations';
 import { closeAccount, moveGuard, reissue, settleHousehold } from '../accounts/lifecycle';
+import { addUnit } from '../communities/actions';
+import { findUnitByLabel } from '../communities/changes';
 import { gatesOf, lockUnit } from '../communities/queries';
 import type { Field } from '../pages/forms';
 import { html } from '../pages/html';
 import { valid } from '../platform/refusal';
-import { unitIdFrom, type Call, type Desk, type Screen } from './desk';
+import { unitIdFrom, type Call, type Desk, type Next, type Screen } from './desk';
 import { householdQuestion, readAnswer } from './household-question';
 import { tickBox } from './view';
 
@@ -31,21 +34,30 @@ const describe = (t: TFunction, person: Person): string[] => [
   t(`console.${person.standing === 'deleted' ? 'closed' : person.standing}`),
 ];
 
+const whoFields = (t: TFunction, name?: string, email?: string): Field[] => [
+  { name: 'name', label: t('field.name'), value: name },
+  { name: 'email', label: t('field.email'), type: 'email', value: email },
+];
+
 const peopleScreen: Screen = async (call) => {
-  const { work, by, view } = call;
+  const { work, by, view, body } = call;
   const { t, query } = view;
   const people = await searchPeople(
     work,
     by.communityId,
-    valid(searchInput, query).q ?? '',
+    { query: valid(searchInput, query).q ?? '', notJoined: query.show === 'not_joined' },
     query.cursor,
   );
-  const who: Field[] = [
-    { name: 'name', label: t('field.name') },
-    { name: 'email', label: t('field.email'), type: 'email' },
+  const who = whoFields(t);
+  const isNewUnit =
+    body.add_unit || view.refusal?.details?.fields?.some(({ cause }) => cause === 'no_such_unit');
+  const extra = Boolean(isNewUnit) && tickBox('add_unit', t('console.addThisUnit'));
+  const options = [
+    { value: '', label: t('console.everyone') },
+    { value: 'not_joined', label: t('console.notJoined') },
   ];
   const invitations = html`<div class="columns">
-    ${view.form({ action: 'people/residents', submit: t('console.inviteResident'), fields: [...who, { name: 'unit', label: t('field.unit_id') }] })}
+    ${view.form({ action: 'people/residents', submit: t('console.inviteResident'), fields: [...who, { name: 'unit', label: t('field.unit_id') }], extra })}
     ${view.form({ action: 'people/guards', submit: t('console.inviteGuard'), fields: [...who, await gateField(call)] })}
   </div>`;
   const headings = [
@@ -62,9 +74,12 @@ const peopleScreen: Screen = async (call) => {
   return {
     title: t('console.people'),
     content: [
-      !query.q && !query.cursor && invitations,
+      !query.q && !query.show && !query.cursor && invitations,
       view.filters(
-        [{ name: 'q', label: t('console.search'), type: 'search' }],
+        [
+          { name: 'q', label: t('console.search'), type: 'search' },
+          { name: 'show', label: t('console.status'), options },
+        ],
         html`<button>${t('console.search')}</button>`,
       ),
       view.table(headings, rows),
@@ -93,6 +108,11 @@ const personScreen: Screen = async (call) => {
       extra: html`<p>
         ${t(person.standing === 'shut_out' ? 'move.shutOutNote' : 'console.reissueNote')}
       </p>`,
+    }),
+    view.form({
+      action: `people/${id}/details`,
+      submit: t('console.correct'),
+      fields: whoFields(t, name, person.email),
     }),
     person.role === 'guard' &&
       view.form({
@@ -135,10 +155,7 @@ const newcomerScreen: Screen = async (call) => {
   const { work, body, view } = call;
   const { t } = view;
   const others = await othersInUnit(work, { unit_id: await unitIdFrom(call, body) });
-  const fields: Field[] = [
-    { name: 'name', label: t('field.name'), value: String(body.name) },
-    { name: 'email', label: t('field.email'), type: 'email', value: String(body.email) },
-  ];
+  const fields = whoFields(t, String(body.name), String(body.email));
   return {
     title: t('move.inviteTo', { label: body.unit }),
     content: view.form({
@@ -151,14 +168,17 @@ const newcomerScreen: Screen = async (call) => {
   };
 };
 
-async function inviteResident(call: Call, hasAnswered: boolean): Promise<Screen> {
+async function inviteResident(call: Call, hasAnswered: boolean): Promise<Next> {
   const { work, by, body } = call;
+  if (body.add_unit && !(await findUnitByLabel(work, by.communityId, String(body.unit)))) {
+    await addUnit(work, by, { label: body.unit });
+  }
   const unit = await unitIdFrom(call, body);
   const person = valid(personInput, body);
   await lockUnit(work, unit);
   const others = await othersInUnit(work, { unit_id: unit });
   if (others.length > 0) {
-    if (!hasAnswered) return newcomerScreen;
+    if (!hasAnswered) return { ask: newcomerScreen };
     await settleHousehold(work, by, unit, readAnswer(body, others));
   }
   const invitation = await invite(work, by, { ...person, role: 'resident', unit });
@@ -188,6 +208,11 @@ export function addPeople(desk: Desk): void {
   desk.form('/people/:id/reissue', personScreen, async ({ work, by, id }) => {
     const person = await readPerson(work, by.communityId, id);
     return invitationScreen(person.display_name, await reissue(work, by, id));
+  });
+  desk.form('/people/:id/details', personScreen, async ({ work, by, id, body }) => {
+    await readPerson(work, by.communityId, id);
+    await correctPerson(work, by, id, body);
+    return `people/${id}`;
   });
   desk.form('/people/:id/move', personScreen, async ({ work, by, id, body }) => {
     await moveGuard(work, by, id, valid(moveInput, body).gate);

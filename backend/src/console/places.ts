@@ -1,11 +1,18 @@
 import { holdsWords, LIMITS, searchWords } from '@estate-pass/contract';
 import { addGate, addUnit } from '../communities/actions';
-import { renameGate, renameUnit, setGateActive } from '../communities/changes';
+import { guardsOf, renameGate, renameUnit, setGateActive } from '../communities/changes';
 import { gatesOf, unitsOf } from '../communities/queries';
 import { html } from '../pages/html';
 import type { Call, Desk, Screen } from './desk';
+import { tickBox, type View } from './view';
 
-const placesScreen: Screen = async ({ work, by, view }) => {
+/** Forms carry the search and the page along, so that the row is still there afterwards. */
+function position({ query: { q, cursor } }: View): string {
+  const query = new URLSearchParams({ ...(q && { q }), ...(cursor && { cursor }) }).toString();
+  return query && `?${query}`;
+}
+
+const placesScreen: Screen = async ({ work, by, view, id: askedAbout }) => {
   const { t } = view;
   const words = searchWords(view.query.q ?? '');
   const units = (await unitsOf(work, by.communityId)).filter(({ search_text }) =>
@@ -15,17 +22,24 @@ const placesScreen: Screen = async ({ work, by, view }) => {
   const end = start + LIMITS.pageSize;
   const oneField = (action: string, submit: string, name: string, label: string, value?: string) =>
     view.form({
-      action: `places/${action}`,
+      action: `places/${action}${position(view)}`,
       submit,
       look: 'inline',
       fields: [{ name, label, value }],
     });
 
+  const guards = await guardsOf(work, by.communityId);
   const gateRows = (await gatesOf(work, by.communityId)).map(({ id, name, active }) => {
     const toggle = active ? 'deactivate' : 'activate';
+    const names = guards.flatMap((guard) => (guard.gate_id === id ? guard.display_name : []));
+    const action = `places/gates/${id}/${toggle}`;
+    const isAsked = view.refusal?.code === 'gate_has_guards' && id === askedAbout;
+    const extra =
+      isAsked &&
+      tickBox('confirmed', t('console.despiteGuards', { names: names.join(', ') }), true);
     return html`<div class="inline">
       ${oneField(`gates/${id}`, t('console.rename'), 'name', t(active ? 'field.gate_id' : 'console.inactive'), name)}
-      ${view.form({ action: `places/gates/${id}/${toggle}`, submit: t(`console.${toggle}`), look: 'inline' })}
+      ${view.form({ action, submit: t(`console.${toggle}`), look: 'inline', extra })}
     </div>`;
   });
   const unitRows = units
@@ -55,8 +69,9 @@ const placesScreen: Screen = async ({ work, by, view }) => {
 const CHANGES: Record<string, (call: Call) => Promise<unknown>> = {
   gates: ({ work, by, body }) => addGate(work, by, body),
   'gates/:id': ({ work, by, id, body }) => renameGate(work, by, id, body),
-  'gates/:id/activate': ({ work, by, id }) => setGateActive(work, by, id, true),
-  'gates/:id/deactivate': ({ work, by, id }) => setGateActive(work, by, id, false),
+  'gates/:id/activate': ({ work, by, id }) => setGateActive(work, by, id, { active: true }),
+  'gates/:id/deactivate': ({ work, by, id, body }) =>
+    setGateActive(work, by, id, { active: false, despiteGuards: Boolean(body.confirmed) }),
   units: ({ work, by, body }) => addUnit(work, by, body),
   'units/:id': ({ work, by, id, body }) => renameUnit(work, by, id, body),
 };
@@ -66,7 +81,7 @@ export function addPlaces(desk: Desk): void {
   for (const [path, change] of Object.entries(CHANGES)) {
     desk.form(`/places/${path}`, placesScreen, async (call) => {
       await change(call);
-      return 'places';
+      return `places${position(call.view)}`;
     });
   }
 }

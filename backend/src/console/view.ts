@@ -1,11 +1,21 @@
-import { datesFor, translator, type Dates, type Language, type List } from '@estate-pass/contract';
+import {
+  datesFor,
+  translator,
+  UTC,
+  type Dates,
+  type Language,
+  type List,
+  type Zone,
+} from '@estate-pass/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { TFunction } from 'i18next';
 import type { Actor } from '../accounts/queries';
+import { zoneNamed } from '../communities/zones';
 import { field, refusalNotice, type Field } from '../pages/forms';
 import { html, type Content, type Html } from '../pages/html';
 import { languageOf, sendPage } from '../pages/layout';
 import type { Refusal } from '../platform/refusal';
+import { RosterRefusal } from '../roster/problems';
 
 export interface ConsolePage {
   title: string;
@@ -46,14 +56,15 @@ nav a[aria-current],.button{background:var(--card);box-shadow:inset 0 0 0 1px va
 .scroll{overflow-x:auto;padding:0}
 table{width:100%;font-size:.875rem;border-collapse:collapse}
 time{white-space:nowrap}
-th,td{padding:12px 8px;text-align:start;vertical-align:top}
+th,td{min-width:5.5rem;padding:12px 8px;text-align:start;vertical-align:top}
 td{border-top:1px solid var(--hairline)}
 fieldset{min-width:0;margin:0;padding:0;border:0}
 legend{padding:0;font-weight:600}
-ul{margin:0;overflow-wrap:anywhere}
+ul{margin:0}
+th{overflow-wrap:normal}
 .tick{display:flex;gap:12px;align-items:center}
 .tick input{flex:none;width:24px}
-.text{white-space:pre-wrap;overflow-wrap:anywhere}
+.text{white-space:pre-wrap}
 @media print{
 :root{color-scheme:light;--background:none;--card:none;--text:black;--muted:black;--hairline:gray}
 header.wide,form,button{display:none}
@@ -65,7 +76,7 @@ tr{break-inside:avoid}
 h2{break-after:avoid}
 }`;
 
-// A second click would replace the page that shows a new code with one that says "already in use".
+// A second click would replace the page that shows a new code with one that says "already done".
 const SUBMIT_ONCE = `
 let sent = false;
 addEventListener('pageshow', () => (sent = false));
@@ -84,10 +95,13 @@ if (printing) Object.assign(printing, { hidden: false, onclick: () => print() })
 export class View {
   readonly language: Language;
   readonly t: TFunction;
+  readonly zone: Zone;
   readonly dates: Dates;
   readonly query: Record<string, string | undefined>;
   refusal?: Refusal;
   private token?: string;
+  /** The fields that have shown their problems. */
+  private readonly answered = new Set<string>();
 
   constructor(
     private readonly request: FastifyRequest,
@@ -97,7 +111,8 @@ export class View {
   ) {
     this.language = languageOf(request, administrator?.default_locale);
     this.t = translator(this.language);
-    this.dates = datesFor(this.language, administrator?.time_zone ?? 'UTC', () => now);
+    this.zone = administrator ? zoneNamed(administrator.time_zone) : UTC;
+    this.dates = datesFor(this.language, this.zone, () => now);
     const texts = Object.entries(request.query as object).filter(
       ([, value]) => typeof value === 'string',
     );
@@ -111,6 +126,7 @@ export class View {
     const state = wasRefused
       ? { t: this.t, values: this.request.body as Record<string, unknown>, refusal: this.refusal }
       : { t: this.t };
+    if (wasRefused) for (const { name } of fields) this.answered.add(name);
     const upload =
       fields.some(({ type }) => type === 'file') && html`enctype="multipart/form-data"`;
     return html`<form method="post" action="${path}" class="${look}" ${upload}>
@@ -126,6 +142,7 @@ export class View {
       values: this.query,
       refusal: this.request.method === 'GET' ? this.refusal : undefined,
     };
+    if (state.refusal) for (const { name } of fields) this.answered.add(name);
     return html`<form class="inline" action="${this.sectionPath()}">
       ${fields.map((spec) => field(state, { ...spec, optional: true }))} ${buttons}
     </form>`;
@@ -168,10 +185,13 @@ export class View {
 
   send({ title, content }: ConsolePage): FastifyReply {
     const { t, administrator, refusal } = this;
+    const unshown = refusal?.details?.fields?.filter(
+      (problem) => !this.answered.has(problem.field) && !(refusal instanceof RosterRefusal),
+    );
     const body = html`${administrator && this.header(administrator)}
       <main class="${administrator ? 'wide' : 'narrow'}">
         <h1>${title}</h1>
-        ${refusalNotice({ t, refusal })} ${content}
+        ${refusalNotice({ t, refusal }, unshown)} ${content}
       </main>`;
     const fullTitle = `${title} · ${administrator?.community_name ?? t('console.title')}`;
     return sendPage(this.reply, {

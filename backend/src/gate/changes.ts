@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { Guard } from '../accounts/queries';
 import { unitQuery } from '../communities/queries';
+import { zoneNamed } from '../communities/zones';
 import { firstIdAt } from '../platform/ids';
 import type { Work } from '../platform/platform';
 import { expectedFrom, expectedQuery } from './expected';
@@ -40,7 +41,7 @@ function resume({ now }: Work, guard: Guard, horizon: number, cursor = ''): Posi
   const position = { horizon: Number(stamp), at: Number(time), after };
   const isOurs = gate === gateMark(guard) && (!after || fields.UUID.test(after));
   const isPast = position.horizon <= horizon && position.at <= now + CLOCK_SLACK;
-  return isOurs && isPast && daysBetween(position.at, now, guard.time_zone) === 0
+  return isOurs && isPast && daysBetween(position.at, now, zoneNamed(guard.time_zone)) === 0
     ? position
     : undefined;
 }

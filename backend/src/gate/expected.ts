@@ -8,13 +8,15 @@ import {
   type GatePass,
 } from '@estate-pass/contract';
 import type { Guard } from '../accounts/queries';
+import { zoneNamed } from '../communities/zones';
 import { gatePassQuery } from '../passes/queries';
 import { gatePassView } from '../passes/views';
 import type { Work } from '../platform/platform';
 
 /** Passes that can be used at some time today, and denied ones. */
 export function expectedQuery({ db, now }: Work, guard: Guard) {
-  const today = daySpan(dateIn(now, guard.time_zone), guard.time_zone);
+  const zone = zoneNamed(guard.time_zone);
+  const today = daySpan(dateIn(now, zone), zone);
   return gatePassQuery(db)
     .where('passes.gate_id', '=', guard.gate_id)
     .where('passes.status', 'in', [...OPEN_STATUSES, 'denied'])

@@ -61,10 +61,10 @@ function readInput(route: Route, request: FastifyRequest): object {
   };
 }
 
-function readKey(request: FastifyRequest): string | undefined {
-  const key = request.headers['idempotency-key'] as string | undefined;
+function readKey(request: FastifyRequest, field: string): string | undefined {
+  const key = request.headers[field.toLowerCase()] as string | undefined;
   if (key && key.length > LONGEST_KEY) {
-    throw invalidFields([{ field: 'Idempotency-Key', cause: 'too_long', limit: LONGEST_KEY }]);
+    throw invalidFields([{ field, cause: 'too_long', limit: LONGEST_KEY }]);
   }
   return key;
 }
@@ -111,9 +111,14 @@ export async function api(
       const actor = await admit(work, route, request);
       const input = readInput(route, request);
       const act = (): Promise<object> => handler(work, actor, input);
-      const key = readKey(request);
+      const key = readKey(request, 'Idempotency-Key');
+      const attempt = readKey(request, 'Idempotency-Attempt');
       if (!key || !route.replays) return act();
-      return runOnce(work, { accountId: actor.id, key, identity: [name, input], route }, act);
+      return runOnce(
+        work,
+        { accountId: actor.id, key, attempt, identity: [name, input], route },
+        act,
+      );
     });
     const { actor } = request;
     if (route.method === 'GET' && actor && isDueForRenewal(actor, platform.clock())) {

@@ -1,8 +1,10 @@
-import { deletionInput, ROLES, signInInput, translator } from '@estate-pass/contract';
+import { deletionInput, fields, ROLES, signInInput, translator } from '@estate-pass/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { deleteResident } from '../accounts/deletion';
+import { openSession, wasDeleted } from '../accounts/sessions';
 import { withPassword } from '../accounts/sign-in';
 import { withStatus } from '../http/errors';
+import { randomToken } from '../platform/ids';
 import type { Platform } from '../platform/platform';
 import { Refusal, valid } from '../platform/refusal';
 import { credentialFields, field, refusalNotice } from './forms';
@@ -10,7 +12,7 @@ import { html } from './html';
 import { languageOf, sendPage } from './layout';
 
 const PATH = '/delete-account';
-const deletionForm = signInInput.concat(deletionInput);
+const deletionForm = signInInput.concat(deletionInput).shape({ once: fields.optionalText() });
 
 function show(
   request: FastifyRequest,
@@ -31,6 +33,7 @@ function show(
           <form method="post" action="${PATH}">
             ${refusalNotice(form)} ${credentialFields(t).map((spec) => field(form, spec))}
             ${field(form, { name: 'confirmation', label: t('field.confirmation') })}
+            <input type="hidden" name="once" value="${randomToken(32)}" />
             <button class="danger">${t('deletion.title')}</button>
           </form>
           <p class="muted">${t('settings.support')}</p>`;
@@ -45,6 +48,22 @@ function show(
   });
 }
 
+/** A second tap or a reload finds no account, so the form's own token says what became of it. */
+async function deleteOnce(platform: Platform, request: FastifyRequest): Promise<void> {
+  const { once, ...credentials } = valid(deletionForm, request.body ?? {});
+  const token = `${once ?? randomToken(32)} ${credentials.email}`;
+  try {
+    const entrance = { address: request.ip, roles: ROLES };
+    await withPassword(platform, entrance, credentials, async (work, account) => {
+      if (account.role !== 'resident') throw new Refusal('forbidden');
+      await openSession(work, account, token);
+      await deleteResident(work, account);
+    });
+  } catch (error) {
+    if (!(await platform.read((work) => wasDeleted(work, token)))) throw error;
+  }
+}
+
 export async function deletionPage(
   app: FastifyInstance,
   { platform }: { platform: Platform },
@@ -53,16 +72,7 @@ export async function deletionPage(
 
   app.post(PATH, async (request, reply) => {
     try {
-      const entrance = { address: request.ip, roles: ROLES };
-      await withPassword(
-        platform,
-        entrance,
-        valid(deletionForm, request.body ?? {}),
-        (work, account) => {
-          if (account.role !== 'resident') throw new Refusal('forbidden');
-          return deleteResident(work, account);
-        },
-      );
+      await deleteOnce(platform, request);
       return show(request, reply, 'deleted');
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -1,7 +1,7 @@
-import { causeText, errorText } from '@estate-pass/contract';
+import { causeText, errorText, type FieldProblem } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
 import type { Refusal } from '../platform/refusal';
-import { html, type Html } from './html';
+import { html, type Content, type Html } from './html';
 
 /** A form as it came back: what was typed, and why it was refused. */
 export interface FormState {
@@ -31,7 +31,7 @@ export function field({ t, values, refusal }: FormState, spec: Field): Html {
         : (spec.value ?? '');
   const problem = refusal?.details?.fields?.find((one) => one.field === name);
   const attributes = html`name="${name}" ${!optional && 'required'}
-  ${problem && html`aria-invalid="true"`}`;
+  ${problem && html`aria-invalid="true" autofocus`}`;
 
   function control(): Html {
     if (type === 'textarea') return html`<textarea ${attributes} rows="3">${value}</textarea>`;
@@ -53,8 +53,10 @@ export function field({ t, values, refusal }: FormState, spec: Field): Html {
   </div>`;
 }
 
-export function refusalNotice({ t, refusal }: FormState): Html {
-  return html`${refusal && html`<p class="notice stop" role="alert">${errorText(t, refusal)}</p>`}`;
+/** `unshown` are the problems whose fields are not on the page. */
+export function refusalNotice({ t, refusal }: FormState, unshown: FieldProblem[] = []): Content {
+  const causes = unshown.map((problem) => ` ${causeText(t, problem)}`);
+  return refusal && html`<p class="notice stop" role="alert">${errorText(t, refusal)}${causes}</p>`;
 }
 
 export const credentialFields = (t: TFunction): Field[] => [

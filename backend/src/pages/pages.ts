@@ -24,8 +24,13 @@ export async function pages(
   app.setErrorHandler((error, request, reply) => {
     const refusal = refusalFor(platform, error, request);
     const language = languageOf(request);
-    const title = errorText(translator(language), refusal);
-    const body = html`<main class="narrow centre"><h1>${title}</h1></main>`;
+    const t = translator(language);
+    const title = errorText(t, refusal);
+    const start = /^\/(console|delete-account|p\/\w+)/.exec(request.url)?.[0] ?? '/';
+    const body = html`<main class="narrow centre">
+      <h1>${title}</h1>
+      <p><a href="${start}">${t('common.home')}</a></p>
+    </main>`;
     return sendPage(withStatus(reply, refusal, platform.clock()), { language, title, body });
   });
 

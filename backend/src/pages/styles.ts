@@ -14,7 +14,7 @@ export const BASE_STYLES = `
 :root{color-scheme:light dark;${variables(palettes.light)}}
 @media(prefers-color-scheme:dark){:root{${variables(palettes.dark)}}}
 *{box-sizing:border-box}
-body{margin:0;background:var(--background);color:var(--text);font:1rem/1.4 Inter,system-ui,sans-serif;overflow-wrap:break-word}
+body{margin:0;background:var(--background);color:var(--text);font:1rem/1.4 Inter,system-ui,sans-serif;overflow-wrap:anywhere}
 h1,h2,p,dl,dd{margin:0}
 h1{font-size:1.375rem}
 a{color:var(--accent)}

@@ -4,14 +4,18 @@ import {
   EARLY_ALLOWANCE,
   eventMarks,
   eventTitle,
+  HOST_ANSWER_TIME,
+  hostWaitLeft,
   OPEN_STATUSES,
   statusAt,
   translator,
   UNDO_TIME,
+  type Dates,
   type Language,
   type PassStatus,
 } from '@estate-pass/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { zoneNamed } from '../communities/zones';
 import { jsonErrors, withStatus } from '../http/errors';
 import { arrive, readLinkedPass, type LinkedPass } from '../passes/arrival';
 import type { Platform } from '../platform/platform';
@@ -37,40 +41,56 @@ const LISTED_EVENTS = 8;
 const STYLES = `
 .pin{font-size:2.75rem;font-weight:700;letter-spacing:.06em;font-variant-numeric:tabular-nums}
 dd .muted{font-weight:400}
-#state{margin-top:auto}
+#notices{margin-top:auto}
 button{min-height:56px;letter-spacing:.04em;text-transform:uppercase}`;
 
-// Swaps only the parts that changed, so that a finger or a screen reader is not disturbed.
+// Swaps only the parts that changed, so that a finger or a screen reader is not disturbed. Arrived
+// is sent from here too, since a form that fails would replace the page and its PIN.
 const FOLLOW_SCRIPT = `
+const part = (id) => document.getElementById(id);
+let latest = 0;
+async function load(address, method) {
+  const turn = ++latest;
+  const reply = await fetch(address, { method, headers: { accept: 'text/html' }, signal: AbortSignal.timeout?.(5000) });
+  const next = new DOMParser().parseFromString(await reply.text(), 'text/html');
+  if (next.getElementById('unknown')) return location.reload();
+  const markups = ['pass', 'state'].map((id) => [id, next.getElementById(id).innerHTML]);
+  if (turn !== latest) return true;
+  for (const [id, markup] of markups) if (part(id).innerHTML !== markup) part(id).innerHTML = markup;
+  part('offline').hidden = true;
+  if (!document.forms[0]) part('unsent').hidden = true;
+  return next.querySelector('[data-follow]');
+}
+addEventListener('submit', (event) => {
+  event.preventDefault();
+  part('unsent').hidden = true;
+  load(event.target.action, 'POST').catch(() => (part('unsent').hidden = !document.forms[0]));
+});
 (function follow() {
-  setTimeout(async () => {
-    try {
-      const reply = await fetch(document.querySelector('main').dataset.follow, { signal: AbortSignal.timeout?.(5000) });
-      if (reply.status === 404) return location.replace(reply.url);
-      const next = new DOMParser().parseFromString(await reply.text(), 'text/html');
-      for (const id of ['pass', 'state']) {
-        const markup = next.getElementById(id).innerHTML;
-        const part = document.getElementById(id);
-        if (part.innerHTML !== markup) part.innerHTML = markup;
-      }
-      document.getElementById('offline').hidden = true;
-      if (!next.querySelector('[data-follow]')) return;
-    } catch {
-      document.getElementById('offline').hidden = false;
-    }
-    follow();
-  }, 3000);
+  setTimeout(() => load(document.querySelector('main').dataset.follow).then(
+    (isLive) => isLive && follow(),
+    () => ((part('offline').hidden = false), follow()),
+  ), 3000);
 })();`;
+
+const datesOf = (pass: LinkedPass, language: Language, now: number): Dates =>
+  datesFor(language, zoneNamed(pass.time_zone), () => now);
+
+function waitingAdvice(pass: LinkedPass, language: Language, now: number): Html {
+  const t = translator(language);
+  const time = datesOf(pass, language, now).moment((pass.arrived_at ?? now) + HOST_ANSWER_TIME);
+  const isOver = hostWaitLeft(pass, now) === 0;
+  return html`<p>${isOver ? t('visitor.unanswered') : t('visitor.guardDecidesAt', { time })}</p>`;
+}
 
 function stateOf(pass: LinkedPass, status: PassStatus, language: Language, now: number): Html {
   const t = translator(language);
   if (status !== 'expected') {
-    return html`<p class="notice ${TONES[status]}">${t(`visitor.status.${status}`)}</p>`;
+    return html`<p class="notice ${TONES[status]}">${t(`visitor.status.${status}`)}</p>
+      ${status === 'arrived_pending' && waitingAdvice(pass, language, now)}`;
   }
   const decision = decidePass(pass, 'arrive', now);
-  const opening = datesFor(language, pass.time_zone, () => now).moment(
-    pass.window_start - EARLY_ALLOWANCE,
-  );
+  const opening = datesOf(pass, language, now).moment(pass.window_start - EARLY_ALLOWANCE);
   const closed =
     !decision.ok && decision.refusal === 'too_early'
       ? t('visitor.opensAt', { time: opening })
@@ -83,7 +103,7 @@ function stateOf(pass: LinkedPass, status: PassStatus, language: Language, now: 
 
 function gateRecord(pass: LinkedPass, language: Language, now: number): Html {
   const t = translator(language);
-  const { moment } = datesFor(language, pass.time_zone, () => now);
+  const { moment } = datesOf(pass, language, now);
   const lines = pass.events.slice(-LISTED_EVENTS).map((event) => {
     const facts = [event.happened_at && moment(event.happened_at), event.gate_name];
     const details = [...facts, ...eventMarks(t, event, moment)].filter(Boolean).join(' · ');
@@ -100,10 +120,7 @@ function passPage(pass: LinkedPass, language: Language, now: number): Page {
   const mayBeUndone = pass.events.some(({ at }) => now < Date.parse(at) + UNDO_TIME);
   const follows = isLive || (status === 'departed' && mayBeUndone);
   const path = `/p/${pass.link_token}`;
-  const window = datesFor(language, pass.time_zone, () => now).window(
-    pass.window_start,
-    pass.window_end,
-  );
+  const window = datesOf(pass, language, now).window(pass.window_start, pass.window_end);
   return {
     language,
     title: `${t('visitor.title')} · ${pass.community_name}`,
@@ -116,7 +133,6 @@ function passPage(pass: LinkedPass, language: Language, now: number): Page {
         <h1>${pass.community_name}</h1>
         <p class="muted">${t('visitor.subtitle')}</p>
       </header>
-      <p id="offline" class="notice wait" role="status" hidden>${t('visitor.offline')}</p>
       <div id="pass" class="stack">
         ${
           isLive &&
@@ -135,7 +151,11 @@ function passPage(pass: LinkedPass, language: Language, now: number): Page {
           ${gateRecord(pass, language, now)}
         </dl>
       </div>
-      <div id="state" class="centre" aria-live="polite">
+      <div id="notices" class="stack">
+        <p id="offline" class="notice wait" role="status" hidden>${t('visitor.offline')}</p>
+        <p id="unsent" class="notice stop" role="alert" hidden>${t('visitor.notSent')}</p>
+      </div>
+      <div id="state" class="stack centre" aria-live="polite">
         ${stateOf(pass, status, language, now)}
       </div>
     </main>`,
@@ -147,7 +167,7 @@ function unknownPage(language: Language): Page {
   return {
     language,
     title: t('visitor.title'),
-    body: html`<main class="narrow centre">
+    body: html`<main id="unknown" class="narrow centre">
       <h1>${t('visitor.unknown')}</h1>
       <p>${t('visitor.unknownHint')}</p>
     </main>`,

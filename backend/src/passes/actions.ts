@@ -47,9 +47,9 @@ async function checkPlan(
   work: Work,
   host: Resident,
   plan: { gate_id: string; window_start: number; window_end: number },
-  savedStart?: number,
+  saved?: PassTiming,
 ): Promise<void> {
-  const problems = windowProblems(plan.window_start, plan.window_end, work.now, savedStart);
+  const problems = windowProblems(plan.window_start, plan.window_end, work.now, saved);
   if (!(await findActiveGate(work, host.community_id, plan.gate_id))) {
     problems.push({ field: 'gate_id', cause: 'not_found' });
   }
@@ -98,7 +98,7 @@ export async function editPass(
     window_start: body.window_start ? Date.parse(body.window_start) : pass.window_start,
     window_end: body.window_end ? Date.parse(body.window_end) : pass.window_end,
   };
-  await checkPlan(work, host, plan, pass.window_start);
+  await checkPlan(work, host, plan, pass);
   await updatePass(work, id, { ...body, ...plan, revision: pass.revision + 1 });
   const gateIds = [pass.gate_id, plan.gate_id];
   work.announce({ event: 'lists:changed', passId: id, household: pass, gateIds });

@@ -49,6 +49,7 @@ test('an edit keeps the PIN, the link and an unchanged past start', async ({
   });
   expect(edited.body).toEqual({ ...pass, plate: null, revision: 2 });
   expect((await edit({ window_start: iso(NOON + MINUTE) })).code).toBe('invalid_input');
+  expect((await edit({ window_end: iso(NOON + HOUR) })).text).toContain('end_in_past');
   expect((await edit({ visitor_name: '' })).code).toBe('invalid_input');
   await server.anyone.arrive(pass);
   expect((await edit({ plate: 'NEW 2' })).code).toBe('not_editable');

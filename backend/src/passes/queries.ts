@@ -1,13 +1,14 @@
 import {
+  CURRENT_GROUPS,
+  endOfDay,
   fields,
   LATE_ALLOWANCE,
   LIMITS,
-  OPEN_STATUSES,
-  PASS_STATUSES,
   type List,
 } from '@estate-pass/contract';
 import { sql, type InferResult, type Updateable } from 'kysely';
 import type { Resident } from '../accounts/queries';
+import { zoneNamed } from '../communities/zones';
 import type { Db } from '../platform/database';
 import { pageFrom } from '../platform/paging';
 import type { Work } from '../platform/platform';
@@ -111,11 +112,14 @@ export async function countOpenPasses({ db, now }: Work, resident: Resident): Pr
   return open;
 }
 
-const CURRENT_ORDER = PASS_STATUSES.slice(0, OPEN_STATUSES.length + 1);
-const PAST = CURRENT_ORDER.length;
-const RANK = sql<number>`case passes.status ${sql.raw(
-  CURRENT_ORDER.map((status, rank) => `when '${status}' then ${rank}`).join(' '),
-)} end`;
+const PAST = CURRENT_GROUPS.length;
+const RANKS = sql.raw(
+  CURRENT_GROUPS.map((group, rank) => `when '${group}' then ${rank}`).join(' '),
+);
+
+const rankOn = (dayEnd: number) => sql<number>`case (
+  case when passes.status = 'expected' and passes.window_start >= ${dayEnd}
+  then 'later' else passes.status end) ${RANKS} end`;
 
 function readCursor(cursor: string | null | undefined): { rank: number; id?: string } {
   if (!cursor) return { rank: 0 };
@@ -137,10 +141,11 @@ export async function pageOfPasses(
   const rows: (PassRow & { rank: number })[] = [];
 
   if (after.rank < PAST) {
-    let current = unitPasses(db, resident).select(RANK.as('rank')).where(isCurrent);
+    const rank = rankOn(endOfDay(now, zoneNamed(resident.time_zone)));
+    let current = unitPasses(db, resident).select(rank.as('rank')).where(isCurrent);
     if (after.id) {
       current = current.where(
-        sql<boolean>`(${RANK} > ${after.rank} or (${RANK} = ${after.rank} and passes.id < ${after.id}))`,
+        sql<boolean>`(${rank} > ${after.rank} or (${rank} = ${after.rank} and passes.id < ${after.id}))`,
       );
     }
     rows.push(

@@ -1,4 +1,4 @@
-import { DAY, type ApiError, type Route } from '@estate-pass/contract';
+import { DAY, type ApiError, type Receipt, type Route } from '@estate-pass/contract';
 import { digest } from './ids';
 import type { Work } from './platform';
 import { RecordedRefusal, Refusal } from './refusal';
@@ -8,6 +8,8 @@ export const KEY_LIFETIME = DAY;
 interface KeyedRequest {
   accountId: string;
   key: string;
+  /** The caller's name for this try, when its tries may differ. */
+  attempt?: string;
   /** Whatever makes this request this one: the route and its input. */
   identity: unknown;
   route: Pick<Route, 'replays' | 'subject'>;
@@ -16,27 +18,34 @@ interface KeyedRequest {
 function findKey({ db }: Work, accountId: string, key: string) {
   return db
     .selectFrom('idempotency_keys')
-    .select(['request_hash', 'refused', 'reply', 'at'])
+    .select(['request_hash', 'refused', 'reply', 'attempt', 'at'])
     .where('account_id', '=', accountId)
     .where('key', '=', key)
     .executeTakeFirst();
 }
 
-export async function wasSaved(work: Work, accountId: string, key: string): Promise<boolean> {
-  return (await findKey(work, accountId, key))?.refused === 0;
+function receiptOf(stored: Awaited<ReturnType<typeof findKey>>): Receipt {
+  if (stored?.refused !== 0) return { saved: false, id: null, event_id: null, attempt: null };
+  const { id = null, event_id = null } = JSON.parse(stored.reply) as Partial<Receipt>;
+  return { saved: true, id, event_id, attempt: stored.attempt };
 }
 
-/** The caller holds the account's row, so two requests with one key cannot overlap. */
-export async function runOnce(
+export async function readReceipt(work: Work, accountId: string, key: string): Promise<Receipt> {
+  return receiptOf(await findKey(work, accountId, key));
+}
+
+/** The caller holds the account's row, so two requests with one key cannot overlap. An `act` that gives nothing did nothing. */
+export async function runOnce<Reply extends object | undefined>(
   work: Work,
-  { accountId, key, identity, route: { replays, subject } }: KeyedRequest,
-  act: () => Promise<object>,
-): Promise<object> {
+  { accountId, key, attempt, identity, route: { replays, subject } }: KeyedRequest,
+  act: () => Promise<Reply>,
+): Promise<Reply> {
   const requestHash = digest(JSON.stringify(identity));
   const earlier = await findKey(work, accountId, key);
   if (earlier && earlier.at > work.now - KEY_LIFETIME) {
-    if (earlier.request_hash !== requestHash) throw new Refusal('key_reused');
-    if (!earlier.refused) return JSON.parse(earlier.reply) as object;
+    if (earlier.request_hash !== requestHash)
+      throw new Refusal('key_reused', { receipt: receiptOf(earlier) });
+    if (!earlier.refused) return JSON.parse(earlier.reply) as Reply;
     const { code, details } = JSON.parse(earlier.reply) as ApiError;
     throw new Refusal(code, details);
   }
@@ -44,6 +53,7 @@ export async function runOnce(
   async function remember(reply: object, refused: 0 | 1): Promise<void> {
     const record = {
       request_hash: requestHash,
+      attempt: attempt ?? null,
       subject_id: (reply as Record<string, string | null>)[subject ?? 'id'] ?? null,
       refused,
       reply: JSON.stringify(reply),
@@ -62,7 +72,7 @@ export async function runOnce(
 
   try {
     const reply = await act();
-    if (replays === 'result') await remember(reply, 0);
+    if (reply && replays === 'result') await remember(reply, 0);
     return reply;
   } catch (error) {
     // Other refusals are decided afresh. A wrong PIN is kept so that its replay is not counted.

@@ -74,6 +74,7 @@ export interface Tables {
     account_id: string;
     key: string;
     request_hash: string;
+    attempt: string | null;
     subject_id: string | null;
     refused: Flag;
     reply: string;

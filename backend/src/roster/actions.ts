@@ -21,8 +21,9 @@ export type Housemate = Occupant & { unit: string };
 export interface RosterPlan {
   newPeople: (Entry & { unit_id?: string; tenancy?: number; gate_id?: string })[];
   newUnits: ReturnType<typeof newUnit>[];
+  oldUnits: { label: string }[];
   /** People with an account here already, a closed one included. An import never changes them. */
-  known: Person[];
+  known: { entry: Entry; account: Person }[];
 }
 
 async function emailsUsedElsewhere({ db }: Work, emails: string[]): Promise<Set<string>> {
@@ -60,8 +61,11 @@ export async function planImport(
   const units = new Map((await unitsOf(work, communityId)).map((unit) => [unit.label_key, unit]));
 
   const problems = [...roster.problems];
-  const known = roster.entries.flatMap(({ email }) => memberOf.get(email) ?? []);
-  const plan: RosterPlan = { newPeople: [], newUnits: [], known };
+  const known = roster.entries.flatMap((entry) => {
+    const account = memberOf.get(entry.email);
+    return account ? { entry, account } : [];
+  });
+  const plan: RosterPlan = { newPeople: [], newUnits: [], oldUnits: [...units.values()], known };
   for (const entry of newcomers) {
     const { line } = entry;
     if (taken.has(entry.email)) problems.push({ line, field: 'email', cause: 'taken' });
@@ -84,7 +88,9 @@ export async function planImport(
 }
 
 export const notYetJoined = (plan: RosterPlan): Actor[] =>
-  plan.known.filter(({ standing }) => standing === 'invited');
+  plan.known
+    .map(({ account }) => account)
+    .filter(({ status, standing }) => status === 'invited' && standing !== 'shut_out');
 
 /** Those who are already in the units that the plan adds people to. */
 export async function housematesOf(
@@ -118,7 +124,7 @@ export async function importRoster(
   by: Authority,
   roster: Roster,
   renew: boolean,
-): Promise<{ invitations: RosterInvitation[]; housemates: Housemate[] }> {
+): Promise<{ invitations: RosterInvitation[]; housemates: Housemate[]; plan: RosterPlan }> {
   const { db, now } = work;
   // Two imports into one community take turns, so the second sees what the first added.
   await db
@@ -169,7 +175,7 @@ export async function importRoster(
   await audit(work, by, 'roster_imported', null);
   if (plan.newUnits.length > 0) announceToAllGates(work, by.communityId, 'all');
   const invitations = invited.map(({ entry, invitation }) => invitationRow(entry, invitation));
-  return { invitations, housemates };
+  return { invitations, housemates, plan };
 }
 
 export function invitationsCsv(invitations: RosterInvitation[]): string {

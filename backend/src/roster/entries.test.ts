@@ -86,6 +86,27 @@ test('roles can be written in any of the four languages', async () => {
   expect(entries.map(({ role }) => role)).toEqual(['resident', 'guard']);
 });
 
+test.for([
+  'Unit,Full name,Email address\nB-12,Ana Reis,Ana Reis <ana@example.com>',
+  'Logement;Nom;E-mail;Rôle\nB-12;Ana Reis;mailto:ana@example.com;Résident',
+  'Unit,First Name,Last Name,Email,Role\nB-12,Ana,Reis,ana@example.com,resident',
+  'Appartement;Nom;Prénom;Courriel\nB-12;Reis;Ana;ana@example.com',
+  'Nombre,Apellidos,Correo electrónico,Vivienda\nAna,Reis,ana@example.com,B-12',
+  'Unidade,Nome completo,E-mail,Função\nB-12,Ana Reis,ana@example.com,Morador',
+  'unit,house,name,first name,email\nB-12,Red,Ana Reis,Ana,ana@example.com',
+])('%j is read', async (content) => {
+  expect((await readRoster(Buffer.from(content))).entries).toEqual([
+    {
+      line: 2,
+      unit: 'B-12',
+      name: 'Ana Reis',
+      email: 'ana@example.com',
+      role: 'resident',
+      gate: null,
+    },
+  ]);
+});
+
 test('each bad row is reported by line and cause', async () => {
   const lines = [
     'Roster',
@@ -117,6 +138,13 @@ test.for([
     `${HEADER}\n1,\x1b[2JA,a@example.com,resident,`,
     'Line 2, name: This holds a character',
   ],
+  ['no email column', 'unit,name\n1,A\n2,B', 'Line 1, email: The header has no such column.'],
+  [
+    'no unit column',
+    'name,email\nA,a@example.com\nB,b@example.com',
+    'Line 1, unit: The header has no such column.',
+  ],
+  ['an email with no dot', 'unit,name,email\n1,Ana,ana@example', 'Line 2, email: Enter an email'],
   ['a header alone', HEADER, 'There are no rows under the header.'],
   ['a column twice', `${HEADER},Email\n1`, 'Line 1, email: This appears more than once.'],
   [

@@ -11,7 +11,8 @@ import {
 } from '@estate-pass/contract';
 import { personInput } from '../accounts/invitations';
 import { inBatches } from '../platform/batches';
-import { readSheet, type Cells } from './sheet';
+import type { Cells } from './columns';
+import { readSheet, type Sheet } from './sheet';
 
 export interface Entry {
   line: number;
@@ -25,6 +26,8 @@ export interface Entry {
 /** The rows that make sense by themselves, and the problems of the rest. */
 export interface Roster {
   entries: Entry[];
+  /** Rows that only say again what an earlier one said. */
+  repeats: Entry[];
   problems: FieldProblem[];
 }
 
@@ -35,6 +38,9 @@ const ROLE_NAMED = new Map(
 );
 
 const entryInput = personInput.shape({
+  email: fields
+    .email()
+    .matches(/@.+\../, { message: because('not_an_email'), excludeEmptyString: true }),
   role: fields.requiredText().oneOf(ROLES, because('not_a_role')),
   unit: fields.optionalText().default(null),
   gate: fields.optionalText().default(null),
@@ -56,8 +62,23 @@ function entryOf(line: number, cells: Cells): Entry | FieldProblem[] {
 const sameDetails = (a: Entry, b: Entry): boolean =>
   a.name === b.name && a.role === b.role && a.unit === b.unit && a.gate === b.gate;
 
+/** Rows that need a column which the file lacks get one message between them. */
+function withMissingColumns(
+  problems: FieldProblem[],
+  { line, places }: Sheet['header'],
+): FieldProblem[] {
+  const missing = (['unit', 'gate'] as const).filter(
+    (column) => !places[column] && problems.some(({ field }) => field === column),
+  );
+  return [
+    ...missing.map((field) => ({ field, line, cause: 'missing_column' as const })),
+    ...problems.filter(({ field }) => !missing.some((column) => column === field)),
+  ];
+}
+
 export async function readRoster(bytes: Uint8Array): Promise<Roster> {
-  const { rows, problems } = readSheet(bytes);
+  const { header, rows, problems } = readSheet(bytes);
+  const repeats: Entry[] = [];
   const byEmail = new Map<string, Entry>();
   for (const batch of inBatches(rows, 250)) {
     // Lets check-ins through while a long file is checked.
@@ -70,9 +91,13 @@ export async function readRoster(bytes: Uint8Array): Promise<Roster> {
       }
       const earlier = byEmail.get(entry.email);
       if (!earlier) byEmail.set(entry.email, entry);
-      else if (!sameDetails(earlier, entry))
-        problems.push({ line, field: 'email', cause: 'repeated' });
+      else if (sameDetails(earlier, entry)) repeats.push(entry);
+      else problems.push({ line, field: 'email', cause: 'repeated' });
     }
   }
-  return { entries: [...byEmail.values()], problems };
+  return {
+    entries: [...byEmail.values()],
+    repeats,
+    problems: withMissingColumns(problems, header),
+  };
 }

@@ -86,6 +86,24 @@ test('one bad row stops the whole import', async ({ server, cli }) => {
   expect(await everyStoredValue(server)).toBe(before);
 });
 
+test('the preview names skipped lines and units that look alike, and says when it is partial', async ({
+  admin,
+  cli,
+  resident,
+}) => {
+  const units = ['b12', 'B 12', '1-12', '11-2', ...Array.from({ length: 50 }, (_, index) => index)];
+  const rows = units.map((unit, index) => `${unit},Al,al${index}@example.com,resident,`);
+  const roster = [`B-12,Ana,${resident.email},resident,`, rows[0], ...rows];
+  const { text } = await admin.upload(csv(roster));
+  expect([...text.matchAll(/<li>(.*?)<\/li>/g)].map(([, line]) => line)).toEqual([
+    'B-12 · b12 · B 12',
+    `Line 2: Ana · ${resident.email} · Already here, and left as they are.`,
+    'Line 4: Al · al0@example.com · This appears more than once.',
+  ]);
+  expect(text).toContain('The first 50 of 54');
+  expect((await cli.print(roster)).stderr).toMatch(/B-12 · b12 · B 12\nLine 2: .*\nLine 4: /);
+});
+
 test('the console reports bad rows and a file past the limit', async ({ admin }) => {
   expect(await admin.upload(csv([',Al,al@example.com,guard,West Gate']))).toMatchObject({
     status: 400,

@@ -1,17 +1,22 @@
 import { isUtf8 } from 'node:buffer';
-import { LIMITS, searchForm, type FieldProblem } from '@estate-pass/contract';
+import { LIMITS, type FieldProblem } from '@estate-pass/contract';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { cellsOf, findColumns, hasNameColumn, type Cells, type Places } from './columns';
 import { fileRefusal, RosterRefusal } from './problems';
 
-const COLUMNS = ['unit', 'name', 'email', 'role', 'gate'] as const;
-const ESSENTIAL = ['name', 'email', 'role'];
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_WITHIN = 30;
 
-export type Cells = Record<(typeof COLUMNS)[number], string>;
+interface Header {
+  line: number;
+  delimiter: string;
+  width: number;
+  places: Places;
+}
 
 export interface Sheet {
+  header: Header;
   rows: { line: number; cells: Cells }[];
   problems: FieldProblem[];
 }
@@ -33,22 +38,31 @@ const AS_TYPED: Options = {
   ltrim: true,
 };
 
-/** The header is the first line that names the essential columns, and it gives the delimiter. */
-function findHeader(text: string): { line: number; delimiter: string; names: string[] } {
-  for (const [index, content] of text.split('\n', HEADER_WITHIN).entries()) {
-    for (const delimiter of DELIMITERS) {
-      const [cells = []] = parse(content, {
-        ...AS_TYPED,
-        ltrim: false,
-        delimiter,
-        skip_records_with_error: true,
-      });
-      const names = cells.map((cell) => searchForm(tidy(cell)).replaceAll('"', ''));
-      if (ESSENTIAL.every((name) => names.includes(name)))
-        return { line: index + 1, delimiter, names };
-    }
-  }
-  throw fileRefusal({ cause: 'no_header' });
+function headersIn(content: string, line: number): Header[] {
+  return DELIMITERS.map((delimiter) => {
+    const options = { ...AS_TYPED, ltrim: false, delimiter, skip_records_with_error: true };
+    const [cells = []] = parse(content, options);
+    return { line, delimiter, width: cells.length, places: findColumns(cells) };
+  });
+}
+
+/** The header is the first line that names the most columns, and it gives the delimiter. */
+function findHeader(text: string): Header {
+  const count = ({ places }: Header): number => Object.keys(places).length;
+  const [header] = text
+    .split('\n', HEADER_WITHIN)
+    .flatMap((content, index) => headersIn(content, index + 1))
+    .sort((a, b) => count(b) - count(a));
+  if (!header || count(header) < 2) throw fileRefusal({ cause: 'no_header' });
+
+  const { line, places } = header;
+  const problems: FieldProblem[] = Object.entries(places)
+    .filter(([, found]) => found.length > 1)
+    .map(([field]) => ({ field, line, cause: 'repeated' }));
+  if (!hasNameColumn(places)) problems.push({ field: 'name', line, cause: 'missing_column' });
+  if (!places.email) problems.push({ field: 'email', line, cause: 'missing_column' });
+  if (problems.length > 0) throw new RosterRefusal(problems);
+  return header;
 }
 
 /** Reads the file's cells as text, so that a unit 007 stays 007. */
@@ -59,15 +73,9 @@ export function readSheet(bytes: Uint8Array): Sheet {
     /\r{1,2}\n|\r/g,
     '\n',
   );
-  const { line: headerLine, delimiter, names } = findHeader(text);
-  const repeated = COLUMNS.filter((name) => names.indexOf(name) !== names.lastIndexOf(name));
-  if (repeated.length > 0) {
-    throw new RosterRefusal(
-      repeated.map((field) => ({ field, line: headerLine, cause: 'repeated' })),
-    );
-  }
-
-  const sheet: Sheet = { rows: [], problems: [] };
+  const header = findHeader(text);
+  const { line: headerLine, delimiter, width, places } = header;
+  const sheet: Sheet = { header, rows: [], problems: [] };
   let lastLine = headerLine;
   function take(record: string[], { lines }: { lines: number }): null {
     const line = lastLine + 1;
@@ -76,11 +84,10 @@ export function readSheet(bytes: Uint8Array): Sheet {
     if (sheet.rows.length + sheet.problems.length === LIMITS.rosterRows) {
       throw fileRefusal({ cause: 'too_many_rows', limit: LIMITS.rosterRows });
     }
-    if (record.slice(names.length).some(tidy)) {
+    if (record.slice(width).some(tidy)) {
       sheet.problems.push({ field: 'file', line, cause: 'extra_cells' });
     } else {
-      const cells = COLUMNS.map((name) => [name, tidy(record[names.indexOf(name)])]);
-      sheet.rows.push({ line, cells: Object.fromEntries(cells) as Cells });
+      sheet.rows.push({ line, cells: cellsOf(record.map(tidy), places) });
     }
     return null;
   }

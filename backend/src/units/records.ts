@@ -7,12 +7,13 @@ import {
   type Message,
   type TenantRequest,
 } from '@estate-pass/contract';
+import { sql } from 'kysely';
 import { object } from 'yup';
 import { audit, type Authority } from '../audit/actions';
 import { findUnit, lockUnit } from '../communities/queries';
 import { newId } from '../platform/ids';
 import { iso } from '../platform/iso';
-import { mapList, newestFirst } from '../platform/paging';
+import { mapList, pageFrom } from '../platform/paging';
 import type { Work } from '../platform/platform';
 import { found, invalidField, Refusal, valid } from '../platform/refusal';
 import { messagesOf, recordsQuery, TABLE_OF, type Reach, type ThreadKind } from './threads';
@@ -36,13 +37,27 @@ function recordView<Kind extends ThreadKind>(row: {
   return { ...row, is_former, updated_at: iso(row.updated_at) } as unknown as UnitRecord<Kind>;
 }
 
+/** Last changed first, so that one just answered is on top. */
 export async function listRecords<Kind extends ThreadKind>(
   work: Work,
   kind: Kind,
   reach: Reach,
   cursor?: string | null,
 ): Promise<List<UnitRecord<Kind>>> {
-  const page = await newestFirst(recordsQuery(work, kind, reach), 'record.id', cursor);
+  let records = recordsQuery(work, kind, reach);
+  if (cursor) {
+    const [, time, id = ''] = /^(\d{1,15}):(.*)$/.exec(cursor) ?? [];
+    if (!fields.UUID.test(id)) throw invalidField('cursor', 'not_an_id');
+    records = records.where(
+      sql<boolean>`(record.updated_at, record.id) < (${Number(time)}, ${id})`,
+    );
+  }
+  const rows = await records
+    .orderBy('record.updated_at', 'desc')
+    .orderBy('record.id', 'desc')
+    .limit(LIMITS.pageSize + 1)
+    .execute();
+  const page = pageFrom(rows, (last) => `${last.updated_at}:${last.id}`);
   return mapList(page, recordView<Kind>);
 }
 

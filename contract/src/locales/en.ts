@@ -4,7 +4,6 @@ export const en = {
     save: 'Save',
     edit: 'Edit',
     delete: 'Delete',
-    keep: 'Keep it',
     tryAgain: 'Try again',
     showMore: 'Show more',
     loading: 'Loading…',
@@ -28,6 +27,7 @@ export const en = {
     backOnline: 'The signal is back. Try again.',
     waiting_one: '{{count}} waiting',
     waiting_other: '{{count}} waiting',
+    changesUnsaved: 'Your changes since then are not saved yet.',
   },
   date: { today: 'Today', pattern: 'EEE d MMM', patternWithYear: 'EEE d MMM yyyy' },
   role: { resident: 'Resident', guard: 'Guard', administrator: 'Administrator' },
@@ -127,6 +127,7 @@ export const en = {
     passwordHint: 'At least 10 characters.',
     openApp: 'Open in the app',
     signedIn: '{{name}} is signed in on this device. Sign out to use this invitation.',
+    alreadyJoined: 'Used it already? Sign in',
   },
   settings: {
     community: 'Community',
@@ -161,7 +162,8 @@ export const en = {
     pin: 'PIN',
     link: 'Link',
     share: 'Share',
-    shareText: 'Your visitor pass for {{community}}: {{link}}',
+    shareText:
+      'Your visitor pass for {{community}}\nGate: {{gate}}\nTime: {{window}}\nPIN: {{pin}}\n{{link}}',
     copied: 'Link copied',
     shareFailed: 'The link could not be shared. Select it above and copy it.',
     cancel: 'Cancel pass',
@@ -173,6 +175,9 @@ export const en = {
     arrivalBody: 'Open the pass to approve or deny.',
     timeline: 'Timeline',
     notificationsOff: 'Notifications are off, so arrivals will only be seen in the app.',
+    denyQuestion: 'Deny {{name}}? The guard will not let them in, and this cannot be changed.',
+    later: 'Expected after today',
+    older: 'Older',
   },
   household: {
     add: 'Add member',
@@ -197,6 +202,9 @@ export const en = {
     accept: 'Accept',
     decline: 'Decline',
     answer: 'Answer',
+    acceptQuestion: 'Accept “{{subject}}”? This cannot be changed.',
+    declineQuestion: 'Decline “{{subject}}”? This cannot be changed.',
+    answerHint: 'Accept and Decline send your message too.',
   },
   gate: {
     signedInAs: '{{community}} · signed in as {{name}}',
@@ -224,7 +232,6 @@ export const en = {
     lockedNote: 'Check out and Walk-up still work.',
     checkedIn: '{{name}} checked in',
     checkedOut: '{{name}} checked out',
-    noted: 'Note added',
     savedAfterAll: 'Saved after all: {{what}}',
     exitRecorded: 'Exit recorded',
     turnedAway: '{{name}} turned away',
@@ -258,6 +265,7 @@ export const en = {
     paste: 'Paste',
     deleteDigit: 'Delete digit',
     openPad: 'Number pad',
+    replaceEntry: 'Replace that entry',
   },
   result: {
     confirm: 'Confirm',
@@ -310,7 +318,8 @@ export const en = {
     subtitle: 'Visitor pass · one entry',
     givePin: 'Give this PIN to the guard',
     arrived: 'Arrived',
-    arrivedHint: 'Asks your host to let you in.',
+    arrivedHint:
+      'The PIN alone lets you in. Arrived asks your host to approve first, and the guard then waits up to 10 minutes for the answer.',
     opensAt: 'You can press Arrived from {{time}}.',
     late: 'The window has ended. Give your PIN to the guard.',
     unknown: 'This pass link does not work',
@@ -326,6 +335,10 @@ export const en = {
       expired: 'This pass has expired.',
     },
     atTheGate: 'At the gate',
+    guardDecidesAt: 'With no answer by {{time}}, the guard may let you in on your PIN.',
+    unanswered: 'Your host has not answered. Give your PIN to the guard, who may now decide.',
+    notSent:
+      'No connection. Your host may not have been told. Press again, or give your PIN to the guard.',
   },
   console: {
     title: 'Console',
@@ -396,11 +409,28 @@ export const en = {
     nameOrPlate: 'Name or plate',
     asOf: 'as of {{time}} ({{zone}})',
     print: 'Print',
+    despiteGuards: 'Deactivate it although these guards work here: {{names}}',
+    alreadyDone: 'Already done',
+    alreadyDoneNote:
+      'This form was sent before, so nothing was changed again. Its codes still work, but are shown only once. If one is lost, reissue it.',
+    kept: 'What you typed is kept, and is sent when you sign in.',
+    signInAndSend: 'Sign in and send',
+    lapsed: 'Invitation expired',
+    everyone: 'Everyone',
+    notJoined: 'Not joined yet',
+    addThisUnit: 'Add this unit',
+    correct: 'Correct name or email',
   },
   roster: {
     refused: 'Nothing was imported. Correct the file and try again.',
     line: 'Line {{line}}',
     more: 'Further problems: {{number}}',
+    lookAlike:
+      'These labels look like one unit, but would be separate units. If they are one, spell them alike in the file.',
+    firstRows: 'The first {{shown}} of {{total}} new invitations:',
+    skipped: 'These lines add nobody.',
+    known: 'Already here, and left as they are.',
+    closed: 'Their account is closed, and stays so.',
   },
   cause: {
     required: 'This is required.',
@@ -428,7 +458,7 @@ export const en = {
     passwords_differ: 'The passwords do not match.',
     not_delete: 'Type the word DELETE in capitals.',
     no_header:
-      'No row names the columns name, email and role. Save the sheet as CSV with such a header.',
+      'No row names the columns, such as unit, name and email. Save the sheet as CSV with such a header.',
     no_rows: 'There are no rows under the header.',
     file_too_large: 'The file is larger than the limit of {{limit}} MB.',
     too_many_rows: 'The file has more than the limit of {{limit}} rows.',
@@ -445,6 +475,9 @@ export const en = {
     unseen_has_no_time: 'An exit that was not seen has no time.',
     visit_or_pin: 'Give visit_id or pin.',
     no_clipboard: 'The clipboard could not be read. Type the PIN.',
+    end_in_past: 'The end must lie ahead. To stop the pass, cancel it.',
+    no_such_unit: 'No unit has this label. Check it, or add the unit.',
+    missing_column: 'The header has no such column.',
   },
   error: {
     no_connection: 'No connection — action not saved',
@@ -491,6 +524,9 @@ export const en = {
       'Only a party’s latest entry or exit can be undone, once, at the gate that recorded it.',
     no_server:
       'This app was built without its server’s address (ESTATE_PASS_URL). Tell your administrator.',
+    gate_has_guards:
+      'Guards work at this gate, and could admit nobody. Move them first, or confirm below.',
+    joined_already: 'You have joined already. Sign in with the password that you typed first.',
   },
   move: {
     inviteTo: 'Invite to unit {{label}}',

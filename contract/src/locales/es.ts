@@ -6,7 +6,6 @@ export const es: Translation = {
     save: 'Guardar',
     edit: 'Editar',
     delete: 'Eliminar',
-    keep: 'Conservar',
     tryAgain: 'Reintentar',
     showMore: 'Mostrar más',
     loading: 'Cargando…',
@@ -30,6 +29,7 @@ export const es: Translation = {
     backOnline: 'Ha vuelto la señal. Inténtelo de nuevo.',
     waiting_one: '{{count}} esperando',
     waiting_other: '{{count}} esperando',
+    changesUnsaved: 'Sus cambios posteriores aún no se han guardado.',
   },
   date: { today: 'Hoy', pattern: 'EEE d MMM', patternWithYear: 'EEE d MMM yyyy' },
   role: { resident: 'Residente', guard: 'Guardia', administrator: 'Administrador' },
@@ -130,6 +130,7 @@ export const es: Translation = {
     openApp: 'Abrir en la aplicación',
     signedIn:
       '{{name}} tiene la sesión abierta en este dispositivo. Ciérrela para usar esta invitación.',
+    alreadyJoined: '¿Ya la usó? Inicie sesión',
   },
   settings: {
     community: 'Comunidad',
@@ -164,7 +165,8 @@ export const es: Translation = {
     pin: 'PIN',
     link: 'Enlace',
     share: 'Compartir',
-    shareText: 'Su pase de visita para {{community}}: {{link}}',
+    shareText:
+      'Su pase de visita para {{community}}\nPuerta: {{gate}}\nHorario: {{window}}\nPIN: {{pin}}\n{{link}}',
     copied: 'Enlace copiado',
     shareFailed: 'No se pudo compartir el enlace. Selecciónelo arriba y cópielo.',
     cancel: 'Cancelar pase',
@@ -177,6 +179,10 @@ export const es: Translation = {
     timeline: 'Historial',
     notificationsOff:
       'Las notificaciones están desactivadas: las llegadas solo se verán en la aplicación.',
+    denyQuestion:
+      '¿Denegar la entrada a {{name}}? El guardia no le dejará pasar y no se puede cambiar.',
+    later: 'Esperados otros días',
+    older: 'Anteriores',
   },
   household: {
     add: 'Añadir miembro',
@@ -201,6 +207,9 @@ export const es: Translation = {
     accept: 'Aceptar',
     decline: 'Rechazar',
     answer: 'Respuesta',
+    acceptQuestion: '¿Aceptar «{{subject}}»? No se puede cambiar.',
+    declineQuestion: '¿Rechazar «{{subject}}»? No se puede cambiar.',
+    answerHint: 'Aceptar y Rechazar también envían su mensaje.',
   },
   gate: {
     signedInAs: '{{community}} · sesión de {{name}}',
@@ -228,7 +237,6 @@ export const es: Translation = {
     lockedNote: '«Dar salida» y «Sin pase» siguen funcionando.',
     checkedIn: 'Entrada registrada: {{name}}',
     checkedOut: 'Salida registrada: {{name}}',
-    noted: 'Nota añadida',
     savedAfterAll: 'Sí se guardó. {{what}}',
     exitRecorded: 'Salida registrada',
     turnedAway: 'Rechazo registrado: {{name}}',
@@ -262,6 +270,7 @@ export const es: Translation = {
     paste: 'Pegar',
     deleteDigit: 'Borrar dígito',
     openPad: 'Teclado numérico',
+    replaceEntry: 'Sustituir esa entrada',
   },
   result: {
     confirm: 'Confirmar',
@@ -315,7 +324,8 @@ export const es: Translation = {
     subtitle: 'Pase de visita · una entrada',
     givePin: 'Dé este PIN al guardia',
     arrived: 'He llegado',
-    arrivedHint: 'Pide a su anfitrión que le deje entrar.',
+    arrivedHint:
+      'El PIN basta para entrar. Este botón pide antes la aprobación de su anfitrión, y el guardia espera la respuesta hasta 10 minutos.',
     opensAt: 'Podrá pulsar «He llegado» desde: {{time}}.',
     late: 'El horario terminó. Dé su PIN al guardia.',
     unknown: 'Este enlace de pase no funciona',
@@ -331,6 +341,11 @@ export const es: Translation = {
       expired: 'Este pase ha vencido.',
     },
     atTheGate: 'En la puerta',
+    guardDecidesAt:
+      'Si no hay respuesta a las {{time}}, el guardia puede dejarle entrar con su PIN.',
+    unanswered: 'Su anfitrión no ha respondido. Dé su PIN al guardia, que ya puede decidir.',
+    notSent:
+      'Sin conexión. Puede que su anfitrión no haya recibido el aviso. Pulse de nuevo o dé su PIN al guardia.',
   },
   console: {
     title: 'Consola',
@@ -401,11 +416,28 @@ export const es: Translation = {
     nameOrPlate: 'Nombre o placa',
     asOf: 'a {{time}} ({{zone}})',
     print: 'Imprimir',
+    despiteGuards: 'Desactivarla aunque aquí trabajen: {{names}}',
+    alreadyDone: 'Ya está hecho',
+    alreadyDoneNote:
+      'Este formulario ya se envió, así que no se cambió nada más. Sus códigos siguen valiendo, pero solo se muestran una vez. Si pierde uno, vuelva a emitirlo.',
+    kept: 'Lo que escribió se conserva y se envía al iniciar sesión.',
+    signInAndSend: 'Iniciar sesión y enviar',
+    lapsed: 'Invitación caducada',
+    everyone: 'Todos',
+    notJoined: 'Aún sin unirse',
+    addThisUnit: 'Añadir esta unidad',
+    correct: 'Corregir nombre o correo',
   },
   roster: {
     refused: 'No se importó nada. Corrija el archivo y vuelva a intentarlo.',
     line: 'Línea {{line}}',
     more: 'Otros problemas: {{number}}',
+    lookAlike:
+      'Estos nombres parecen una sola unidad, pero serían unidades distintas. Si son la misma, escríbalos igual en el archivo.',
+    firstRows: 'Las primeras {{shown}} de {{total}} invitaciones nuevas:',
+    skipped: 'Estas líneas no añaden a nadie.',
+    known: 'Ya está aquí y no cambia.',
+    closed: 'Su cuenta está cerrada y sigue así.',
   },
   cause: {
     required: 'Este dato es obligatorio.',
@@ -433,7 +465,7 @@ export const es: Translation = {
     passwords_differ: 'Las contraseñas no coinciden.',
     not_delete: 'Escriba la palabra DELETE en mayúsculas.',
     no_header:
-      'Ninguna fila nombra las columnas name, email y role. Guarde la hoja como CSV con ese encabezado.',
+      'Ninguna fila nombra las columnas, como unidad, nombre y correo. Guarde la hoja como CSV con ese encabezado.',
     no_rows: 'No hay filas bajo el encabezado.',
     file_too_large: 'El archivo supera el límite de {{limit}} MB.',
     too_many_rows: 'El archivo supera el límite de {{limit}} filas.',
@@ -450,6 +482,9 @@ export const es: Translation = {
     unseen_has_no_time: 'Una salida no vista no lleva hora.',
     visit_or_pin: 'Indique visit_id o pin.',
     no_clipboard: 'No se pudo leer el portapapeles. Escriba el PIN.',
+    end_in_past: 'El fin debe ser posterior a este momento. Para anular el pase, cancélelo.',
+    no_such_unit: 'Ninguna unidad tiene este nombre. Revíselo o añada la unidad.',
+    missing_column: 'El encabezado no tiene esta columna.',
   },
   error: {
     no_connection: 'Sin conexión — acción no guardada',
@@ -497,6 +532,9 @@ export const es: Translation = {
       'Solo se puede deshacer la última entrada o salida de un grupo, una vez y en la puerta que la registró.',
     no_server:
       'Esta app se compiló sin la dirección de su servidor (ESTATE_PASS_URL). Avise a su administrador.',
+    gate_has_guards:
+      'En esta puerta hay guardias, que no podrían admitir a nadie. Trasládelos primero o confirme abajo.',
+    joined_already: 'Ya se ha unido. Inicie sesión con la contraseña que escribió primero.',
   },
   move: {
     inviteTo: 'Invitar a la unidad {{label}}',

@@ -6,7 +6,6 @@ export const fr: Translation = {
     save: 'Enregistrer',
     edit: 'Modifier',
     delete: 'Supprimer',
-    keep: 'Conserver',
     tryAgain: 'Réessayer',
     showMore: 'Afficher plus',
     loading: 'Chargement…',
@@ -30,6 +29,7 @@ export const fr: Translation = {
     backOnline: 'Le réseau est revenu. Réessayez.',
     waiting_one: '{{count}} en attente',
     waiting_other: '{{count}} en attente',
+    changesUnsaved: 'Vos modifications depuis ne sont pas encore enregistrées.',
   },
   date: { today: 'Aujourd’hui', pattern: 'EEE d MMM', patternWithYear: 'EEE d MMM yyyy' },
   role: { resident: 'Résident', guard: 'Gardien', administrator: 'Administrateur' },
@@ -131,6 +131,7 @@ export const fr: Translation = {
     openApp: 'Ouvrir dans l’application',
     signedIn:
       'La session de {{name}} est ouverte sur cet appareil. Déconnectez-vous pour utiliser cette invitation.',
+    alreadyJoined: 'Déjà utilisée ? Se connecter',
   },
   settings: {
     community: 'Résidence',
@@ -165,7 +166,8 @@ export const fr: Translation = {
     pin: 'Code PIN',
     link: 'Lien',
     share: 'Partager',
-    shareText: 'Votre pass visiteur pour {{community}} : {{link}}',
+    shareText:
+      'Votre pass visiteur pour {{community}}\nPortail : {{gate}}\nCréneau : {{window}}\nCode : {{pin}}\n{{link}}',
     copied: 'Lien copié',
     shareFailed: 'Le lien n’a pas pu être partagé. Sélectionnez-le ci-dessus et copiez-le.',
     cancel: 'Annuler le pass',
@@ -178,6 +180,9 @@ export const fr: Translation = {
     timeline: 'Suivi',
     notificationsOff:
       'Les notifications sont désactivées : les arrivées ne seront visibles que dans l’application.',
+    denyQuestion: 'Refuser {{name}} ? Le gardien ne le laissera pas entrer, et c’est définitif.',
+    later: 'Attendus plus tard',
+    older: 'Plus anciens',
   },
   household: {
     add: 'Ajouter un membre',
@@ -202,6 +207,9 @@ export const fr: Translation = {
     accept: 'Accepter',
     decline: 'Refuser',
     answer: 'Réponse',
+    acceptQuestion: 'Accepter « {{subject}} » ? C’est définitif.',
+    declineQuestion: 'Refuser « {{subject}} » ? C’est définitif.',
+    answerHint: 'Accepter et Refuser envoient aussi votre message.',
   },
   gate: {
     signedInAs: '{{community}} · session de {{name}}',
@@ -229,7 +237,6 @@ export const fr: Translation = {
     lockedNote: '« Sortie » et « Sans pass » restent disponibles.',
     checkedIn: 'Entrée enregistrée : {{name}}',
     checkedOut: 'Sortie enregistrée : {{name}}',
-    noted: 'Note ajoutée',
     savedAfterAll: 'Finalement enregistré. {{what}}',
     exitRecorded: 'Sortie enregistrée',
     turnedAway: 'Refus enregistré : {{name}}',
@@ -264,6 +271,7 @@ export const fr: Translation = {
     paste: 'Coller',
     deleteDigit: 'Effacer le chiffre',
     openPad: 'Pavé numérique',
+    replaceEntry: 'Remplacer cette entrée',
   },
   result: {
     confirm: 'Confirmer',
@@ -316,7 +324,8 @@ export const fr: Translation = {
     subtitle: 'Pass visiteur · une entrée',
     givePin: 'Donnez ce code au gardien',
     arrived: 'Je suis là',
-    arrivedHint: 'Demande à votre hôte de vous laisser entrer.',
+    arrivedHint:
+      'Le code PIN suffit pour entrer. Ce bouton demande d’abord l’accord de votre hôte, et le gardien attend alors sa réponse jusqu’à 10 minutes.',
     opensAt: '« Je suis là » sera disponible à partir de : {{time}}.',
     late: 'Le créneau est terminé. Donnez votre code au gardien.',
     unknown: 'Ce lien de pass ne fonctionne pas',
@@ -333,6 +342,12 @@ export const fr: Translation = {
       expired: 'Ce pass a expiré.',
     },
     atTheGate: 'Au portail',
+    guardDecidesAt:
+      'Sans réponse à {{time}}, le gardien peut vous laisser entrer avec votre code PIN.',
+    unanswered:
+      'Votre hôte n’a pas répondu. Donnez votre code PIN au gardien, qui peut maintenant décider.',
+    notSent:
+      'Pas de connexion. Votre hôte n’a peut-être pas été prévenu. Appuyez de nouveau, ou donnez votre code PIN au gardien.',
   },
   console: {
     title: 'Console',
@@ -403,11 +418,28 @@ export const fr: Translation = {
     nameOrPlate: 'Nom ou plaque',
     asOf: 'au {{time}} ({{zone}})',
     print: 'Imprimer',
+    despiteGuards: 'Le désactiver bien que ces gardiens y travaillent : {{names}}',
+    alreadyDone: 'Déjà fait',
+    alreadyDoneNote:
+      'Ce formulaire a déjà été envoyé : rien n’a été modifié de nouveau. Ses codes restent valables, mais ne s’affichent qu’une fois. Si l’un est perdu, réémettez-le.',
+    kept: 'Votre saisie est conservée et sera envoyée à la connexion.',
+    signInAndSend: 'Se connecter et envoyer',
+    lapsed: 'Invitation expirée',
+    everyone: 'Tout le monde',
+    notJoined: 'Pas encore inscrits',
+    addThisUnit: 'Ajouter ce logement',
+    correct: 'Corriger le nom ou l’e-mail',
   },
   roster: {
     refused: 'Rien n’a été importé. Corrigez le fichier et réessayez.',
     line: 'Ligne {{line}}',
     more: 'Autres problèmes : {{number}}',
+    lookAlike:
+      'Ces noms semblent désigner un seul logement, mais seraient des logements distincts. S’il s’agit du même, écrivez-les pareil dans le fichier.',
+    firstRows: 'Les {{shown}} premières des {{total}} nouvelles invitations :',
+    skipped: 'Ces lignes n’ajoutent personne.',
+    known: 'Déjà là, sans changement.',
+    closed: 'Son compte est fermé et le reste.',
   },
   cause: {
     required: 'Ce champ est obligatoire.',
@@ -435,7 +467,7 @@ export const fr: Translation = {
     passwords_differ: 'Les mots de passe ne correspondent pas.',
     not_delete: 'Saisissez le mot DELETE en majuscules.',
     no_header:
-      'Aucune ligne ne nomme les colonnes name, email et role. Enregistrez la feuille en CSV avec cet en-tête.',
+      'Aucune ligne ne nomme les colonnes, telles que logement, nom et e-mail. Enregistrez la feuille en CSV avec un tel en-tête.',
     no_rows: 'Il n’y a aucune ligne sous l’en-tête.',
     file_too_large: 'Le fichier dépasse la limite de {{limit}} Mo.',
     too_many_rows: 'Le fichier dépasse la limite de {{limit}} lignes.',
@@ -452,6 +484,9 @@ export const fr: Translation = {
     unseen_has_no_time: 'Une sortie non vue n’a pas d’heure.',
     visit_or_pin: 'Indiquez visit_id ou pin.',
     no_clipboard: 'Le presse-papiers est illisible. Tapez le code.',
+    end_in_past: 'La fin doit être à venir. Pour arrêter le pass, annulez-le.',
+    no_such_unit: 'Aucun logement ne porte ce nom. Vérifiez-le ou ajoutez le logement.',
+    missing_column: 'L’en-tête n’a pas cette colonne.',
   },
   error: {
     no_connection: 'Pas de connexion — action non enregistrée',
@@ -499,6 +534,10 @@ export const fr: Translation = {
       'Seule la dernière entrée ou sortie d’un groupe peut être annulée, une fois, au portail qui l’a enregistrée.',
     no_server:
       'Cette application a été compilée sans l’adresse de son serveur (ESTATE_PASS_URL). Prévenez votre administrateur.',
+    gate_has_guards:
+      'Des gardiens sont à ce portail et ne pourraient admettre personne. Déplacez-les d’abord, ou confirmez ci-dessous.',
+    joined_already:
+      'Vous avez déjà rejoint la résidence. Connectez-vous avec le premier mot de passe saisi.',
   },
   move: {
     inviteTo: 'Inviter au logement {{label}}',

@@ -6,7 +6,6 @@ export const pt: Translation = {
     save: 'Salvar',
     edit: 'Editar',
     delete: 'Excluir',
-    keep: 'Manter',
     tryAgain: 'Tentar de novo',
     showMore: 'Mostrar mais',
     loading: 'Carregando…',
@@ -30,6 +29,7 @@ export const pt: Translation = {
     backOnline: 'O sinal voltou. Tente de novo.',
     waiting_one: '{{count}} aguardando',
     waiting_other: '{{count}} aguardando',
+    changesUnsaved: 'Suas alterações desde então ainda não foram salvas.',
   },
   date: { today: 'Hoje', pattern: "EEEEEE, d 'de' MMM", patternWithYear: "d 'de' MMM 'de' yyyy" },
   role: { resident: 'Morador', guard: 'Porteiro', administrator: 'Administrador' },
@@ -129,6 +129,7 @@ export const pt: Translation = {
     passwordHint: 'Pelo menos 10 caracteres.',
     openApp: 'Abrir no aplicativo',
     signedIn: 'A conta de {{name}} está aberta neste aparelho. Saia para usar este convite.',
+    alreadyJoined: 'Já usou? Entrar',
   },
   settings: {
     community: 'Condomínio',
@@ -163,7 +164,8 @@ export const pt: Translation = {
     pin: 'PIN',
     link: 'Link',
     share: 'Compartilhar',
-    shareText: 'Seu passe de visita para {{community}}: {{link}}',
+    shareText:
+      'Seu passe de visita para {{community}}\nPortaria: {{gate}}\nHorário: {{window}}\nPIN: {{pin}}\n{{link}}',
     copied: 'Link copiado',
     shareFailed: 'Não foi possível compartilhar o link. Selecione-o acima e copie.',
     cancel: 'Cancelar passe',
@@ -175,6 +177,10 @@ export const pt: Translation = {
     arrivalBody: 'Abra o passe para aprovar ou negar.',
     timeline: 'Andamento',
     notificationsOff: 'As notificações estão desativadas: as chegadas só aparecerão no aplicativo.',
+    denyQuestion:
+      'Negar a entrada de {{name}}? O porteiro não vai liberar, e isso não pode ser mudado.',
+    later: 'Esperados em outros dias',
+    older: 'Mais antigos',
   },
   household: {
     add: 'Adicionar membro',
@@ -199,6 +205,9 @@ export const pt: Translation = {
     accept: 'Aceitar',
     decline: 'Recusar',
     answer: 'Resposta',
+    acceptQuestion: 'Aceitar “{{subject}}”? Isso não pode ser mudado.',
+    declineQuestion: 'Recusar “{{subject}}”? Isso não pode ser mudado.',
+    answerHint: 'Aceitar e Recusar também enviam sua mensagem.',
   },
   gate: {
     signedInAs: '{{community}} · conta de {{name}}',
@@ -226,7 +235,6 @@ export const pt: Translation = {
     lockedNote: '“Dar saída” e “Sem passe” continuam funcionando.',
     checkedIn: 'Entrada registrada: {{name}}',
     checkedOut: 'Saída registrada: {{name}}',
-    noted: 'Nota adicionada',
     savedAfterAll: 'Foi salvo, afinal. {{what}}',
     exitRecorded: 'Saída registrada',
     turnedAway: 'Barrado: {{name}}',
@@ -261,6 +269,7 @@ export const pt: Translation = {
     paste: 'Colar',
     deleteDigit: 'Apagar dígito',
     openPad: 'Teclado numérico',
+    replaceEntry: 'Substituir essa entrada',
   },
   result: {
     confirm: 'Confirmar',
@@ -313,7 +322,8 @@ export const pt: Translation = {
     subtitle: 'Passe de visita · uma entrada',
     givePin: 'Informe este PIN ao porteiro',
     arrived: 'Cheguei',
-    arrivedHint: 'Pede ao anfitrião que libere sua entrada.',
+    arrivedHint:
+      'O PIN basta para entrar. Este botão pede antes a aprovação do seu anfitrião, e o porteiro espera a resposta por até 10 minutos.',
     opensAt: 'Você poderá tocar em “Cheguei” a partir de {{time}}.',
     late: 'O horário terminou. Informe seu PIN ao porteiro.',
     unknown: 'Este link de passe não funciona',
@@ -329,6 +339,10 @@ export const pt: Translation = {
       expired: 'Este passe expirou.',
     },
     atTheGate: 'Na portaria',
+    guardDecidesAt: 'Sem resposta até {{time}}, o porteiro pode liberar sua entrada com o PIN.',
+    unanswered: 'Seu anfitrião não respondeu. Informe o PIN ao porteiro, que já pode decidir.',
+    notSent:
+      'Sem conexão. Seu anfitrião pode não ter sido avisado. Toque de novo ou informe o PIN ao porteiro.',
   },
   console: {
     title: 'Console',
@@ -399,11 +413,28 @@ export const pt: Translation = {
     nameOrPlate: 'Nome ou placa',
     asOf: 'em {{time}} ({{zone}})',
     print: 'Imprimir',
+    despiteGuards: 'Desativar mesmo com estes porteiros aqui: {{names}}',
+    alreadyDone: 'Já foi feito',
+    alreadyDoneNote:
+      'Este formulário já foi enviado, então nada mudou de novo. Os códigos continuam valendo, mas só aparecem uma vez. Se perder um, emita outro.',
+    kept: 'O que você digitou foi mantido e será enviado ao entrar.',
+    signInAndSend: 'Entrar e enviar',
+    lapsed: 'Convite expirado',
+    everyone: 'Todos',
+    notJoined: 'Ainda não entraram',
+    addThisUnit: 'Adicionar esta unidade',
+    correct: 'Corrigir nome ou e-mail',
   },
   roster: {
     refused: 'Nada foi importado. Corrija o arquivo e tente de novo.',
     line: 'Linha {{line}}',
     more: 'Outros problemas: {{number}}',
+    lookAlike:
+      'Estes nomes parecem uma só unidade, mas seriam unidades separadas. Se forem a mesma, escreva-os igual no arquivo.',
+    firstRows: 'Os primeiros {{shown}} de {{total}} novos convites:',
+    skipped: 'Estas linhas não adicionam ninguém.',
+    known: 'Já está aqui e não muda.',
+    closed: 'A conta está encerrada e continua assim.',
   },
   cause: {
     required: 'Este campo é obrigatório.',
@@ -431,7 +462,7 @@ export const pt: Translation = {
     passwords_differ: 'As senhas não coincidem.',
     not_delete: 'Digite a palavra DELETE em maiúsculas.',
     no_header:
-      'Nenhuma linha nomeia as colunas name, email e role. Salve a planilha como CSV com esse cabeçalho.',
+      'Nenhuma linha nomeia as colunas, como unidade, nome e e-mail. Salve a planilha como CSV com esse cabeçalho.',
     no_rows: 'Não há linhas abaixo do cabeçalho.',
     file_too_large: 'O arquivo passa do limite de {{limit}} MB.',
     too_many_rows: 'O arquivo passa do limite de {{limit}} linhas.',
@@ -448,6 +479,9 @@ export const pt: Translation = {
     unseen_has_no_time: 'Uma saída não vista não tem horário.',
     visit_or_pin: 'Informe visit_id ou pin.',
     no_clipboard: 'Não foi possível ler a área de transferência. Digite o PIN.',
+    end_in_past: 'O fim deve estar no futuro. Para encerrar o passe, cancele-o.',
+    no_such_unit: 'Nenhuma unidade tem este nome. Confira ou adicione a unidade.',
+    missing_column: 'O cabeçalho não tem esta coluna.',
   },
   error: {
     no_connection: 'Sem conexão — ação não salva',
@@ -494,6 +528,9 @@ export const pt: Translation = {
       'Só a última entrada ou saída de um grupo pode ser desfeita, uma vez, na portaria que a registrou.',
     no_server:
       'Este app foi compilado sem o endereço do servidor (ESTATE_PASS_URL). Avise o administrador.',
+    gate_has_guards:
+      'Há porteiros nesta portaria, que não poderiam liberar ninguém. Transfira-os antes ou confirme abaixo.',
+    joined_already: 'Você já entrou no condomínio. Entre com a primeira senha que digitou.',
   },
   move: {
     inviteTo: 'Convidar para a unidade {{label}}',

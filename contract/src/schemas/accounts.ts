@@ -1,4 +1,4 @@
-import { object, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
 import { because } from '../input';
 import {
   choice,
@@ -29,7 +29,12 @@ export const account = object({
   email: sent.text,
   theme: sent.oneOf(THEME_CHOICES),
   locale: sent.oneOf(LANGUAGE_CHOICES),
-  community: named.shape({ time_zone: sent.text, default_locale: sent.oneOf(LANGUAGES) }),
+  community: named.shape({
+    time_zone: sent.text,
+    /** Minutes ahead of UTC, each until its instant. The last has none. */
+    utc_offsets: array(object({ until: sent.maybeText, minutes: sent.count })).defined(),
+    default_locale: sent.oneOf(LANGUAGES),
+  }),
   unit: labelled.nullable(),
   gate: named.nullable(),
   pin_locked_until: sent.maybeText,
@@ -63,4 +68,11 @@ export const preferencesInput = object({
   push_token: optionalText(),
 });
 
-export const receipt = object({ saved: sent.flag });
+/** Of a saved write: the ids in its reply, and the Idempotency-Attempt of the try that arrived. */
+export const receipt = object({
+  saved: sent.flag,
+  id: sent.maybeText,
+  event_id: sent.maybeText,
+  attempt: sent.maybeText,
+});
+export type Receipt = InferType<typeof receipt>;

@@ -54,6 +54,7 @@ export const pin = () =>
 
 export const wholeNumber = (min: number, max: number) =>
   uncast(number())
+    .typeError(because('not_whole'))
     .required()
     .integer(because('not_whole'))
     .min(min, because('too_small', min))

@@ -1,6 +1,6 @@
 import { checkInput, codeInput, joinInput, type InvitationPreview } from '@estate-pass/contract';
 import { openURL } from 'expo-linking';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Submit } from '@/components/form/FormScreen';
@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useCheckedForm, withProblems } from '@/hooks/useCheckedForm';
 import { useT } from '@/hooks/useWording';
+import type { Failure } from '@/services/api';
 import { join, previewInvitation, signOut, useSession } from '@/stores/session';
 
 type Invitation = InvitationPreview & { code: string };
@@ -21,6 +22,17 @@ const NEW_PASSWORD = {
   autoComplete: 'new-password',
 } as const;
 const isPhoneBrowser = Platform.OS === 'web' && /Android|iPhone|iPad/.test(navigator.userAgent);
+
+function SignInInstead({ failure }: { failure: Failure | null }): ReactElement | null {
+  const t = useT();
+  return failure?.code === 'invitation_invalid' || failure?.code === 'joined_already' ? (
+    <Button
+      kind="outline"
+      label={t('join.alreadyJoined')}
+      onPress={() => router.replace('/sign-in')}
+    />
+  ) : null;
+}
 
 function CodeStep({
   linked,
@@ -55,6 +67,7 @@ function CodeStep({
         onSubmitEditing={form.submit}
       />
       <Submit form={form} action={t('join.continue')} />
+      <SignInInstead failure={form.failure} />
     </>
   );
 }
@@ -69,7 +82,7 @@ function PasswordStep({ invitation }: { invitation: Invitation }): ReactElement 
         checkInput(joinInput, values),
         values.repeat === values.password ? [] : [{ field: 'repeat', cause: 'passwords_differ' }],
       ),
-    send: join,
+    send: (body) => join(body, email),
   });
 
   return (
@@ -82,6 +95,7 @@ function PasswordStep({ invitation }: { invitation: Invitation }): ReactElement 
       <TextField form={form} name="password" hint={t('join.passwordHint')} {...NEW_PASSWORD} />
       <TextField form={form} name="repeat" onSubmitEditing={form.submit} {...NEW_PASSWORD} />
       <Submit form={form} action={t('join.title')} />
+      <SignInInstead failure={form.failure} />
       {isPhoneBrowser && (
         <Button
           kind="plain"

@@ -1,13 +1,14 @@
 import type { Tone } from '@estate-pass/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollScreen } from '@/components/shell/Screen';
-import { FailureBanner } from '@/components/ui/Banner';
+import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { CheckedForm, FormValues } from '@/hooks/useCheckedForm';
 import { useLeaveQuestion } from '@/hooks/useLeaveQuestion';
+import { useT } from '@/hooks/useWording';
 
 interface SubmitProps {
-  form: Pick<CheckedForm<FormValues>, 'submit' | 'busy' | 'failure' | 'hasUnsavedText'>;
+  form: Pick<CheckedForm<FormValues>, 'submit' | 'busy' | 'failure' | 'earlier' | 'hasUnsavedText'>;
   action: string;
   tone?: Tone;
   offlineStep?: string;
@@ -16,8 +17,17 @@ interface SubmitProps {
 }
 
 export function Submit({ form, action, tone, offlineStep, warning }: SubmitProps): ReactElement {
+  const t = useT();
   return (
     <>
+      {form.earlier && (
+        <Banner
+          tone="wait"
+          text={t('gate.savedAfterAll', { what: form.earlier.summary })}
+          detail={form.earlier.values && t('common.changesUnsaved')}
+          live
+        />
+      )}
       {warning}
       <FailureBanner failure={form.failure} offlineStep={offlineStep} />
       <Button label={action} tone={tone} busy={form.busy} onPress={form.submit} />

@@ -27,7 +27,7 @@ export function TextField<Values extends FormValues>({
   const key: keyof Translation['field'] = name;
   const label = optional ? t('common.optional', { label: t(`field.${key}`) }) : t(`field.${key}`);
   return (
-    <FieldFrame label={label} hint={hint} error={error?.message}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <Input
         ref={ref}
         aria-label={label}

@@ -3,6 +3,7 @@ import {
   type FieldProblem,
   type Translation,
   type WallTime,
+  type Zone,
 } from '@estate-pass/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -24,7 +25,7 @@ export function TimeField<Values extends FormValues>({
     fieldState: { error },
   } = useController({ control: form.control, name });
   return (
-    <FieldFrame label={label} hint={hint} error={error?.message}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <WallTimeInput
         label={label}
         value={field.value}
@@ -36,7 +37,7 @@ export function TimeField<Values extends FormValues>({
 }
 
 /** The instant that a time field names, or why it names none. */
-export function readTime(field: string, wall: WallTime, zone: string): number | FieldProblem {
+export function readTime(field: string, wall: WallTime, zone: Zone): number | FieldProblem {
   const cause = Date.parse(`${wall}Z`) ? 'skipped_time' : 'not_a_time';
   return fromWallTime(wall, zone) ?? { field, cause };
 }

@@ -1,4 +1,4 @@
-import { datesFor, i18n, type Language, type WallTime } from '@estate-pass/contract';
+import { datesFor, i18n, UTC, type Language, type WallTime } from '@estate-pass/contract';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
@@ -53,7 +53,7 @@ export function WallTimeInput({
           onValueChange: choose,
         }),
     });
-  const dates = datesFor(i18n.language as Language, 'UTC', serverNow);
+  const dates = datesFor(i18n.language as Language, UTC, serverNow);
   const shown = `${dates.date(face.getTime())} ${dates.time(face.getTime())}`;
   return (
     <Touchable

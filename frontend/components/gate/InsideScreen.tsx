@@ -14,7 +14,6 @@ import { useServerTime } from '@/hooks/useServerTime';
 import { useSteadyRows, type SteadyRow } from '@/hooks/useSteadyRows';
 import { useT } from '@/hooks/useWording';
 import { serverNow } from '@/services/clock';
-import { device } from '@/services/device';
 import { closeOverdue, CLOSING_OVERDUE } from '@/stores/gate';
 import { insideList, useGateLists } from '@/stores/gate-lists';
 import { useSession } from '@/stores/session';
@@ -29,18 +28,14 @@ function CloseOverdue({ visits }: { visits: Visit[] }): ReactElement | null {
   const t = useT();
   const count = useServerTime((now) => visits.filter(dueBefore(now - LONG_OVERDUE)).length);
   if (count === 0) return null;
-  const label = t('gate.closeOverdue', { count });
-  async function close(): Promise<void> {
-    const question = { text: t('gate.closeOverdueQuestion', { count }), no: t('common.back') };
-    if (await device.ask({ ...question, yes: t('event.unseen') })) await closeOverdue();
-  }
   return (
     <WriteButton
       intentId={CLOSING_OVERDUE}
       kind="outline"
       tone="wait"
-      label={label}
-      onPress={close}
+      label={t('gate.closeOverdue', { count })}
+      question={t('gate.closeOverdueQuestion', { count })}
+      onPress={closeOverdue}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { MOVEMENTS, type GateEvent } from '@estate-pass/contract';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListTop, Rows } from '@/components/shell/ListParts';
 import { Screen } from '@/components/shell/Screen';
@@ -30,9 +30,13 @@ const LogRow = memo(function LogRow({ event }: { event: GateEvent }): ReactEleme
 export function LogScreen(): ReactElement {
   const t = useT();
   const events = logList.use((list) => list.items);
+  const [topHeight, setTopHeight] = useState(0);
   return (
     <Screen title={t('tab.log')}>
-      <ListTop list={logList}>
+      <ListTop
+        list={logList}
+        onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
+      >
         <Button kind="outline" label={t('gate.addNote')} onPress={() => router.navigate('/note')} />
       </ListTop>
       <View style={layout.fill}>
@@ -42,8 +46,8 @@ export function LogScreen(): ReactElement {
           data={events}
           renderItem={({ item }) => <LogRow event={item} />}
         />
-        {/* A new event pushes the rows down, and another party's Undo under the finger. */}
-        <TapShield after={events[0]?.id} />
+        {/* A new event or notice pushes the rows down, and another party's Undo under the finger. */}
+        <TapShield after={`${topHeight} ${events[0]?.id}`} />
       </View>
     </Screen>
   );

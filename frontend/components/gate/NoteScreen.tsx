@@ -10,9 +10,10 @@ import { addNote } from '@/stores/gate';
 export function NoteScreen(): ReactElement {
   const t = useT();
   const form = useCheckedForm({
+    name: 'note',
     defaults: { note: '' },
     check: (values) => checkInput(noteInput, values),
-    send: addNote,
+    send: (body, { draft }) => addNote(body, draft),
     onSaved: goBack,
   });
   return (

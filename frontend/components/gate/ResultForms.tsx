@@ -45,7 +45,7 @@ function TurnAwayForm({ result }: { result: PinResult }): ReactElement {
   const form = useCheckedForm({
     defaults: { reason: '' },
     check: (values) => checkInput(refusalInput.pick(['reason']), values),
-    send: ({ reason }, intentId) => turnAway(reason, intentId),
+    send: ({ reason }, { draft }) => turnAway(reason, draft),
     onSaved: nextVisitor,
   });
   const title = t('result.turnAway');

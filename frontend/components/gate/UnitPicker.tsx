@@ -1,4 +1,4 @@
-import { searchForm, searchWords } from '@estate-pass/contract';
+import { labelParts, searchForm, searchWords } from '@estate-pass/contract';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -13,17 +13,12 @@ import { unitList } from '@/stores/gate-lists';
 
 const SHOWN = 8;
 const indexOf = (unit: { label: string }): string => searchForm(unit.label);
-const partsOf = (label: string): string | undefined =>
-  label
-    .toLowerCase()
-    .match(/\d+|\p{L}+/gu)
-    ?.join();
 
 /** The units whose whole label was typed. Punctuation decides only between such as 1-12 and 11-2. */
 function namedBy<Unit extends { label: string }>(query: string, units: Unit[]): Unit[] {
   const wanted = searchWords(query).join('');
   const alike = units.filter((unit) => searchWords(unit.label).join('') === wanted);
-  const exact = alike.filter(({ label }) => partsOf(label) === partsOf(query));
+  const exact = alike.filter(({ label }) => labelParts(label) === labelParts(query));
   return wanted ? (exact.length > 0 ? exact : alike) : [];
 }
 
@@ -53,7 +48,7 @@ export function UnitPicker<Values extends FormValues>({
   return (
     <FieldFrame
       label={t('field.unit_id')}
-      error={fieldState.error?.message}
+      error={fieldState.error}
       hint={hidden > 0 ? t('gate.moreUnits', { count: hidden }) : undefined}
     >
       <SearchInput label={t('gate.findUnit')} value={query} onChangeText={setQuery} />

@@ -27,10 +27,10 @@ function EarlierExitForm({ visit }: { visit: Visit }): ReactElement {
       how === 'unseen'
         ? { ok: true, value: undefined }
         : checkEarlierTime(happened_at, zone, visit.entered_at),
-    send: (happened_at, id) =>
+    send: (happened_at, { draft }) =>
       checkOut(
         { visit_id: visit.id, happened_at, unseen: !happened_at },
-        { id, summary: exitSummary(visit) },
+        { ...draft, summary: exitSummary(visit) },
       ),
     onSaved: goBack,
   });

@@ -1,11 +1,17 @@
-import { backdatingProblems, MINUTE, type Checked, type WallTime } from '@estate-pass/contract';
+import {
+  backdatingProblems,
+  MINUTE,
+  type Checked,
+  type WallTime,
+  type Zone,
+} from '@estate-pass/contract';
 import { readTime } from '@/components/form/TimeField';
 import { serverNow } from '@/services/clock';
 
 /** Checks the time that a guard wrote down for an entry or, with `enteredAt`, for an exit. */
 export function checkEarlierTime(
   wall: WallTime,
-  zone: string,
+  zone: Zone,
   enteredAt?: string | null,
 ): Checked<string> {
   const typed = readTime('happened_at', wall, zone);

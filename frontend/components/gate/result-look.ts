@@ -1,4 +1,4 @@
-import { daysBetween, type Dates, type Tone } from '@estate-pass/contract';
+import { daysBetween, type Dates, type Tone, type Zone } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { REFUSAL_PULSES } from '@/stores/check-in';
@@ -53,7 +53,7 @@ export const afterwardsLabel = (t: TFunction, { action }: PinResult): string =>
 
 export function lookOf(
   { kind, action, pass }: PinResult,
-  { t, dates, zone, now }: { t: TFunction; dates: Dates; zone: string; now: number },
+  { t, dates, zone, now }: { t: TFunction; dates: Dates; zone: Zone; now: number },
 ): ResultLook {
   const look = { ...SIGNALS[kind], title: t(`result.title.${kind}`) };
   if (kind === 'already_inside' && action)

@@ -6,37 +6,39 @@ import { NAME_INPUT, PLATE_INPUT, TextField } from '@/components/form/TextField'
 import { WriteButton } from '@/components/form/WriteButton';
 import { RecordScreen } from '@/components/shell/RecordScreen';
 import { goBack } from '@/components/shell/Screen';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { dotted } from '@/components/ui/Layout';
+import { createdId, useCheckedForm } from '@/hooks/useCheckedForm';
 import { useT } from '@/hooks/useWording';
-import { device } from '@/services/device';
-import { householdList, removalIntentId, removeMember, saveMember } from '@/stores/household';
+import {
+  addMember,
+  editMember,
+  householdList,
+  removalIntentId,
+  removeMember,
+} from '@/stores/household';
 import { useRecord } from '@/stores/records';
 
 export function MemberForm({ member }: { member?: Member }): ReactElement {
   const t = useT();
   const [isRemoved, setIsRemoved] = useState(false);
   const form = useCheckedForm({
+    name: member ? undefined : 'member',
     defaults: {
       name: member?.name ?? '',
       relation: member?.relation ?? '',
       plate: member?.plate ?? '',
     },
     check: (values) => checkInput(memberInput, values),
-    send: (body, intentId) => saveMember(body, intentId, member?.id),
+    send(body, { draft, changes, earlier }) {
+      const id = member?.id ?? createdId(earlier);
+      const intent = { ...draft, summary: dotted(body.name, body.relation, body.plate) };
+      return id ? editMember(id, changes, intent) : addMember(body, intent);
+    },
     onSaved: goBack,
   });
   useEffect(() => {
     if (isRemoved) goBack();
   }, [isRemoved]);
-
-  async function remove(existing: Member): Promise<void> {
-    const question = {
-      text: t('household.deleteQuestion', { name: existing.name }),
-      yes: t('common.delete'),
-      no: t('common.keep'),
-    };
-    setIsRemoved((await device.ask(question)) && (await removeMember(existing)));
-  }
 
   return (
     <FormScreen
@@ -53,7 +55,8 @@ export function MemberForm({ member }: { member?: Member }): ReactElement {
           kind="plain"
           tone="stop"
           label={t('common.delete')}
-          onPress={() => remove(member)}
+          question={t('household.deleteQuestion', { name: member.name })}
+          onPress={() => removeMember(member).then(setIsRemoved)}
         />
       )}
     </FormScreen>

@@ -37,13 +37,15 @@ export function useRoutedPass(): RecordState<Pass> {
 const useMay = (pass: Pass, action: PassAction): boolean =>
   useServerTime((now) => decidePass(timingOf(pass), action, now).ok);
 
-function Sharing({ pin, link }: { pin: string | null; link: string }): ReactElement {
+function Sharing({ pass }: { pass: Pass }): ReactElement {
   const t = useT();
+  const { pin, link, gate_name: gate } = pass;
+  const window = useDates().datedWindow(pass.window_start, pass.window_end);
   const community = useSession((session) => session.account?.community.name);
   const [result, setResult] = useState<'shared' | 'copied' | 'failed'>();
   const share = (): void =>
     void device
-      .share(t('passes.shareText', { community, link }), link)
+      .share(t('passes.shareText', { community, gate, window, pin, link }), link ?? '')
       .then(setResult, () => setResult('failed'));
   return (
     <Card style={layout.column}>
@@ -78,42 +80,30 @@ function PassDetail({ pass }: { pass: Pass }): ReactElement {
   const mayEdit = useMay(pass, 'edit') && isHost;
   const mayCancel = useMay(pass, 'cancel');
 
-  async function cancel(): Promise<void> {
-    const question = {
-      text: t('passes.cancelQuestion'),
-      yes: t('passes.cancel'),
-      no: t('common.keep'),
-    };
-    if (await device.ask(question)) await movePass('cancelPass', pass);
-  }
-
   return (
     <>
       <Card tone={mayAnswer ? 'wait' : undefined} style={layout.column} testID="pass-status">
         <StatusLine status={pass.status}>{visitorName(pass)}</StatusLine>
-        {mayAnswer && (
-          <>
-            <WriteButton
-              intentId={moveIntentId('approvePass', pass)}
-              tone="go"
-              label={t('passes.approve')}
-              onPress={() => movePass('approvePass', pass)}
-            />
-            <WriteButton
-              intentId={moveIntentId('denyPass', pass)}
-              kind="outline"
-              tone="stop"
-              label={t('passes.deny')}
-              onPress={() => movePass('denyPass', pass)}
-            />
-          </>
-        )}
+        <WriteButton
+          isOffered={mayAnswer}
+          intentId={moveIntentId('approvePass', pass)}
+          tone="go"
+          label={t('passes.approve')}
+          onPress={() => movePass('approvePass', pass)}
+        />
+        <WriteButton
+          intentId={moveIntentId('denyPass', pass)}
+          kind="outline"
+          tone="stop"
+          isOffered={mayAnswer}
+          label={t('passes.deny')}
+          question={t('passes.denyQuestion', { name: visitorName(pass) })}
+          onPress={() => movePass('denyPass', pass)}
+        />
         {/* The answer buttons appear where Share was a moment ago. */}
         <TapShield after={pass.status} />
       </Card>
-      {(isOpen || pass.status === 'inside') && pass.link && (
-        <Sharing pin={pass.pin} link={pass.link} />
-      )}
+      {(isOpen || pass.status === 'inside') && pass.link && <Sharing pass={pass} />}
       {isOpen && notificationsRefused && (
         <Banner tone="info" icon="notifications-off" text={t('passes.notificationsOff')} />
       )}
@@ -136,15 +126,15 @@ function PassDetail({ pass }: { pass: Pass }): ReactElement {
           onPress={() => router.navigate(`/pass/${pass.id}/edit`)}
         />
       )}
-      {mayCancel && (
-        <WriteButton
-          intentId={moveIntentId('cancelPass', pass)}
-          kind="plain"
-          tone="stop"
-          label={t('passes.cancel')}
-          onPress={cancel}
-        />
-      )}
+      <WriteButton
+        isOffered={mayCancel}
+        intentId={moveIntentId('cancelPass', pass)}
+        kind="plain"
+        tone="stop"
+        label={t('passes.cancel')}
+        question={t('passes.cancelQuestion')}
+        onPress={() => movePass('cancelPass', pass)}
+      />
     </>
   );
 }

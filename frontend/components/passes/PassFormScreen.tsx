@@ -1,6 +1,6 @@
 import type { Pass } from '@estate-pass/contract';
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -10,10 +10,11 @@ import { EmptyList, Retry } from '@/components/shell/ListParts';
 import { RecordScreen } from '@/components/shell/RecordScreen';
 import { goBack } from '@/components/shell/Screen';
 import { Choices } from '@/components/ui/Choices';
-import { useCheckedForm, type CheckedForm } from '@/hooks/useCheckedForm';
+import { dotted } from '@/components/ui/Layout';
+import { createdId, useCheckedForm, type CheckedForm } from '@/hooks/useCheckedForm';
 import { useT, useZone } from '@/hooks/useWording';
 import { serverNow } from '@/services/clock';
-import { gateList, savePass } from '@/stores/passes';
+import { createPass, editPass, gateList } from '@/stores/passes';
 import { checkPass, passDefaults, type PassValues } from './pass-form';
 import { useRoutedPass } from './PassDetailScreen';
 
@@ -32,7 +33,7 @@ function GateField({
   }, [onlyGate, setValue]);
 
   return (
-    <FieldFrame label={t('field.gate_id')} error={fieldState.error?.message}>
+    <FieldFrame label={t('field.gate_id')} error={fieldState.error}>
       <Retry failure={failure} retry={gateList.refresh} />
       {gates.length === 0 ? (
         <EmptyList list={gateList} text={t('passes.noGates')} />
@@ -48,14 +49,23 @@ function GateField({
   );
 }
 
-export function PassForm({ pass }: { pass?: Pass }): ReactElement {
+export function PassForm({ pass: current }: { pass?: Pass }): ReactElement {
+  // As it was when the form opened, which is what its fields hold.
+  const [pass] = useState(current);
   const t = useT();
   const zone = useZone();
   const form = useCheckedForm({
+    name: pass ? undefined : 'pass',
     defaults: passDefaults(zone, serverNow(), pass),
     check: (values) => checkPass(values, zone, serverNow(), pass),
-    send: (body, intentId) => savePass(body, intentId, pass?.id),
-    onSaved: (saved) => (saved && !pass ? router.replace(`/pass/${saved.id}`) : goBack()),
+    send(body, { draft, changes, earlier }) {
+      const id = pass?.id ?? createdId(earlier);
+      const people = t('common.people', { count: body.party_size });
+      const intent = { ...draft, summary: dotted(body.visitor_name, people, body.plate) };
+      return id ? editPass(id, changes, intent) : createPass(body, intent);
+    },
+    onSaved: (saved, receipt) =>
+      pass ? goBack() : router.replace(`/pass/${(saved ?? receipt)?.id}`),
   });
 
   return (
@@ -78,7 +88,7 @@ export function PassForm({ pass }: { pass?: Pass }): ReactElement {
       <TimeField
         form={form}
         name="window_end"
-        hint={t('passes.zoneHint', { zone: zone.replace(/_/g, ' ') })}
+        hint={t('passes.zoneHint', { zone: zone.name.replace(/_/g, ' ') })}
       />
       <TextField form={form} name="plate" optional {...PLATE_INPUT} />
       <TextField form={form} name="vehicle_desc" optional multiline />

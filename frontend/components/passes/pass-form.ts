@@ -2,19 +2,21 @@ import {
   checkInput,
   HOUR,
   passInput,
+  timingOf,
   toWallTime,
   windowProblems,
   type Checked,
   type FieldProblem,
   type Pass,
   type PassInput,
+  type Zone,
 } from '@estate-pass/contract';
 import { readTime } from '@/components/form/TimeField';
 import { typedNumber, withProblems } from '@/hooks/useCheckedForm';
 
 export type PassValues = Record<keyof PassInput, string>;
 
-export function passDefaults(zone: string, now: number, pass?: Pass): PassValues {
+export function passDefaults(zone: Zone, now: number, pass?: Pass): PassValues {
   return {
     visitor_name: pass?.visitor_name ?? '',
     visitor_phone: pass?.visitor_phone ?? '',
@@ -29,7 +31,7 @@ export function passDefaults(zone: string, now: number, pass?: Pass): PassValues
 
 export function checkPass(
   values: PassValues,
-  zone: string,
+  zone: Zone,
   now: number,
   pass?: Pass,
 ): Checked<PassInput> {
@@ -48,7 +50,7 @@ export function checkPass(
   const start = instantOf('window_start');
   const end = instantOf('window_end');
   if (start !== null && end !== null) {
-    problems.push(...windowProblems(start, end, now, pass && Date.parse(pass.window_start)));
+    problems.push(...windowProblems(start, end, now, pass && timingOf(pass)));
   }
   const body = {
     ...values,

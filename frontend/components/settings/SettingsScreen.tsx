@@ -9,8 +9,8 @@ import { Fact } from '@/components/ui/Fact';
 import { Card, layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/hooks/useWording';
-import { usePreferences } from '@/stores/preferences';
-import { choosePreferences, signOut, useSession } from '@/stores/session';
+import { choosePreferences, usePreferences } from '@/stores/preferences';
+import { signOut, useSession } from '@/stores/session';
 
 export function SettingsScreen(): ReactElement {
   const t = useT();

@@ -1,18 +1,35 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationTheme } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider as NavigationTheme,
+  useSegments,
+} from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { TapShield } from '@/components/ui/TapShield';
 import { useChosenWording, WordingContext } from '@/hooks/useWording';
 import { ToastHost } from '@/services/toast';
-import { restorePreferences } from '@/stores/preferences';
 import { restoreSession, useSession } from '@/stores/session';
 import { startSync } from '@/stores/sync';
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 import { FONTS } from '@/theme/tokens';
 
 void SplashScreen.preventAutoHideAsync();
+
+/** Between tabs nothing changes under the finger, so those are one screen here. */
+function ScreenChangeShield(): ReactElement {
+  return (
+    <TapShield
+      after={useSegments()
+        .join('/')
+        .replace(/\(tabs\).*/, '')}
+    />
+  );
+}
 
 function Navigation(): ReactElement {
   const { scheme, background } = useTheme();
@@ -39,6 +56,7 @@ function Navigation(): ReactElement {
           </Stack.Protected>
         </Stack>
       </ToastHost>
+      <ScreenChangeShield />
     </NavigationTheme>
   );
 }
@@ -49,7 +67,7 @@ export function AppShell(): ReactElement | null {
   const wording = useChosenWording();
   const [restored, setRestored] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([restorePreferences(), restoreSession()]).then(() => setRestored(true));
+    void Promise.allSettled([restoreSession()]).then(() => setRestored(true));
   }, []);
 
   if (!restored || !(fontsLoaded || fontFault)) return null;

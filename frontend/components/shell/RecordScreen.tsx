@@ -15,10 +15,15 @@ export function RecordScreen<Value>({
   record: { value, failure },
   children,
 }: Props<Value>): ReactElement {
-  return (
-    <ScrollScreen title={title} back>
+  // Underneath, so that nothing moves when one comes or goes.
+  const notices = (
+    <>
       <Notices failure={failure} />
       <Retry failure={failure} retry={refreshRecords} />
+    </>
+  );
+  return (
+    <ScrollScreen title={title} back footer={notices}>
       {value && children ? children(value) : <Waiting failure={failure} />}
     </ScrollScreen>
   );

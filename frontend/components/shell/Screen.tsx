@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
@@ -90,19 +90,31 @@ export function Screen({ title, back, children }: Props): ReactElement {
   );
 }
 
+/** Scrolls a view of the screen into sight. Of several that ask together, the first is shown. */
+export const RevealContext = createContext<(view: View) => void>(() => undefined);
+
 export function ScrollScreen({
   children,
   footer,
   ...screen
 }: Props & { footer?: ReactNode }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const isRevealing = useRef(false);
+  const reveal = useCallback((view: View) => {
+    if (isRevealing.current || !content.current) return;
+    isRevealing.current = true;
+    setTimeout(() => (isRevealing.current = false));
+    view.measureLayout(content.current, (_left, top) =>
+      scroller.current?.scrollTo({ y: top - space.s, animated: false }),
+    );
+  }, []);
   return (
     <Screen {...screen}>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.page, layout.roomy, styles.content]}
-      >
-        {children}
+      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
+        <View ref={content} style={[layout.page, layout.roomy, styles.content]}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </ScrollView>
       {footer && <View style={[layout.page, layout.column, styles.footer]}>{footer}</View>}
     </Screen>

@@ -1,4 +1,4 @@
-import type { ClaimDetail, RequestDetail } from '@estate-pass/contract';
+import { LIMITS, type ClaimDetail, type RequestDetail } from '@estate-pass/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { WriteButton } from '@/components/form/WriteButton';
@@ -37,6 +37,34 @@ export function ClaimScreen(): ReactElement {
   );
 }
 
+function Answers({ request, typed }: { request: RequestDetail; typed: string }): ReactElement {
+  const t = useT();
+  const isPending = request.status === 'pending';
+  const isTooLong = typed.trim().length > LIMITS.longText;
+  return (
+    <>
+      {(['accept', 'decline'] as const).map((answer) => (
+        <WriteButton
+          key={answer}
+          intentId={answerIntentId(`${answer}Request`, request.id)}
+          isOffered={isPending}
+          disabled={isTooLong}
+          kind="outline"
+          tone={answer === 'accept' ? 'go' : 'stop'}
+          label={t(`unit.${answer}`)}
+          question={t(`unit.${answer}Question`, { subject: request.subject })}
+          onPress={() => answerRequest(`${answer}Request`, request, typed)}
+        />
+      ))}
+      {isPending && (
+        <Text variant="small" muted centred>
+          {isTooLong ? t('cause.too_long', { limit: LIMITS.longText }) : t('unit.answerHint')}
+        </Text>
+      )}
+    </>
+  );
+}
+
 export function RequestScreen(): ReactElement {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -55,25 +83,14 @@ export function RequestScreen(): ReactElement {
             </Text>
             <Text selectable>{request.body}</Text>
             <Fact label={t('unit.answer')} value={request.resident_reply} />
-            {request.status === 'pending' && (
-              <>
-                <WriteButton
-                  intentId={answerIntentId('acceptRequest', id)}
-                  tone="go"
-                  label={t('unit.accept')}
-                  onPress={() => answerRequest('acceptRequest', request)}
-                />
-                <WriteButton
-                  intentId={answerIntentId('declineRequest', id)}
-                  kind="outline"
-                  tone="stop"
-                  label={t('unit.decline')}
-                  onPress={() => answerRequest('declineRequest', request)}
-                />
-              </>
-            )}
           </Card>
-          <Thread route="replyToRequest" id={id} messages={request.messages} />
+          <Thread
+            route="replyToRequest"
+            id={id}
+            messages={request.messages}
+            answered={request.resident_reply}
+            answers={(typed) => <Answers request={request} typed={typed} />}
+          />
         </>
       )}
     </RecordScreen>

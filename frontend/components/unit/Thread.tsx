@@ -1,5 +1,6 @@
 import { checkInput, messageInput, type Message } from '@estate-pass/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Submit } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Waiting } from '@/components/shell/ListParts';
@@ -15,26 +16,39 @@ interface Props {
   id: string;
   /** Missing while only the record's row from the list is known. */
   messages?: Message[];
+  /** Other buttons that send what is typed, and the text that one of them has sent. */
+  answers?(typed: string): ReactElement;
+  answered?: string | null;
 }
 
-function ReplyForm({ route, id, onSent }: Props & { onSent(): void }): ReactElement {
+function ReplyForm({
+  route,
+  id,
+  answers,
+  answered,
+  onSent,
+}: Props & { onSent(): void }): ReactElement {
   const t = useT();
   const form = useCheckedForm({
     defaults: { body: '' },
     check: (values) => checkInput(messageInput, values),
-    send: (body, intentId) => sendReply(route, id, body, intentId),
+    send: (body, { draft }) => sendReply(route, id, body, draft),
     onSaved: onSent,
   });
   useLeaveQuestion(form.hasUnsavedText);
+  const typed = useWatch({ control: form.control, name: 'body' });
+  const clearIfSent = useEffectEvent(() => answered === typed.trim() && onSent());
+  useEffect(() => void clearIfSent(), [answered]);
   return (
     <>
       <TextField form={form} name="body" multiline />
       <Submit form={form} action={t('unit.send')} />
+      {answers?.(typed)}
     </>
   );
 }
 
-export function Thread({ route, id, messages }: Props): ReactElement {
+export function Thread({ messages, ...reply }: Props): ReactElement {
   const t = useT();
   const dates = useDates();
   const [sentCount, setSentCount] = useState(0);
@@ -55,7 +69,7 @@ export function Thread({ route, id, messages }: Props): ReactElement {
           <Text selectable>{message.body}</Text>
         </Card>
       ))}
-      <ReplyForm key={sentCount} route={route} id={id} onSent={() => setSentCount(sentCount + 1)} />
+      <ReplyForm key={sentCount} {...reply} onSent={() => setSentCount(sentCount + 1)} />
     </>
   );
 }

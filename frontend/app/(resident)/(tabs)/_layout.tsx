@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
-import { RoleTabs, type Tab } from '@/components/shell/RoleTabs';
-
-const TABS: Tab[] = [
-  { route: 'passes', label: 'passes', icon: 'ticket-outline' },
-  { route: 'household', label: 'household', icon: 'people-outline' },
-  { route: 'unit', label: 'unit', icon: 'home-outline' },
-  { route: 'settings', label: 'settings', icon: 'settings-outline' },
-];
+import { RoleTabs } from '@/components/shell/RoleTabs';
+import { useWaitingCount } from '@/hooks/useWaitingCount';
+import { passList } from '@/stores/passes';
 
 export default function ResidentTabs(): ReactElement {
-  return <RoleTabs tabs={TABS} />;
+  const waiting = useWaitingCount(passList);
+  return (
+    <RoleTabs
+      tabs={[
+        { route: 'passes', label: 'passes', icon: 'ticket-outline', waiting },
+        { route: 'household', label: 'household', icon: 'people-outline' },
+        { route: 'unit', label: 'unit', icon: 'home-outline' },
+        { route: 'settings', label: 'settings', icon: 'settings-outline' },
+      ]}
+    />
+  );
 }

@@ -1,0 +1,12 @@
+import { dateIn, daySpan, type Zone } from './time-zone';
+
+/** The order of a resident's current passes. `later` holds the expected ones that start after today. */
+export const CURRENT_GROUPS = [
+  'arrived_pending',
+  'approved',
+  'expected',
+  'inside',
+  'later',
+] as const;
+
+export const endOfDay = (now: number, zone: Zone): number => daySpan(dateIn(now, zone), zone).end;
