@@ -200,5 +200,5 @@ test('a refused field is scrolled into view with its cause', async ({ phone, ser
     await field(page, label).fill(good);
   }
   await button(page, 'Save').click();
-  await expect(text(page, '4 people')).toBeVisible();
+  await expect.poll(() => server.rows('passes')).toMatchObject([{ party_size: 4 }]);
 });

@@ -18,9 +18,9 @@ const found = (query) =>
   ).map(([name]) => name);
 
 test.for([
-  [0, ['diaz', 'DÍAZ', 'kja482', 'kja-482', 'lucia diaz', '482']],
+  [0, ['diaz', 'DÍAZ', 'kja482', 'kja-482', 'unit a-3', 'lucia diaz', '482']],
   [1, ['obrien', "o'brien", 'oʼbrien']],
-  [2, ['d’angelo', 'reed b-12', 'unit b-12', 'logement B12']],
+  [2, ['d’angelo', 'reed b-12', 'unit b-12 angelo', 'logement B12 reed']],
   [3, ['maria ruiz', 'ruiz maria', 'Ruiz, María']],
   [4, ['soren', 'leboeuf', 'ab123']],
   [5, ['lukasz weiss']],

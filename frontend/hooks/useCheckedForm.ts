@@ -15,7 +15,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { Failure, Outcome } from '@/services/api';
-import { isCorrection, useWrites, type Draft } from '@/stores/writes';
+import { dismissCorrection, isCorrection, useWrites, type Draft } from '@/stores/writes';
 import { useT } from './useWording';
 
 export type FormValues = Record<string, string>;
@@ -82,8 +82,11 @@ export function useCheckedForm<Values extends FormValues, Body, Saved>({
     const { summary, receipt } = write;
     const values = attempts.current.get(receipt.attempt ?? '');
     setFailure(null);
-    if (values && changedFields(form.getValues(), values).length === 0) setSaved({ receipt });
-    else setEarlier({ summary, receipt, values });
+    if (values && changedFields(form.getValues(), values).length === 0)
+      return setSaved({ receipt });
+    setEarlier({ summary, receipt, values });
+    // The form says it now. A named one may have to say it again when it is reopened.
+    if (!name) dismissCorrection(id);
   });
   useEffect(() => {
     queueMicrotask(takeCorrection);

@@ -15,7 +15,7 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 const styles = StyleSheet.create({
   over: {
     position: 'absolute',
-    top: space.s,
+    top: space.m,
     paddingLeft: space.m + size.target,
     pointerEvents: 'box-none',
   },
@@ -48,7 +48,7 @@ export function ToastHost({ children }: { children: ReactElement }): ReactElemen
               tone={message.tone}
               icon="notifications"
               text={message.title}
-              detail={message.body}
+              endIcon="chevron-forward"
               live
             />
           </Touchable>

@@ -89,9 +89,14 @@ function foundSaved(
 export const isCorrection = ({ stage, dismissed }: Write): boolean =>
   stage === 'saved_after_all' && !dismissed;
 
+export function dismissCorrection(id: string): void {
+  const write = useWrites.getState()[id];
+  if (write) setWrite(id, { ...write, dismissed: true });
+}
+
 export function dismissCorrections(olderThan = Infinity): void {
   for (const [id, write] of Object.entries(useWrites.getState())) {
-    if (isCorrection(write) && write.since < olderThan) setWrite(id, { ...write, dismissed: true });
+    if (isCorrection(write) && write.since < olderThan) dismissCorrection(id);
   }
 }
 

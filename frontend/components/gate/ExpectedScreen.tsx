@@ -5,7 +5,6 @@ import {
   Keyboard,
   ScrollView,
   StyleSheet,
-  useWindowDimensions,
   View,
   type FlatList,
   type ListRenderItem,
@@ -35,8 +34,7 @@ import { NumberPad } from './NumberPad';
 import { LockedCard, PinCard, PinTrouble } from './PinCard';
 
 const TYPING_PAUSE = 350;
-const SHORTEST_ROW = 100;
-const CONTROLS_HEIGHT = 330;
+const ROWS_ABOVE_KEYBOARD = 3;
 
 // With large text the controls scroll, so that the pad keeps its place.
 const styles = StyleSheet.create({ top: { flexGrow: 0 } });
@@ -63,10 +61,6 @@ function Matches(): ReactElement {
     query,
     partyIndex,
   );
-  const screenful = Math.max(
-    3,
-    Math.ceil((useWindowDimensions().height - CONTROLS_HEIGHT) / SHORTEST_ROW),
-  );
 
   // Between keystrokes only the rows in view are drawn. The rest follow when typing pauses.
   const [settledQuery, setSettledQuery] = useState(query);
@@ -76,8 +70,8 @@ function Matches(): ReactElement {
   }, [query]);
   const isTyping = query !== settledQuery;
   const passes = useMemo(
-    () => (isTyping ? matches.slice(0, screenful) : matches),
-    [isTyping, matches, screenful],
+    () => (isTyping ? matches.slice(0, ROWS_ABOVE_KEYBOARD) : matches),
+    [isTyping, matches],
   );
 
   const list = useRef<FlatList<GatePass>>(null);
@@ -102,7 +96,7 @@ function Matches(): ReactElement {
       renderItem={renderRow}
       keyExtractor={placeKey}
       ListFooterComponent={NoPinHint}
-      initialNumToRender={screenful}
+      initialNumToRender={ROWS_ABOVE_KEYBOARD}
       maxToRenderPerBatch={4}
       windowSize={3}
     />
