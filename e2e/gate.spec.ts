@@ -16,7 +16,9 @@ import {
   typePin,
 } from './support/fixtures';
 
-const cacheOf = (page) => page.evaluate(() => JSON.stringify(localStorage));
+/** All but the phone's own secret, which names nobody. */
+const cacheOf = (page) =>
+  page.evaluate(() => JSON.stringify({ ...localStorage, device: undefined }));
 
 test('each car costs six digits and one tap, or one Enter', async ({
   guardPhone: page,

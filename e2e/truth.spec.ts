@@ -158,6 +158,27 @@ test("theme and language are each guard's own, also when chosen offline", async 
     .toMatchObject({ theme: 'dark', locale: 'pt' });
 });
 
+test("a gate outlasts a server clock a year ahead, and others' wrong passwords", async ({
+  guardPhone: page,
+  server,
+  estate,
+}) => {
+  const { pin } = await estate.newPass();
+  server.advance(365 * 86_400_000);
+  await expect(text(page, /^Offline/)).toBeVisible();
+  server.advance(-365 * 86_400_000);
+  await expect(text(page, /^Offline/)).toBeHidden();
+  await page.keyboard.type(pin);
+  await button(page, 'Confirm').click();
+
+  await openTab(page, 'Settings');
+  await button(page, 'Sign out').click();
+  for (let count = 0; count < 10; count += 1)
+    await server.anyone.post('/v1/sessions', { email: estate.guard.email, password: 'wrong' });
+  await signIn(page, estate.guard);
+  await expect(page.getByRole('heading', { name: 'North Gate' })).toBeVisible();
+});
+
 test("after midnight, yesterday's pass no longer reads Today", async ({
   phone,
   server,

@@ -31,11 +31,13 @@ export const ERROR_STATUS = {
   already_approved: 409,
   already_answered: 409,
   too_many_passes: 409,
+  no_free_pin: 409,
   gate_in_use: 409,
   gate_has_guards: 409,
   gate_inactive: 409,
   former_household: 409,
   household_changed: 409,
+  roster_changed: 409,
   not_erasable: 409,
   body_too_large: 413,
   key_reused: 422,
@@ -59,6 +61,8 @@ export interface ErrorDetails {
   receipt?: Receipt;
   /** With `unauthenticated`: the account was deleted. */
   deleted?: boolean;
+  /** With `unauthenticated`: the session would be good, but for the time. */
+  expired?: boolean;
 }
 
 export interface ApiError {

@@ -12,6 +12,8 @@ export const LIMITS = {
   partySize: 20,
   pinLength: 6,
   jsonBytes: 64 * 1024,
+  jsonDepth: 16,
+  closedAtOnce: 300,
   openPassesPerUnit: 1000,
   rosterBytes: 5 * 1024 * 1024,
   rosterRows: 20_000,

@@ -19,8 +19,8 @@ export interface Route {
   reply: AnyObjectSchema;
   /** What an Idempotency-Key replays. A look-up is always decided afresh, unless its PIN was wrong. */
   replays?: 'result' | 'wrong_pin';
-  /** The reply's field that names whose details it holds, if not `id`. A deletion goes by it. */
-  subject?: 'pass_id';
+  /** Of a stored reply: the field that names the record whose details it holds. A deletion goes by it. */
+  subject?: 'id' | 'pass_id' | 'nobody';
 }
 
 // prettier-ignore
@@ -46,45 +46,45 @@ export const routes = {
     summary: 'The active gates' },
   listPasses: { method: 'GET', path: '/v1/passes', role: 'resident', query: pageQuery, reply: listOf(passes.pass),
     summary: "The unit's passes: current ones by status, later days' and then past ones, newest first" },
-  createPass: { method: 'POST', path: '/v1/passes', role: 'resident', body: passes.passInput, reply: passes.pass, replays: 'result',
+  createPass: { method: 'POST', path: '/v1/passes', role: 'resident', body: passes.passInput, reply: passes.pass, replays: 'result', subject: 'id',
     summary: 'Invite a visitor' },
   readPass: { method: 'GET', path: '/v1/passes/:id', role: 'resident', reply: passes.pass,
     summary: 'One pass' },
-  editPass: { method: 'PATCH', path: '/v1/passes/:id', role: 'resident', body: passes.passChanges, reply: passes.pass, replays: 'result',
+  editPass: { method: 'PATCH', path: '/v1/passes/:id', role: 'resident', body: passes.passChanges, reply: passes.pass, replays: 'result', subject: 'id',
     summary: 'Edit an expected pass, as its host' },
-  cancelPass: { method: 'POST', path: '/v1/passes/:id/cancel', role: 'resident', reply: passes.pass, replays: 'result',
+  cancelPass: { method: 'POST', path: '/v1/passes/:id/cancel', role: 'resident', reply: passes.pass, replays: 'result', subject: 'id',
     summary: 'Cancel a pass' },
-  approvePass: { method: 'POST', path: '/v1/passes/:id/approve', role: 'resident', reply: passes.pass, replays: 'result',
+  approvePass: { method: 'POST', path: '/v1/passes/:id/approve', role: 'resident', reply: passes.pass, replays: 'result', subject: 'id',
     summary: 'Approve an arrival' },
-  denyPass: { method: 'POST', path: '/v1/passes/:id/deny', role: 'resident', reply: passes.pass, replays: 'result',
+  denyPass: { method: 'POST', path: '/v1/passes/:id/deny', role: 'resident', reply: passes.pass, replays: 'result', subject: 'id',
     summary: 'Deny an arrival' },
 
   listHousehold: { method: 'GET', path: '/v1/household', role: 'resident', query: pageQuery, reply: listOf(units.member),
     summary: 'Household members, newest first' },
-  addMember: { method: 'POST', path: '/v1/household', role: 'resident', body: units.memberInput, reply: units.member, replays: 'result',
+  addMember: { method: 'POST', path: '/v1/household', role: 'resident', body: units.memberInput, reply: units.member, replays: 'result', subject: 'id',
     summary: 'Add a household member' },
   readMember: { method: 'GET', path: '/v1/household/:id', role: 'resident', reply: units.member,
     summary: 'One household member' },
-  editMember: { method: 'PATCH', path: '/v1/household/:id', role: 'resident', body: units.memberChanges, reply: units.member, replays: 'result',
+  editMember: { method: 'PATCH', path: '/v1/household/:id', role: 'resident', body: units.memberChanges, reply: units.member, replays: 'result', subject: 'id',
     summary: 'Edit a household member' },
-  removeMember: { method: 'DELETE', path: '/v1/household/:id', role: 'resident', reply: done, replays: 'result',
+  removeMember: { method: 'DELETE', path: '/v1/household/:id', role: 'resident', reply: done, replays: 'result', subject: 'nobody',
     summary: 'Delete a household member' },
 
   listClaims: { method: 'GET', path: '/v1/unit/claims', role: 'resident', query: pageQuery, reply: listOf(units.claim),
     summary: 'Claims on the unit, last changed first' },
   readClaim: { method: 'GET', path: '/v1/unit/claims/:id', role: 'resident', reply: units.claimDetail,
     summary: 'A claim and its thread' },
-  replyToClaim: { method: 'POST', path: '/v1/unit/claims/:id/messages', role: 'resident', body: units.messageInput, reply: units.claimDetail, replays: 'result',
+  replyToClaim: { method: 'POST', path: '/v1/unit/claims/:id/messages', role: 'resident', body: units.messageInput, reply: units.claimDetail, replays: 'result', subject: 'id',
     summary: "Write in a claim's thread" },
   listRequests: { method: 'GET', path: '/v1/unit/requests', role: 'resident', query: pageQuery, reply: listOf(units.tenantRequest),
     summary: 'Tenant requests, last changed first' },
   readRequest: { method: 'GET', path: '/v1/unit/requests/:id', role: 'resident', reply: units.requestDetail,
     summary: 'A tenant request and its thread' },
-  replyToRequest: { method: 'POST', path: '/v1/unit/requests/:id/messages', role: 'resident', body: units.messageInput, reply: units.requestDetail, replays: 'result',
+  replyToRequest: { method: 'POST', path: '/v1/unit/requests/:id/messages', role: 'resident', body: units.messageInput, reply: units.requestDetail, replays: 'result', subject: 'id',
     summary: "Write in a request's thread" },
-  acceptRequest: { method: 'POST', path: '/v1/unit/requests/:id/accept', role: 'resident', body: units.answerInput, reply: units.requestDetail, replays: 'result',
+  acceptRequest: { method: 'POST', path: '/v1/unit/requests/:id/accept', role: 'resident', body: units.answerInput, reply: units.requestDetail, replays: 'result', subject: 'id',
     summary: 'Accept a tenant request' },
-  declineRequest: { method: 'POST', path: '/v1/unit/requests/:id/decline', role: 'resident', body: units.answerInput, reply: units.requestDetail, replays: 'result',
+  declineRequest: { method: 'POST', path: '/v1/unit/requests/:id/decline', role: 'resident', body: units.answerInput, reply: units.requestDetail, replays: 'result', subject: 'id',
     summary: 'Decline a tenant request' },
   listUnitEvents: { method: 'GET', path: '/v1/unit/events', role: 'resident', query: pageQuery, reply: listOf(gateEvent),
     summary: "The unit's gate history, newest first" },
@@ -101,21 +101,21 @@ export const routes = {
     summary: "What has changed in all of the guard's lists since the cursor" },
   lookUpPin: { method: 'POST', path: '/v1/gate/lookups', role: 'guard', body: gate.lookupInput, reply: gate.lookup, replays: 'wrong_pin',
     summary: 'Decide what a PIN allows' },
-  checkIn: { method: 'POST', path: '/v1/gate/check-ins', role: 'guard', body: gate.checkInInput, reply: gate.visit, replays: 'result',
+  checkIn: { method: 'POST', path: '/v1/gate/check-ins', role: 'guard', body: gate.checkInInput, reply: gate.visit, replays: 'result', subject: 'id',
     summary: 'Decide again and record the entry' },
-  checkOut: { method: 'POST', path: '/v1/gate/check-outs', role: 'guard', body: gate.checkOutInput, reply: gate.departure, replays: 'result',
+  checkOut: { method: 'POST', path: '/v1/gate/check-outs', role: 'guard', body: gate.checkOutInput, reply: gate.departure, replays: 'result', subject: 'id',
     summary: 'Record a departure, by visit_id or, at any gate, by PIN' },
-  closeOverdue: { method: 'POST', path: '/v1/gate/overdue-check-outs', role: 'guard', reply: gate.closedVisits, replays: 'result',
+  closeOverdue: { method: 'POST', path: '/v1/gate/overdue-check-outs', role: 'guard', reply: gate.closedVisits, replays: 'result', subject: 'nobody',
     summary: "Close as unseen this gate's parties that are more than a day overdue" },
   undoEvent: { method: 'POST', path: '/v1/gate/corrections', role: 'guard', body: gate.correctionInput, reply: gateEvent, replays: 'result', subject: 'pass_id',
     summary: "Undo a party's latest check-in, check-out or walk-up" },
   turnAway: { method: 'POST', path: '/v1/gate/refusals', role: 'guard', body: gate.refusalInput, reply: gateEvent, replays: 'result', subject: 'pass_id',
     summary: 'Record that a visitor was turned away, and leave the pass as it is' },
-  logWalkUp: { method: 'POST', path: '/v1/gate/walk-ups', role: 'guard', body: gate.walkUpInput, reply: gate.visit, replays: 'result',
+  logWalkUp: { method: 'POST', path: '/v1/gate/walk-ups', role: 'guard', body: gate.walkUpInput, reply: gate.visit, replays: 'result', subject: 'id',
     summary: 'Admit a visitor who has no pass' },
-  addNote: { method: 'POST', path: '/v1/gate/notes', role: 'guard', body: gate.noteInput, reply: gateEvent, replays: 'result',
+  addNote: { method: 'POST', path: '/v1/gate/notes', role: 'guard', body: gate.noteInput, reply: gateEvent, replays: 'result', subject: 'nobody',
     summary: 'Add a note to the log' },
-} as const satisfies Record<string, Route>;
+} as const satisfies Record<string, Route & ({ replays?: 'wrong_pin' } | Required<Pick<Route, 'subject'>>)>;
 
 export type Routes = typeof routes;
 export type RouteName = keyof Routes;

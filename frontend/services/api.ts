@@ -1,4 +1,5 @@
 import {
+  DAY,
   routes,
   SECOND,
   SERVER_TIME_HEADER,
@@ -9,11 +10,12 @@ import {
   type Route,
   type RouteName,
 } from '@estate-pass/contract';
-import { setClockOffset } from './clock';
+import { serverNow, setClockOffset } from './clock';
 import { urgently } from './right-of-way';
 import { serverUrl } from './server-address';
 
 const GIVE_UP_AFTER = 5 * SECOND;
+const LONGEST_HONEST_LEAP = 30 * DAY;
 
 export interface Failure {
   code: ApiError['code'] | 'no_connection' | 'no_server' | 'joined_already';
@@ -70,12 +72,16 @@ async function exchange(
     // Without our header it came from a proxy or a captive portal, whatever its status.
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (!serverTime) return NO_CONNECTION;
-    setClockOffset(serverTime - Date.now());
+    const hasLeapt = serverTime > serverNow() + LONGEST_HONEST_LEAP;
+    const offset = serverTime - Date.now();
     // A list may take as long as it needs, while its bytes keep coming.
     const watching = route.method === 'GET' && watchBytes(response, restartTimer);
     const [json]: unknown[] = await Promise.all([response.json(), watching]);
-    if (response.ok) return { ok: true, value: json };
-    const { error } = json as { error: ApiError };
+    const { error } = json as { error?: ApiError };
+    // The session will be good again once the server's clock has been put right.
+    if (hasLeapt && error?.details?.expired) return NO_CONNECTION;
+    setClockOffset(offset);
+    if (!error) return { ok: true, value: json };
     return error.code === 'unavailable' ? NO_CONNECTION : { ok: false, failure: error };
   } catch {
     return NO_CONNECTION;

@@ -15,6 +15,9 @@ export function saveValue(key: string, value: unknown): void {
   AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => AsyncStorage.removeItem(key));
 }
 
+export const forgetValue = (key: string): void =>
+  void AsyncStorage.removeItem(key).catch(() => undefined);
+
 /** Raised when rows gain fields, so that a new release never draws the last one's lists. */
 const LIST_FORMAT = 2;
 

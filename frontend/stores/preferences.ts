@@ -1,7 +1,7 @@
 import type { Account } from '@estate-pass/contract';
 import { create } from 'zustand';
 import { request } from '@/services/api';
-import { loadValue, saveValue } from '@/services/storage';
+import { forgetValue, loadValue, saveValue } from '@/services/storage';
 
 export type Preferences = Pick<Account, 'theme' | 'locale'>;
 
@@ -20,11 +20,6 @@ function show(preferences: Partial<Preferences>): void {
   saveValue(KEY, usePreferences.getState());
 }
 
-function setUnsent(choices: Partial<Preferences>): void {
-  unsent = choices;
-  saveValue(unsentKey, choices);
-}
-
 /** After a restart, what this phone showed last is newer than the account that it saved. */
 export async function applyPreferences(
   { id, theme, locale }: Account,
@@ -38,7 +33,8 @@ export async function applyPreferences(
 
 export function dropPreferences(): void {
   unsent = {};
-  show(NO_CHOICE);
+  usePreferences.setState(NO_CHOICE);
+  forgetValue(KEY);
 }
 
 /** A setting is no record, so unlike any other write it is sent when the signal is back. */
@@ -49,11 +45,14 @@ export async function sendPreferences(): Promise<void> {
   const { ok } = await request('savePreferences', { body });
   isSending = false;
   if (unsent !== body) return sendPreferences();
-  if (ok) setUnsent({});
+  if (!ok) return;
+  unsent = {};
+  forgetValue(unsentKey);
 }
 
 export function choosePreferences(changes: Partial<Preferences>): void {
   show(changes);
-  setUnsent({ ...unsent, ...changes });
+  unsent = { ...unsent, ...changes };
+  saveValue(unsentKey, unsent);
   void sendPreferences();
 }

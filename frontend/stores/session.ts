@@ -9,7 +9,7 @@ import { create } from 'zustand';
 import { leavesDoubt, request, setCaller, type Outcome } from '@/services/api';
 import { clockOffset, setClockOffset } from '@/services/clock';
 import { device } from '@/services/device';
-import { accountCache } from '@/services/storage';
+import { accountCache, loadValue, saveValue } from '@/services/storage';
 import { tokenVault } from '@/services/token-vault';
 import { restoreAccountData, wipeAccountData } from './account-data';
 import { applyPreferences, dropPreferences } from './preferences';
@@ -71,11 +71,19 @@ export async function restoreSession(): Promise<void> {
   useSession.setState({ account: saved.account });
 }
 
+/** It stays after a sign-out, so that others' wrong passwords cannot lock this phone's users out. */
+const DEVICE_KEY = 'device';
+
+const fromThisDevice = async <Body>(body: Body) => ({
+  body: { ...body, device: await loadValue<string>(DEVICE_KEY) },
+});
+
 async function enter(outcome: Outcome<Session>): Promise<Outcome<Session>> {
   if (!outcome.ok) return outcome;
   const { token, account } = outcome.value;
   await wipeAccountData();
   await tokenVault.keep(token);
+  saveValue(DEVICE_KEY, outcome.value.device);
   await applyPreferences(account, 'sign-in');
   callAs(token);
   setAccount(account);
@@ -83,7 +91,7 @@ async function enter(outcome: Outcome<Session>): Promise<Outcome<Session>> {
 }
 
 export const signIn = async (body: InputOf<'signIn'>['body']): Promise<Outcome<Session>> =>
-  enter(await request('signIn', { body }));
+  enter(await request('signIn', await fromThisDevice(body)));
 
 let codeInDoubt: string | undefined;
 
@@ -92,7 +100,7 @@ export async function join(
   body: InputOf<'join'>['body'],
   email: string,
 ): Promise<Outcome<Session>> {
-  const outcome = await enter(await request('join', { body }));
+  const outcome = await enter(await request('join', await fromThisDevice(body)));
   if (outcome.ok) return outcome;
   if (leavesDoubt(outcome.failure)) codeInDoubt = body.code;
   if (outcome.failure.code !== 'invitation_invalid' || codeInDoubt !== body.code) return outcome;

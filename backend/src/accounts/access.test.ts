@@ -74,11 +74,41 @@ test('guessing codes is throttled, and a forwarded address is not believed', asy
   const guess = (index) =>
     server.anyone.post(
       '/v1/invitation-previews',
-      { code: `WRONG${index}` },
+      { code: `WRONG${100 + index}` },
       { headers: { 'x-forwarded-for': `192.0.2.${index}` } },
     );
-  expect(tally(await times(35, guess))).toEqual({ invitation_invalid: 30, too_many_tries: 5 });
+  expect(tally(await times(105, guess))).toEqual({ invitation_invalid: 100, too_many_tries: 5 });
   expect((await join(server, code)).code).toBe('too_many_tries');
+});
+
+test('a code of the wrong length, or one already used, is no guess', async ({ server, estate }) => {
+  const [used, fresh] = [await inviteResident(estate), await inviteResident(estate)];
+  await join(server, used.code);
+  for (const code of [fresh.code.slice(1), used.code])
+    for (let count = 0; count < 101; count += 1) await join(server, code);
+  expect((await join(server, fresh.code)).status).toBe(200);
+});
+
+test("others' failures never lock out a phone that the account has used, and its own do", async ({
+  server,
+  guard,
+  resident,
+}) => {
+  const from = (device, password = PASSWORD) =>
+    server.anyone.post('/v1/sessions', { email: guard.email, password, device });
+  const [own, another] = [
+    (await from()).body.device,
+    (await signIn(server, resident.email)).body.device,
+  ];
+  for (let count = 0; count < 100; count += 1)
+    await signIn(server, count < 10 ? guard.email : `${count}@example.com`, 'wrong');
+  expect([(await from()).status, (await from(another)).status, (await from(own)).status]).toEqual([
+    429, 429, 200,
+  ]);
+  expect(tally(await times(12, () => from(own, 'wrong')))).toEqual({
+    wrong_credentials: 10,
+    too_many_tries: 2,
+  });
 });
 
 test('a session in use lives on, and an idle one ends after 90 days', async ({
@@ -88,6 +118,9 @@ test('a session in use lives on, and an idle one ends after 90 days', async ({
 }) => {
   server.advance(60 * DAY);
   await guard.get('/v1/me');
+  await expect
+    .poll(() => server.rows('sessions'))
+    .toContainEqual(expect.objectContaining({ expires_at: server.now() + 90 * DAY }));
   server.advance(30 * DAY);
   expect([(await guard.get('/v1/me')).status, (await resident.get('/v1/me')).status]).toEqual([
     200, 401,

@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { PASSWORD } from '../../test/client';
 import { everyStoredValue, test } from '../../test/fixtures';
 import { addClaim } from '../units/records';
+import { deleteResident } from './deletion';
 import { closeAccount } from './lifecycle';
 
 const deletionPage = (server, fields) =>
@@ -71,6 +72,45 @@ test('a deletion leaves no marker in any table, and the visitor inside can still
     { author_name: 'Ana Reis' },
   ]);
   expect((await estate.addResident(person)).email).toBe(person.email);
+});
+
+test("a housemate's writes that race a deletion leave no name behind", async ({
+  server,
+  estate,
+  resident: housemate,
+}) => {
+  const claim = await estate.act(addClaim, { unit: estate.unit, title: 'Leak' });
+  const reply = (author) => author.post(`/v1/unit/claims/${claim}/messages`, { body: 'Noted' });
+  const another = await estate.addResident();
+  for (let round = 0; round < 25; round += 1) {
+    const host = await estate.addResident({ name: 'MARKER Host' });
+    const member = (await host.post('/v1/household', { name: 'MARKER', relation: 'Son' })).body;
+    await reply(host);
+    let isDeleted = false;
+    const keepOn = async (write) => {
+      while (!isDeleted) await write();
+    };
+    await Promise.all([
+      keepOn(() => housemate.patch(`/v1/household/${member.id}`, { relation: 'Nephew' })),
+      keepOn(() => reply(another)),
+      host.delete('/v1/me').then(() => (isDeleted = true)),
+    ]);
+    expect(JSON.stringify(await server.rows('idempotency_keys'))).not.toContain('MARKER');
+  }
+});
+
+test('an erasure that was cut short is finished by the next server', async ({
+  server,
+  estate,
+  resident,
+}) => {
+  await estate.addPassesLike(await estate.newPass(), 50);
+  const account = (await server.rows('accounts')).find(({ id }) => id === resident.id);
+  await server.write((work) => deleteResident({ ...work, afterwards: () => undefined }, account));
+  await server.restart();
+  await server.chores.erase();
+  expect(await everyStoredValue(server)).not.toMatch(/Guest|Lucía|Ana Reis/);
+  expect(await server.rows('erasures')).toEqual([]);
 });
 
 test('the public page needs the password and the word, and is not for guards', async ({

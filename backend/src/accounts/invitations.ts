@@ -30,15 +30,17 @@ export interface Invitee {
 }
 
 /** Crockford Base32 reads I and L as 1, and O as 0. A link may end in its sentence's full stop. */
-export function codeHash(typed: string): string {
-  return digest(
-    typed
-      .toUpperCase()
-      .replace(/[\s\p{P}\p{S}]/gu, '')
-      .replace(/[IL]/g, '1')
-      .replace(/O/g, '0'),
-  );
-}
+const plainCode = (typed: string): string =>
+  typed
+    .toUpperCase()
+    .replace(/[\s\p{P}\p{S}]/gu, '')
+    .replace(/[IL]/g, '1')
+    .replace(/O/g, '0');
+
+export const codeHash = (typed: string): string => digest(plainCode(typed));
+
+export const couldBeCode = (typed: string): boolean =>
+  [CODE_LENGTH, ADMINISTRATOR_CODE_LENGTH].includes(plainCode(typed).length);
 
 function randomCode(length: number): string {
   const code = Array.from({ length }, () => CROCKFORD[randomInt(CROCKFORD.length)]).join('');

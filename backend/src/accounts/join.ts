@@ -2,11 +2,10 @@ import { lockUnit } from '../communities/queries';
 import type { Platform, Work } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import { IS_SHUT_OUT, moveIn } from './households';
-import { codeHash } from './invitations';
+import { codeHash, couldBeCode } from './invitations';
 import { hashPassword } from './passwords';
 import { actorQuery, holdLiveAccount, IS_LIVE, type Actor } from './queries';
-import { openSession } from './sessions';
-import type { Entrance } from './sign-in';
+import { letIn, type Admission, type Entrance } from './sign-in';
 import { codesFromAddress, forgetFailures, signInsForEmail, throttled } from './throttle';
 
 function findInvited({ db, now }: Work, code: string, roles: Entrance['roles']) {
@@ -21,23 +20,32 @@ function findInvited({ db, now }: Work, code: string, roles: Entrance['roles']) 
     .executeTakeFirst();
 }
 
-export function previewInvitation(
+/** Only a code that could exist and does not is a guess. An old link opened again is none. */
+export async function previewInvitation(
   platform: Platform,
-  { address, roles }: Entrance,
+  { address, roles, patience }: Entrance,
   code: string,
 ): Promise<Actor> {
-  return platform.write((work) =>
-    throttled(work, [codesFromAddress(address)], 'invitation_invalid', () =>
-      findInvited(work, code, roles),
-    ),
-  );
+  const findCode = ({ db }: Work) =>
+    db
+      .selectFrom('invitations')
+      .select('account_id')
+      .where('code_hash', '=', codeHash(code))
+      .executeTakeFirst();
+  const lookUp = async (work: Work): Promise<Actor | undefined> => {
+    await throttled(work, [codesFromAddress(address)], 'invitation_invalid', () => findCode(work));
+    return findInvited(work, code, roles);
+  };
+  const invited = couldBeCode(code) && (await platform.write(lookUp, patience));
+  if (!invited) throw new Refusal('invitation_invalid');
+  return invited;
 }
 
 export async function join(
   platform: Platform,
   entrance: Entrance,
   { code, password }: { code: string; password: string },
-): Promise<{ token: string; account: Actor }> {
+): Promise<Admission> {
   const invited = await previewInvitation(platform, entrance, code);
   const passwordHash = await hashPassword(password);
 
@@ -59,6 +67,6 @@ export async function join(
       .set({ status: 'active', password_hash: passwordHash })
       .where('id', '=', account.id)
       .execute();
-    return { token: await openSession(work, account), account };
-  });
+    return letIn(work, account, entrance);
+  }, entrance.patience);
 }

@@ -14,6 +14,7 @@ async function endAccess({ db }: Work, accountId: string): Promise<void> {
     .set({ password_hash: null, push_token: null })
     .where('id', '=', accountId)
     .execute();
+  await db.deleteFrom('known_devices').where('account_id', '=', accountId).execute();
   await db.deleteFrom('invitations').where('account_id', '=', accountId).execute();
 }
 
@@ -44,7 +45,7 @@ export async function retire(work: Work, account: Actor): Promise<void> {
   if (account.tenancy === tenancy && !remaining.some(hasJoined)) {
     await endHousehold(work, account.unit_id);
   }
-  await withdrawPassesOf(work, account.id);
+  await withdrawPassesOf(work, account);
 }
 
 export async function closeAccount(work: Work, by: Authority, id: string): Promise<{ id: string }> {

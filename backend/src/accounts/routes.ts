@@ -1,15 +1,25 @@
-import { ROLES, type Role } from '@estate-pass/contract';
-import type { Handlers } from '../http/handlers';
+import { ROLES, type InputOf, type Role, type Session } from '@estate-pass/contract';
+import type { Caller, Handlers } from '../http/handlers';
 import { readReceipt } from '../platform/idempotency';
+import type { Platform } from '../platform/platform';
 import { deleteResident } from './deletion';
 import { join, previewInvitation } from './join';
 import { accountView } from './queries';
-import { endSession, openSession } from './sessions';
-import { withPassword } from './sign-in';
+import { endSession } from './sessions';
+import { signIn, type Admission, type Entrance } from './sign-in';
+
+const enterBy =
+  <Body extends Pick<Entrance, 'device'>>(
+    enter: (platform: Platform, entrance: Entrance, body: Body) => Promise<Admission>,
+  ) =>
+  async (platform: Platform, caller: Caller, { body }: { body: Body }): Promise<Session> => {
+    const admission = await enter(platform, { ...caller, roles: ROLES, device: body.device }, body);
+    return { ...admission, account: accountView(admission.account, platform.clock()) };
+  };
 
 export const accountRoutes = {
-  async previewInvitation(platform, address, { body }) {
-    const invited = await previewInvitation(platform, { address, roles: ROLES }, body.code);
+  async previewInvitation(platform, caller, { body }) {
+    const invited = await previewInvitation(platform, { ...caller, roles: ROLES }, body.code);
     return {
       community_name: invited.community_name,
       role: invited.role as Role,
@@ -17,16 +27,8 @@ export const accountRoutes = {
     };
   },
 
-  async join(platform, address, { body }) {
-    const { token, account } = await join(platform, { address, roles: ROLES }, body);
-    return { token, account: accountView(account, platform.clock()) };
-  },
-
-  signIn: (platform, address, { body }) =>
-    withPassword(platform, { address, roles: ROLES }, body, async (work, account) => ({
-      token: await openSession(work, account),
-      account: accountView(account, work.now),
-    })),
+  join: enterBy<InputOf<'join'>['body']>(join),
+  signIn: enterBy<InputOf<'signIn'>['body']>(signIn),
 
   async signOut(work, actor) {
     await endSession(work, actor.token_hash);

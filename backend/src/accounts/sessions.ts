@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@estate-pass/contract';
+import { DAY, HOUR, type ErrorDetails } from '@estate-pass/contract';
 import { digest, randomToken } from '../platform/ids';
 import type { Work } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
@@ -6,6 +6,7 @@ import { actorQuery, type Actor } from './queries';
 
 const APP_SESSION = 90 * DAY;
 const CONSOLE_SESSION = 12 * HOUR;
+const SESSIONS_KEPT = 100;
 
 export type SignedIn = Actor & { token_hash: string; session_expires_at: number };
 
@@ -15,6 +16,16 @@ export async function openSession(
   token = randomToken(32),
 ): Promise<string> {
   const lifetime = account.role === 'administrator' ? CONSOLE_SESSION : APP_SESSION;
+  // By their number and never by their age, since the clock may be wrong.
+  const sessions = db
+    .selectFrom('sessions')
+    .select('token_hash')
+    .where('account_id', '=', account.id);
+  await db
+    .deleteFrom('sessions')
+    .where('account_id', '=', account.id)
+    .where('token_hash', 'not in', sessions.orderBy('expires_at', 'desc').limit(SESSIONS_KEPT - 1))
+    .execute();
   await db
     .insertInto('sessions')
     .values({ token_hash: digest(token), account_id: account.id, expires_at: now + lifetime })
@@ -31,14 +42,15 @@ export function liveSessions({ db, now }: Work) {
 }
 
 /** Sessions outlive a deletion, though they open nothing, so that a lost reply can be made good. */
-export async function wasDeleted({ db }: Work, token = ''): Promise<boolean> {
-  const account = await db
+export async function whyEnded({ db, now }: Work, token = ''): Promise<ErrorDetails | undefined> {
+  const ended = await db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.account_id')
-    .select('accounts.status')
+    .select(['accounts.status', 'sessions.expires_at'])
     .where('sessions.token_hash', '=', digest(token))
     .executeTakeFirst();
-  return account?.status === 'deleted';
+  if (ended?.status === 'deleted') return { deleted: true };
+  return ended?.status === 'active' && ended.expires_at <= now ? { expired: true } : undefined;
 }
 
 /**
@@ -55,8 +67,7 @@ export async function authenticate(
     .modifyEnd(work.lock('accounts'))
     .executeTakeFirst();
   if (!actor || (actor.role === 'administrator') !== (place === 'console')) {
-    const deleted = await wasDeleted(work, token);
-    throw new Refusal('unauthenticated', deleted ? { deleted } : undefined);
+    throw new Refusal('unauthenticated', await whyEnded(work, token));
   }
   return actor;
 }

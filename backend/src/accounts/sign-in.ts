@@ -1,25 +1,59 @@
+import { NIL } from 'uuid';
+import type { Patience } from '../platform/patience';
 import type { Platform, Work } from '../platform/platform';
 import type { AccountRole } from '../platform/tables';
+import { isKnownDevice, rememberDevice } from './devices';
 import { passwordMatches } from './passwords';
 import { findLiveAccount, holdLiveAccount, type Actor } from './queries';
-import { refuseWhenSpent, signInsForEmail, signInsFromAddress, throttled } from './throttle';
+import { openSession } from './sessions';
+import {
+  refuseWhenSpent,
+  signInsForEmail,
+  signInsFromAddress,
+  signInsOnDevice,
+  throttled,
+} from './throttle';
 
 /** Who is knocking, and which roles this entrance is for. */
 export interface Entrance {
   address: string;
   roles: readonly AccountRole[];
+  device?: string | null;
+  patience?: Patience;
 }
+
+export interface Admission {
+  token: string;
+  device: string;
+  account: Actor;
+}
+
+export const letIn = async (
+  work: Work,
+  account: Actor,
+  { device }: Entrance,
+): Promise<Admission> => ({
+  token: await openSession(work, account),
+  device: await rememberDevice(work, account.id, device),
+  account,
+});
 
 /** Checks a password, throttled, then runs `then` in a transaction that holds the account. */
 export async function withPassword<Result>(
   platform: Platform,
-  { address, roles }: Entrance,
+  { address, roles, device, patience }: Entrance,
   { email, password }: { email: string; password: string },
   then: (work: Work, account: Actor) => Promise<Result>,
 ): Promise<Result> {
-  const counters = [signInsForEmail(email), signInsFromAddress(address)];
+  const known = await platform.read((work) => findLiveAccount(work, email), patience);
+  // Where the account has signed in before, only that phone's own failures count.
+  const isTrusted =
+    device &&
+    (await platform.read((work) => isKnownDevice(work, known?.id ?? NIL, device), patience));
+  const counters = isTrusted
+    ? [signInsOnDevice(`${device} ${email}`)]
+    : [signInsForEmail(email), signInsFromAddress(address)];
   await refuseWhenSpent(platform, counters);
-  const known = await platform.read((work) => findLiveAccount(work, email));
   const matches = await passwordMatches(known?.password_hash ?? null, password);
 
   return platform.write(async (work) => {
@@ -30,5 +64,12 @@ export async function withPassword<Result>(
       return current?.password_hash === known.password_hash ? current : undefined;
     });
     return then(work, account);
-  });
+  }, patience);
 }
+
+export const signIn = (
+  platform: Platform,
+  entrance: Entrance,
+  credentials: { email: string; password: string },
+): Promise<Admission> =>
+  withPassword(platform, entrance, credentials, (work, account) => letIn(work, account, entrance));

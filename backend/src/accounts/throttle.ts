@@ -4,7 +4,7 @@ import { iso } from '../platform/iso';
 import type { Platform, Work } from '../platform/platform';
 import { RecordedRefusal, Refusal } from '../platform/refusal';
 
-const THROTTLE_WINDOW = 15 * MINUTE;
+export const THROTTLE_WINDOW = 15 * MINUTE;
 
 export interface Counter {
   keyHash: string;
@@ -20,7 +20,8 @@ const counter =
 
 export const signInsForEmail = counter('email', 10);
 export const signInsFromAddress = counter('address', 100);
-export const codesFromAddress = counter('code', 30);
+export const signInsOnDevice = counter('device', 10);
+export const codesFromAddress = counter('code', 100);
 
 function refuseIfSpent(
   row: { failures: number; resets_at: number },

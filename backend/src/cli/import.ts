@@ -1,20 +1,14 @@
 import { readFileSync, statSync } from 'node:fs';
 import { LIMITS, translator } from '@estate-pass/contract';
 import type { Command } from 'commander';
-import type { Work } from '../platform/platform';
-import {
-  entryOfAccount,
-  housematesOf,
-  importRoster,
-  invitationRow,
-  invitationsCsv,
-  notYetJoined,
-  planImport,
-} from '../roster/actions';
+import type { Platform } from '../platform/platform';
+import { invitationsCsv, prepareImport } from '../roster/actions';
 import { readRoster } from '../roster/entries';
 import { lookAlikeUnits, skippedLines } from '../roster/notes';
+import { planImport } from '../roster/plan';
 import { tooLarge } from '../roster/sheet';
 import { occupantLine } from './households';
+import { OutputError, print } from './output';
 import { COMMUNITY, operatorOf, withPlatform } from './provisioning';
 
 interface ImportOptions {
@@ -24,45 +18,45 @@ interface ImportOptions {
 }
 
 async function runImport(
+  platform: Platform,
   file: string,
-  { community, dryRun, renew = false }: ImportOptions,
-  command: Command,
+  options: ImportOptions,
+  asJson: boolean,
 ): Promise<void> {
+  const { dryRun, renew = false } = options;
   if (statSync(file).size > LIMITS.rosterBytes) throw tooLarge();
   const roster = await readRoster(readFileSync(file));
-
-  async function preview(work: Work): ReturnType<typeof importRoster> {
-    const plan = await planImport(work, await operatorOf(work, { community }), roster);
-    const renewed = renew ? notYetJoined(plan).map(entryOfAccount) : [];
-    return {
-      invitations: [...plan.newPeople, ...renewed].map((entry) => invitationRow(entry)),
-      housemates: await housematesOf(work, plan),
-      plan,
-    };
-  }
-  const { invitations, housemates, plan } = await withPlatform((platform) =>
-    dryRun
-      ? platform.read(preview)
-      : platform.write(async (work) =>
-          importRoster(work, await operatorOf(work, { community }), roster, renew),
-        ),
+  const { plan, save, ...prepared } = await platform.read(async (work) => {
+    const by = await operatorOf(work, options);
+    const planned = await planImport(work, by.communityId, roster);
+    return { plan: planned, ...(await prepareImport(work, by, planned, renew)) };
+  });
+  const invitations = prepared.invitations.map((one) =>
+    dryRun ? { ...one, code: null, link: null } : one,
   );
-
-  const others = housemates.map((one) => `${one.unit}: ${occupantLine(one)}`);
   const t = translator('en');
+  const others = plan.housemates.map((one) => `${one.unit}: ${occupantLine(one)}`);
   const notes = [
-    ...lookAlikeUnits(plan).map((labels) => `${t('roster.lookAlike')} ${labels}`),
+    ...(await lookAlikeUnits(plan)).map((labels) => `${t('roster.lookAlike')} ${labels}`),
     ...skippedLines(t, roster, plan),
   ];
-  if (command.optsWithGlobals().json)
-    return console.log(JSON.stringify({ invitations, others, notes }));
-  process.stdout.write(invitationsCsv(invitations));
-  for (const line of others) console.error(`Already in unit ${line}`);
-  if (notes.length > 0) console.error(notes.join('\n'));
+
+  // Codes are stored hashed, so they are saved only once they are known to be in the operator's hands.
+  const output = asJson
+    ? `${JSON.stringify({ invitations, others, notes })}\n`
+    : await invitationsCsv(invitations);
+  await print(output, 'Nothing was imported.');
+  if (!dryRun) {
+    await platform.write(save).catch(({ message }: Error) => {
+      throw new OutputError(
+        `Nothing was imported, and the codes that were printed are void. ${message}`,
+      );
+    });
+  }
+  if (asJson) return;
   const unchanged = roster.entries.length - invitations.length;
-  console.error(
-    `Invitations: ${invitations.length}. Left as they were: ${unchanged}.${dryRun ? ' Dry run: nothing was saved.' : ''}`,
-  );
+  const total = `Invitations: ${invitations.length}. Left as they were: ${unchanged}.${dryRun ? ' Dry run: nothing was saved.' : ''}`;
+  console.error([...others.map((line) => `Already in unit ${line}`), ...notes, total].join('\n'));
 }
 
 export function addImport(program: Command): void {
@@ -72,5 +66,9 @@ export function addImport(program: Command): void {
     .requiredOption(...COMMUNITY)
     .option('--dry-run', 'check and list, but save nothing')
     .option('--renew', 'also give new codes to those who have not joined yet')
-    .action(runImport);
+    .action((file: string, options: ImportOptions, command: Command) =>
+      withPlatform((platform) =>
+        runImport(platform, file, options, command.optsWithGlobals().json),
+      ),
+    );
 }

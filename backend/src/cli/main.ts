@@ -6,6 +6,7 @@ import { Refusal } from '../platform/refusal';
 import { readSettings, SetupError } from '../platform/settings';
 import { RosterRefusal } from '../roster/problems';
 import { addImport } from './import';
+import { OutputError } from './output';
 import { addProvisioning } from './provisioning';
 
 const asJson = process.argv.includes('--json');
@@ -54,7 +55,7 @@ try {
     process.exitCode = error.exitCode;
   } else {
     const fault = explain(error);
-    if (asJson) console.log(JSON.stringify({ error: fault }));
+    if (asJson && !(error instanceof OutputError)) console.log(JSON.stringify({ error: fault }));
     else console.error(fault.message);
     process.exitCode = 1;
   }

@@ -13,6 +13,7 @@ import { Platform, type Work } from '../platform/platform';
 import { invalidField, valid } from '../platform/refusal';
 import { readSettings, SetupError } from '../platform/settings';
 import { closeCommand, inviteCommand, reissueCommand, type HouseholdOptions } from './households';
+import { print } from './output';
 
 type Options = HouseholdOptions & { community?: string; timeZone?: string };
 
@@ -24,7 +25,7 @@ export async function withPlatform<Result>(
   try {
     return await job(new Platform(settings, database));
   } finally {
-    await database.db.destroy();
+    await database.close();
   }
 }
 
@@ -52,15 +53,19 @@ const onAccount =
     return act(work, { communityId: account.community_id, actorId: null }, account, options);
   };
 
-function print(result: object, command: Command): void {
+function report(result: object, command: Command): Promise<void> {
   const lines = Object.entries(result).flatMap(([name, value]) =>
     [value].flat().map((one) => `${name}: ${one}`),
   );
-  console.log(command.optsWithGlobals().json ? JSON.stringify(result) : lines.join('\n'));
+  const text = command.optsWithGlobals().json ? JSON.stringify(result) : lines.join('\n');
+  return print(`${text}\n`, 'The change itself was made. If it gave a code, reissue that.');
 }
 
 const run = (action: Action) => async (options: Options, command: Command) =>
-  print(await withPlatform((platform) => platform.write((work) => action(work, options))), command);
+  report(
+    await withPlatform((platform) => platform.write((work) => action(work, options))),
+    command,
+  );
 
 async function backUp(file: string, _options: Options, command: Command): Promise<void> {
   const { databaseUrl, dataDir } = readSettings(process.env);
@@ -71,7 +76,7 @@ async function backUp(file: string, _options: Options, command: Command): Promis
   if (!existsSync(dirname(file)))
     throw new SetupError(`The folder ${dirname(file)} does not exist.`);
   await withPlatform((platform) => platform.database.backUp(file));
-  print({ file }, command);
+  await report({ file }, command);
 }
 
 export const COMMUNITY = ['--community <id>', 'the id that "community add" printed'] as const;

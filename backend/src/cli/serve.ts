@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { SECOND } from '@estate-pass/contract';
+import { SonicBoom } from 'sonic-boom';
 import { startServer, type RunningServer, type ServerOptions } from '../http/server';
 import { openDatabase } from '../platform/database';
 import { Platform } from '../platform/platform';
@@ -7,7 +10,16 @@ import { SetupError, type Settings } from '../platform/settings';
 
 // This module is bundled into dist/chunks, and the web app is built into dist/web.
 const WEB_ROOT = fileURLToPath(new URL('../web', import.meta.url));
-const DRAIN_LIMIT = 20 * SECOND;
+// Only a database that has frozen keeps the server from stopping by then.
+const STOP_LIMIT = 6 * SECOND;
+const LOG_BACKLOG = 1024 * 1024;
+
+/** Lines that cannot be written are dropped: a full disk or a closed pipe must not stop the gate. */
+function openLog(): SonicBoom {
+  const log = new SonicBoom({ fd: 1, sync: false, maxLength: LOG_BACKLOG });
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+  return log.on('error', () => undefined);
+}
 
 export async function serveUntilStopped(
   platform: Platform,
@@ -15,9 +27,10 @@ export async function serveUntilStopped(
   afterStop?: () => void,
 ): Promise<RunningServer> {
   const { host, port } = platform.settings;
+  const log = openLog();
   const server = await startServer(platform, {
     webRoot: WEB_ROOT,
-    log: process.stdout,
+    log,
     logLevel,
   }).catch((error: NodeJS.ErrnoException) => {
     afterStop?.();
@@ -27,10 +40,11 @@ export async function serveUntilStopped(
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => {
-      setTimeout(() => process.exit(1), DRAIN_LIMIT).unref();
+      setTimeout(() => process.exit(1), STOP_LIMIT).unref();
       stopping ??= server
         .stop()
         .then(afterStop)
+        .then(() => Promise.race([once(log, 'drain').catch(() => undefined), pause(100)]))
         .then(() => process.exit(0));
     });
   }

@@ -1,6 +1,6 @@
-import { LATE_ALLOWANCE, OPEN_STATUSES } from '@estate-pass/contract';
 import { sql } from 'kysely';
 import { audit, type Authority } from '../audit/actions';
+import { openPasses } from '../passes/queries';
 import { announceToAllGates, type Work } from '../platform/platform';
 import { found, invalidField, Refusal, valid } from '../platform/refusal';
 import { gateInput, gateNamed, nameKey, unitInput, unitLabelled } from './actions';
@@ -61,14 +61,9 @@ export async function renameUnit(
 }
 
 /** Closing a gate in use would leave its passes, and its list of who is inside, with no guard. */
-async function isInUse({ db, now }: Work, by: Authority, gateId: string): Promise<boolean> {
-  const open = db
-    .selectFrom('passes')
-    .select('id')
-    .where('gate_id', '=', gateId)
-    .where('status', 'in', OPEN_STATUSES)
-    .where('window_end', '>', now - LATE_ALLOWANCE);
-  const inside = db
+async function isInUse(work: Work, by: Authority, gateId: string): Promise<boolean> {
+  const open = openPasses(work).select('id').where('gate_id', '=', gateId);
+  const inside = work.db
     .selectFrom('visits')
     .select('id')
     .where('community_id', '=', by.communityId)

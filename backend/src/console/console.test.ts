@@ -66,6 +66,9 @@ test('sign-in is throttled, its cookie is guarded, and it lasts twelve hours', a
   expect((await signIn(PASSWORD)).headers.get('set-cookie')).toMatch(
     /Path=\/console; HttpOnly; SameSite=Lax/,
   );
+  for (let tries = 0; tries < 10; tries += 1)
+    await server.anyone.post('/v1/sessions', { email: admin.email, password: 'wrong' });
+  expect((await signIn(PASSWORD)).status).toBe(303);
   for (let tries = 0; tries < 10; tries += 1) await signIn('wrong-password');
   expect((await signIn(PASSWORD)).status).toBe(429);
   await browser.post('sign-out');

@@ -8,6 +8,7 @@ import { withStatus } from '../http/errors';
 import { html } from '../pages/html';
 import { runOnce } from '../platform/idempotency';
 import { digest } from '../platform/ids';
+import { LONG_WAIT, Patience } from '../platform/patience';
 import type { Platform, Work } from '../platform/platform';
 import { invalidField, Refusal, valid } from '../platform/refusal';
 import { View, type ConsolePage } from './view';
@@ -68,7 +69,7 @@ export class Desk {
       const page = await screen(call);
       if (call.view.refusal) withStatus(reply, call.view.refusal, work.now);
       return call.view.send(page);
-    });
+    }, new Patience(LONG_WAIT));
   }
 
   page(path: string, screen: Screen): void {
@@ -120,7 +121,7 @@ export class Desk {
         },
       );
       return done?.address ?? screen ?? alreadyDoneScreen;
-    });
+    }, new Patience(LONG_WAIT));
   }
 
   form(path: string, origin: Screen, act: (call: Call) => Promise<Next>): void {

@@ -1,8 +1,8 @@
-import { codeInput, joinInput, signInInput } from '@estate-pass/contract';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { codeInput, DAY, joinInput, SECOND, signInInput } from '@estate-pass/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { join, previewInvitation } from '../accounts/join';
-import { endSession, openSession } from '../accounts/sessions';
-import { withPassword, type Entrance } from '../accounts/sign-in';
+import { endSession } from '../accounts/sessions';
+import { signIn, type Admission, type Entrance } from '../accounts/sign-in';
 import { withStatus } from '../http/errors';
 import { credentialFields } from '../pages/forms';
 import { html } from '../pages/html';
@@ -11,10 +11,25 @@ import { invalidField, Refusal, valid } from '../platform/refusal';
 import { SESSION_COOKIE, type Desk } from './desk';
 import { View, type ConsolePage } from './view';
 
-export const entranceOf = (request: FastifyRequest): Entrance => ({
+const DEVICE_COOKIE = 'console_device';
+
+const entranceOf = (request: FastifyRequest): Entrance => ({
   address: request.ip,
   roles: ['administrator'],
+  device: request.cookies[DEVICE_COOKIE],
 });
+
+export const signInWith = (
+  platform: Platform,
+  request: FastifyRequest,
+  input: unknown,
+): Promise<Admission> => signIn(platform, entranceOf(request), valid(signInInput, input));
+
+export const keepAdmission = (reply: FastifyReply, { token, device }: Admission): FastifyReply =>
+  reply
+    .setCookie(SESSION_COOKIE, token)
+    .setCookie(DEVICE_COOKIE, device, { maxAge: (365 * DAY) / SECOND });
+
 const inputOf = (request: FastifyRequest): Record<string, unknown> => ({
   ...((request.body ?? request.query) as object),
 });
@@ -24,7 +39,7 @@ export function addEntrance(app: FastifyInstance, platform: Platform): void {
   function entrance(
     path: string,
     draw: (view: View, request: FastifyRequest) => Promise<ConsolePage>,
-    enter: (request: FastifyRequest) => Promise<string>,
+    enter: (request: FastifyRequest) => Promise<Admission>,
   ): void {
     app.get(path, async (request, reply) => {
       const view = new View(request, reply, platform.clock());
@@ -32,9 +47,7 @@ export function addEntrance(app: FastifyInstance, platform: Platform): void {
     });
     app.post(path, async (request, reply) => {
       try {
-        return reply
-          .setCookie(SESSION_COOKIE, await enter(request))
-          .redirect('/console/people', 303);
+        return keepAdmission(reply, await enter(request)).redirect('/console/people', 303);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const view = new View(
@@ -58,13 +71,7 @@ export function addEntrance(app: FastifyInstance, platform: Platform): void {
         fields: credentialFields(view.t),
       }),
     }),
-    (request) =>
-      withPassword(
-        platform,
-        entranceOf(request),
-        valid(signInInput, inputOf(request)),
-        openSession,
-      ),
+    (request) => signInWith(platform, request, inputOf(request)),
   );
 
   entrance(
@@ -93,7 +100,7 @@ export function addEntrance(app: FastifyInstance, platform: Platform): void {
       const input = valid(joinInput, inputOf(request));
       if (input.password !== inputOf(request).repeat)
         throw invalidField('repeat', 'passwords_differ');
-      return (await join(platform, entranceOf(request), input)).token;
+      return join(platform, entranceOf(request), input);
     },
   );
 }

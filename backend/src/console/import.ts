@@ -2,18 +2,13 @@ import { LIMITS } from '@estate-pass/contract';
 import multipart from '@fastify/multipart';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { html, type Content } from '../pages/html';
+import { LONG_WAIT, Patience } from '../platform/patience';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
-import {
-  housematesOf,
-  importRoster,
-  invitationsCsv,
-  notYetJoined,
-  planImport,
-  type RosterInvitation,
-} from '../roster/actions';
+import { invitationsCsv, prepareImport, type RosterInvitation } from '../roster/actions';
 import { readRoster, type Roster } from '../roster/entries';
 import { lookAlikeUnits, skippedLines } from '../roster/notes';
+import { notYetJoined, planImport } from '../roster/plan';
 import { fileRefusal, RosterRefusal } from '../roster/problems';
 import { tooLarge } from '../roster/sheet';
 import { Desk, type Screen } from './desk';
@@ -64,9 +59,9 @@ const previewScreen =
   (file: Buffer, roster: Roster): Screen =>
   async ({ work, by, view }) => {
     const { t } = view;
-    const plan = await planImport(work, by, roster);
+    const plan = await planImport(work, by.communityId, roster);
     const number = notYetJoined(plan).length;
-    const housemates = (await housematesOf(work, plan)).map(
+    const housemates = plan.housemates.map(
       (occupant) => `${occupant.unit}: ${describeOccupant(t, occupant)}`,
     );
     const counts = { newPeople: plan.newPeople, newUnits: plan.newUnits, known: plan.known };
@@ -87,7 +82,7 @@ const previewScreen =
       content: [
         html`<p class="notice info">${t('console.notYetSaved')}</p>`,
         listed('wait', t('move.rosterNote'), housemates),
-        listed('wait', t('roster.lookAlike'), lookAlikeUnits(plan)),
+        listed('wait', t('roster.lookAlike'), await lookAlikeUnits(plan)),
         view.form({ action: 'import', submit: t('console.importNow'), extra }),
         rows.length < plan.newPeople.length &&
           html`<p>
@@ -107,7 +102,7 @@ const previewScreen =
 const doneScreen =
   (invitations: RosterInvitation[]): Screen =>
   async ({ view: { t } }) => {
-    const file = `data:text/csv;base64,${Buffer.from(invitationsCsv(invitations)).toString('base64')}`;
+    const file = `data:text/csv;base64,${Buffer.from(await invitationsCsv(invitations)).toString('base64')}`;
     return {
       title: t('console.imported', { count: invitations.length }),
       content:
@@ -149,8 +144,17 @@ export async function rosterImport(
     async (request, reply) => {
       const { roster: encoded, renew } = request.body as { roster?: unknown; renew?: unknown };
       const roster = await readRoster(Buffer.from(String(encoded), 'base64url'));
-      return desk.once(request, reply, async ({ work, by }) =>
-        doneScreen((await importRoster(work, by, roster, Boolean(renew))).invitations),
+      const { invitations, save } = await platform.read(async (work) => {
+        const { by } = await desk.open(work, request, reply);
+        return prepareImport(
+          work,
+          by,
+          await planImport(work, by.communityId, roster),
+          Boolean(renew),
+        );
+      }, new Patience(LONG_WAIT));
+      return desk.once(request, reply, ({ work }) =>
+        save(work).then(() => doneScreen(invitations)),
       );
     },
     { bodyLimit: CONFIRMATION_BYTES },

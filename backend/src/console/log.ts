@@ -11,6 +11,7 @@ import {
   type List,
   type Zone,
 } from '@estate-pass/contract';
+import type { FastifyReply } from 'fastify';
 import type { TFunction } from 'i18next';
 import { object } from 'yup';
 import { audit } from '../audit/actions';
@@ -24,7 +25,7 @@ import { invalidField, Refusal, valid } from '../platform/refusal';
 import { unitIdFrom, type Call, type Desk, type Screen } from './desk';
 
 // Small, since check-ins wait while one batch is read and written out.
-const EXPORT_BATCH = 250;
+const EXPORT_BATCH = 100;
 
 const isDate = (text: string): boolean =>
   /^[12]\d{3}-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text) === true;
@@ -163,6 +164,9 @@ async function* csvOf(
 
 export function addLog(desk: Desk): void {
   const { platform } = desk;
+  // A download can take any time, so a server that is stopping does not wait for one.
+  const downloads = new Set<FastifyReply['raw']>();
+  desk.app.addHook('preClose', async () => downloads.forEach((response) => response.destroy()));
   desk.page('/log', logScreen);
   desk.app.get('/log/export', { exposeHeadRoute: false }, async (request, reply) => {
     try {
@@ -175,6 +179,7 @@ export function addLog(desk: Desk): void {
       reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="gate-log.csv"');
+      downloads.add(reply.raw.on('close', () => downloads.delete(reply.raw)));
       return reply.send(Readable.from(csv, { objectMode: false }));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -1,14 +1,12 @@
-import { signInInput } from '@estate-pass/contract';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { authenticate, openSession } from '../accounts/sessions';
-import { withPassword } from '../accounts/sign-in';
+import { authenticate } from '../accounts/sessions';
 import { withStatus } from '../http/errors';
 import { credentialFields } from '../pages/forms';
 import { html } from '../pages/html';
 import type { Platform } from '../platform/platform';
-import { Refusal, valid } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 import { SESSION_COOKIE } from './desk';
-import { entranceOf } from './entrance';
+import { keepAdmission, signInWith } from './entrance';
 import { View } from './view';
 
 /** What was typed into the form that was sent. The fields that start with "_" are the page's own. */
@@ -68,10 +66,9 @@ export function requireSession(app: FastifyInstance, platform: Platform): void {
     } = (request.body ?? {}) as Record<string, unknown>;
     if (password === undefined) return void (await check(request));
     try {
-      const credentials = valid(signInInput, { email, password });
-      const token = await withPassword(platform, entranceOf(request), credentials, openSession);
-      reply.setCookie(SESSION_COOKIE, token);
-      request.cookies[SESSION_COOKIE] = token;
+      const admission = await signInWith(platform, request, { email, password });
+      keepAdmission(reply, admission);
+      request.cookies[SESSION_COOKIE] = admission.token;
       request.body = form;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -56,7 +56,7 @@ nav a[aria-current],.button{background:var(--card);box-shadow:inset 0 0 0 1px va
 .scroll{overflow-x:auto;padding:0}
 table{width:100%;font-size:.875rem;border-collapse:collapse}
 time{white-space:nowrap}
-th,td{min-width:5.5rem;padding:12px 8px;text-align:start;vertical-align:top}
+th,td{min-width:4.25rem;padding:12px 8px;text-align:start;vertical-align:top}
 td{border-top:1px solid var(--hairline)}
 fieldset{min-width:0;margin:0;padding:0;border:0}
 legend{padding:0;font-weight:600}

@@ -102,8 +102,8 @@ test('a change that commits after a later one is not missed', async ({ server, e
   let commit;
   const mayCommit = new Promise((resolve) => (commit = resolve));
   const held = new Promise((resolve) => {
-    server.platform.database.transact = (job) =>
-      transact((db) => job(db).finally(() => (resolve(), mayCommit)));
+    server.platform.database.transact = (job, patience) =>
+      transact((db) => job(db).finally(() => (resolve(), mayCommit)), patience);
   });
   const author = { id: guard.id, community_id: estate.id, gate_id: estate.north };
   const slow = server.write((work) => addNote(work, author, 'Slow'));

@@ -1,16 +1,9 @@
-import {
-  daysBetween,
-  fields,
-  HOUR,
-  LATE_ALLOWANCE,
-  MINUTE,
-  OPEN_STATUSES,
-  type GateChanges,
-} from '@estate-pass/contract';
+import { daysBetween, fields, HOUR, MINUTE, type GateChanges } from '@estate-pass/contract';
 import { sql } from 'kysely';
 import type { Guard } from '../accounts/queries';
 import { unitQuery } from '../communities/queries';
 import { zoneNamed } from '../communities/zones';
+import { lapsedBetween } from '../passes/queries';
 import { firstIdAt } from '../platform/ids';
 import type { Work } from '../platform/platform';
 import { expectedFrom, expectedQuery } from './expected';
@@ -48,10 +41,11 @@ function resume({ now }: Work, guard: Guard, horizon: number, cursor = ''): Posi
 
 /** Gives nothing when everything must be sent again. */
 async function changedSince(
-  { db, now }: Work,
+  work: Work,
   guard: Guard,
   { horizon, at }: Position,
 ): Promise<string[] | undefined> {
+  const { db, now } = work;
   const noted = db
     .selectFrom('gate_changes')
     .select('row_id')
@@ -59,13 +53,9 @@ async function changedSince(
     .where('stamp', '>=', horizon)
     .where('at', '>', at - LONGEST_WRITE);
   // A pass lapses by the clock alone, with nothing written.
-  const lapsed = db
-    .selectFrom('passes')
+  const lapsed = lapsedBetween(work, Math.min(at, now), Math.max(at, now))
     .select('id as row_id')
-    .where('status', 'in', OPEN_STATUSES)
-    .where('gate_id', '=', guard.gate_id)
-    .where('window_end', '>', Math.min(at, now) - LATE_ALLOWANCE)
-    .where('window_end', '<=', Math.max(at, now) - LATE_ALLOWANCE);
+    .where('gate_id', '=', guard.gate_id);
   const rows = await noted
     .union(lapsed)
     .limit(MOST_CHANGES + 1)

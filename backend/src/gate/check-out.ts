@@ -1,4 +1,4 @@
-import { LONG_OVERDUE, type CheckOutInput, type Departure } from '@estate-pass/contract';
+import { LIMITS, LONG_OVERDUE, type CheckOutInput, type Departure } from '@estate-pass/contract';
 import type { Guard } from '../accounts/queries';
 import { updatePass } from '../passes/queries';
 import type { Work } from '../platform/platform';
@@ -86,6 +86,7 @@ export async function closeOverdue(work: Work, guard: Guard): Promise<{ parties:
     .where(IS_INSIDE)
     .where('due_at', '<', work.now - LONG_OVERDUE)
     .orderBy('id')
+    .limit(LIMITS.closedAtOnce)
     .execute();
   let parties = 0;
   for (const stay of stays) {

@@ -25,13 +25,13 @@ export type Marks = Partial<
 
 /** The log only grows: nothing that an event says is ever changed or removed. */
 export async function recordEvent(
-  { db, now, announce }: Work,
+  { db, now, logTime, announce }: Work,
   guard: Guard,
   kind: EventKind,
   visit: { id: string; gate_id: string; unit_id: string; tenancy: number } | null,
   marks: Marks = {},
 ): Promise<string> {
-  const id = newId(now);
+  const id = newId(logTime);
   await db
     .insertInto('gate_events')
     .values({

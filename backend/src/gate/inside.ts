@@ -4,8 +4,9 @@ import type { Guard } from '../accounts/queries';
 import type { Work } from '../platform/platform';
 import { IS_INSIDE, visitQuery, visitView } from './visits';
 
+// The cast keeps the planner from walking the whole log in id order.
 const LATEST_EVENT = sql<string>`(
-  select id from gate_events where visit_id = visits.id order by at desc, id desc limit 1)`;
+  select id from gate_events where visit_id = visits.id order by cast(id as text) desc limit 1)`;
 
 /** The id that the API gives a visit. */
 export const PARTY_ID = sql<string>`coalesce(visits.pass_id, visits.id)`;

@@ -1,6 +1,7 @@
 import { LONGEST_BACKDATING, searchWords, type GateEvent } from '@estate-pass/contract';
 import { sql } from 'kysely';
 import { firstIdAt } from '../platform/ids';
+import { LARGEST_LEAD } from '../platform/log-clock';
 import type { Work } from '../platform/platform';
 import { invalidFields } from '../platform/refusal';
 import { holdsWord, INDEXED_LENGTH } from '../platform/text-search';
@@ -58,7 +59,7 @@ export async function searchLog(
     sql`(select id from gate_events where id >= ${firstIdAt(filter.start)} order by id limit 1)`;
   const last =
     filter.end &&
-    sql`(select id from gate_events where id < ${firstIdAt(filter.end + LONGEST_BACKDATING)}
+    sql`(select id from gate_events where id < ${firstIdAt(filter.end + LONGEST_BACKDATING + LARGEST_LEAD)}
       order by id desc limit 1)`;
 
   // One bound at each end: given two, SQLite may start from the looser on every batch.

@@ -1,7 +1,8 @@
 import { logOrder, type GateEvent, type List } from '@estate-pass/contract';
 import type { Guard, Resident } from '../accounts/queries';
+import { timeOfId } from '../platform/ids';
 import { mapList, newestFirst, pageFrom } from '../platform/paging';
-import type { Work } from '../platform/platform';
+import type { Platform, Work } from '../platform/platform';
 import { eventQuery, guardsView, readEvent, recordEvent, residentsView } from './events';
 
 /** What was recorded at this gate, and what other gates recorded of its parties. */
@@ -49,6 +50,13 @@ export async function unitHistory(
     .where('event.unit_id', '=', unit_id)
     .where('event.tenancy', '=', tenancy);
   return mapList(await newestFirst(events, 'event.id', cursor), residentsView);
+}
+
+export async function resumeLog(platform: Platform): Promise<void> {
+  const newest = await platform.read(({ db }) =>
+    db.selectFrom('gate_events').select('id').orderBy('id', 'desc').limit(1).executeTakeFirst(),
+  );
+  if (newest) platform.logClock.resumeFrom(timeOfId(newest.id));
 }
 
 export async function addNote(work: Work, guard: Guard, note: string): Promise<GateEvent> {

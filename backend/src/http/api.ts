@@ -1,36 +1,30 @@
 import {
   AUDIENCES,
   fields,
-  MINUTE,
   routes,
   SERVER_TIME_HEADER,
   type Route,
   type RouteName,
 } from '@estate-pass/contract';
 import compress from '@fastify/compress';
-import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { accountRoutes } from '../accounts/routes';
 import { authenticate, isDueForRenewal, renewSession, type SignedIn } from '../accounts/sessions';
 import { gateRoutes } from '../gate/routes';
 import { passRoutes } from '../passes/routes';
 import { runOnce } from '../platform/idempotency';
-import { iso } from '../platform/iso';
+import { Patience } from '../platform/patience';
 import type { Platform, Work } from '../platform/platform';
 import { invalidFields, Refusal, valid } from '../platform/refusal';
+import { standInLine } from '../platform/turns';
 import { unitRoutes } from '../units/routes';
-import type { Handlers } from './handlers';
+import type { Caller, Handlers } from './handlers';
 import { jsonSchema } from './openapi';
-
-declare module 'fastify' {
-  interface FastifyRequest {
-    actor: SignedIn | null;
-  }
-}
+import { rateLimit } from './rate-limit';
 
 type AnyHandler = (
   context: Work | Platform,
-  caller: SignedIn | string,
+  caller: SignedIn | Caller,
   input: object,
 ) => Promise<object>;
 
@@ -76,39 +70,35 @@ export async function api(
   app: FastifyInstance,
   { platform, table = routes }: { platform: Platform; table?: Record<RouteName, Route> },
 ): Promise<void> {
-  const limit = platform.settings.rateLimitPerMinute;
   await app.register(compress, {
     global: false,
     encodings: ['gzip'],
     zlibOptions: { level: 4 },
     globalDecompression: false,
   });
-  await app.register(rateLimit, { global: false, cache: 100_000 });
-  app.decorateRequest('actor', null);
-  const countRequest = app.createRateLimit({
-    max: limit,
-    timeWindow: MINUTE,
-    // Reading lists must never use up what a check-in needs.
-    keyGenerator: ({ actor, method }) => `${actor?.id} ${method === 'GET' ? 'reads' : 'writes'}`,
-  });
+  const countRequest = rateLimit(platform.settings.rateLimitPerMinute);
 
-  async function admit(work: Work, route: Route, request: FastifyRequest): Promise<SignedIn> {
-    const actor = await authenticate(work, bearerToken(request), 'app');
-    request.actor = actor;
-    const usage = await countRequest(request);
-    if (!usage.isAllowed && usage.isExceeded) {
-      throw new Refusal('rate_limited', { limit, retry_at: iso(work.now + usage.ttl) });
-    }
+  async function authorise(work: Work, route: Route, token?: string): Promise<SignedIn> {
+    const actor = await authenticate(work, token, 'app');
+    // Reading lists must never use up what a check-in needs.
+    countRequest(`${actor.id} ${route.method === 'GET' ? 'reads' : 'writes'}`, work.now);
     if (route.role !== 'member' && route.role !== actor.role) throw new Refusal('forbidden');
+    // Not awaited: a read must work also when nothing can be written.
+    if (route.method === 'GET' && isDueForRenewal(actor, work.now))
+      platform.write((later) => renewSession(later, actor.token_hash)).catch(() => undefined);
     return actor;
   }
 
   async function serve(name: RouteName, route: Route, request: FastifyRequest): Promise<object> {
     const handler = handlers[name] as AnyHandler;
-    if (route.role === 'public') return handler(platform, request.ip, readInput(route, request));
+    const { socket } = request.raw;
+    const patience = new Patience(platform.wait, () => socket.destroyed || socket.readableEnded);
+    if (route.role === 'public')
+      return handler(platform, { address: request.ip, patience }, readInput(route, request));
 
-    const result = await platform[route.method === 'GET' ? 'read' : 'write'](async (work) => {
-      const actor = await admit(work, route, request);
+    const token = bearerToken(request);
+    async function job(work: Work): Promise<object> {
+      const actor = await authorise(work, route, token);
       const input = readInput(route, request);
       const act = (): Promise<object> => handler(work, actor, input);
       const key = readKey(request, 'Idempotency-Key');
@@ -119,12 +109,11 @@ export async function api(
         { accountId: actor.id, key, attempt, identity: [name, input], route },
         act,
       );
-    });
-    const { actor } = request;
-    if (route.method === 'GET' && actor && isDueForRenewal(actor, platform.clock())) {
-      await platform.write((work) => renewSession(work, actor.token_hash));
     }
-    return result;
+    if (route.method !== 'GET') return platform.write(job, patience, token);
+    await standInLine();
+    patience.check();
+    return platform.read(job, patience);
   }
 
   app.addHook('onSend', (_request, reply, _payload, done) => {

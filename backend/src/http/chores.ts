@@ -1,39 +1,38 @@
 import { SECOND } from '@estate-pass/contract';
-import { sweep } from '../platform/sweep';
+import { finishErasures } from '../accounts/erasure';
 import type { Platform } from '../platform/platform';
+import { sweeper } from '../platform/sweep';
 import type { Realtime } from '../realtime/sockets';
 
-export interface Chores {
-  /** Catches up with other processes: ended sessions, moved guards, the command line's news. */
-  watch(): Promise<void>;
-  sweep(): Promise<void>;
-}
+const PERIODS = {
+  watch: 2 * SECOND,
+  watchClock: 2 * SECOND,
+  erase: 5 * SECOND,
+  sweep: 30 * SECOND,
+};
 
-const PERIODS: Record<keyof Chores, number> = { watch: 2 * SECOND, sweep: 30 * SECOND };
+/** `watch` catches up with other processes: ended sessions, moved guards, the command line's news. */
+export type Chores = Record<keyof typeof PERIODS, () => Promise<void>>;
 
 export function scheduleChores(
   platform: Platform,
   realtime: Realtime,
   report: (error: unknown) => void,
-): { chores: Chores; stopChores(): Promise<void> } {
-  const chores: Chores = { watch: realtime.catchUp, sweep: () => sweep(platform) };
-  const running = new Map<keyof Chores, Promise<unknown>>();
-  const timers = (['watch', 'sweep'] as const).map((name) =>
+): { chores: Chores; stopChores(): void } {
+  const chores: Chores = {
+    watch: realtime.catchUp,
+    erase: () => finishErasures(platform),
+    ...sweeper(platform),
+  };
+  const running = new Set<keyof Chores>();
+  const timers = (Object.keys(PERIODS) as (keyof Chores)[]).map((name) =>
     setInterval(() => {
       if (running.has(name)) return;
-      running.set(
-        name,
-        chores[name]()
-          .catch(report)
-          .finally(() => running.delete(name)),
-      );
+      running.add(name);
+      void chores[name]()
+        .catch(report)
+        .finally(() => running.delete(name));
     }, PERIODS[name]),
   );
-  return {
-    chores,
-    async stopChores() {
-      timers.forEach(clearInterval);
-      await Promise.all(running.values());
-    },
-  };
+  return { chores, stopChores: () => timers.forEach(clearInterval) };
 }

@@ -1,7 +1,13 @@
 import type { InputOf, ReplyOf, RouteName, Routes } from '@estate-pass/contract';
 import type { Guard, Resident } from '../accounts/queries';
 import type { SignedIn } from '../accounts/sessions';
+import type { Patience } from '../platform/patience';
 import type { Platform, Work } from '../platform/platform';
+
+export interface Caller {
+  address: string;
+  patience: Patience;
+}
 
 interface ActorFor {
   resident: SignedIn & Resident;
@@ -12,6 +18,6 @@ interface ActorFor {
 /** A public route opens its own transactions, since it hashes a password between them. */
 type Handler<Name extends RouteName, Role = Routes[Name]['role']> = Role extends keyof ActorFor
   ? (work: Work, actor: ActorFor[Role], input: InputOf<Name>) => Promise<ReplyOf<Name>>
-  : (platform: Platform, address: string, input: InputOf<Name>) => Promise<ReplyOf<Name>>;
+  : (platform: Platform, caller: Caller, input: InputOf<Name>) => Promise<ReplyOf<Name>>;
 
 export type Handlers = { [Name in RouteName]: Handler<Name> };

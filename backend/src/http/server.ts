@@ -3,7 +3,9 @@ import { LIMITS, SECOND } from '@estate-pass/contract';
 import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
+import { resumeLog } from '../gate/log';
 import { pages } from '../pages/pages';
+import { REQUEST_WAIT } from '../platform/patience';
 import type { Platform } from '../platform/platform';
 import { localUrl } from '../platform/settings';
 import { loggingPush, type PushService } from '../realtime/push';
@@ -11,6 +13,7 @@ import { attachRealtime } from '../realtime/sockets';
 import { api } from './api';
 import { scheduleChores, type Chores } from './chores';
 import { jsonErrors, loggable } from './errors';
+import { readJsonBodies } from './json-body';
 import { openApiDocument } from './openapi';
 import { webApp } from './web-app';
 
@@ -44,11 +47,7 @@ function createApp(platform: Platform, { log, logLevel = 'info' }: ServerOptions
   });
   app.setErrorHandler(jsonErrors(platform));
 
-  // Clients often label an empty POST as JSON.
-  const parseJson = app.getDefaultJsonParser('remove', 'remove');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body as string, done),
-  );
+  readJsonBodies(app);
 
   // The route's pattern and never its address, which may hold a link token or a code.
   app.addHook('onResponse', (request, reply, done) => {
@@ -65,6 +64,8 @@ export async function startServer(
   options: ServerOptions = {},
 ): Promise<RunningServer> {
   const { settings, database } = platform;
+  await resumeLog(platform);
+  platform.wait = REQUEST_WAIT;
   const app = createApp(platform, options);
   const report = (error: unknown): void => app.log.error(loggable(error), 'background work failed');
 
@@ -86,7 +87,7 @@ export async function startServer(
     },
   });
   app.get('/healthz', async () => {
-    await sql`select 1`.execute(database.db);
+    await Promise.all([platform.read(({ db }) => sql`select 1`.execute(db)), platform.checkRoom()]);
     return { ok: true };
   });
   app.get('/v1/openapi.json', async () => openApiDocument());
@@ -103,14 +104,17 @@ export async function startServer(
   const { chores, stopChores } = scheduleChores(platform, realtime, report);
 
   async function stop(): Promise<void> {
-    await stopChores();
+    stopChores();
     realtime.dropAll();
     // A kept-alive connection that was busy when closing began would otherwise idle on.
     const reaper = setInterval(() => app.server.closeIdleConnections(), 50);
+    // By then every request has had its answer, unless its caller has stalled.
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), REQUEST_WAIT + SECOND / 2);
     await app.close();
     clearInterval(reaper);
+    clearTimeout(cutOff);
     await realtime.close();
-    await database.db.destroy();
+    await database.close();
   }
 
   try {

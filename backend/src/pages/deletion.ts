@@ -1,7 +1,7 @@
 import { deletionInput, fields, ROLES, signInInput, translator } from '@estate-pass/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { deleteResident } from '../accounts/deletion';
-import { openSession, wasDeleted } from '../accounts/sessions';
+import { openSession, whyEnded } from '../accounts/sessions';
 import { withPassword } from '../accounts/sign-in';
 import { withStatus } from '../http/errors';
 import { randomToken } from '../platform/ids';
@@ -60,7 +60,7 @@ async function deleteOnce(platform: Platform, request: FastifyRequest): Promise<
       await deleteResident(work, account);
     });
   } catch (error) {
-    if (!(await platform.read((work) => wasDeleted(work, token)))) throw error;
+    if (!(await platform.read((work) => whyEnded(work, token)))?.deleted) throw error;
   }
 }
 

@@ -1,6 +1,5 @@
 import {
   decidePass,
-  LATE_ALLOWANCE,
   LIMITS,
   OPEN_STATUSES,
   statusAt,
@@ -21,7 +20,9 @@ import { insertWithFreePin } from './pins';
 import {
   countOpenPasses,
   findUnitPass,
+  hasLapsed,
   IS_CURRENT,
+  lapsedBetween,
   lockPass,
   updatePass,
   type PassRow,
@@ -141,28 +142,33 @@ export async function reopenPass(work: Work, id: string): Promise<void> {
   });
 }
 
-export async function withdrawPassesOf(work: Work, hostId: string): Promise<void> {
-  const unused = await work.db
-    .selectFrom('passes')
-    .select(['id', 'unit_id', 'tenancy', 'gate_id', 'status', 'window_end'])
+export async function withdrawPassesOf(
+  work: Work,
+  host: Household & { id: string },
+): Promise<void> {
+  const unused = work.db
+    .updateTable('passes')
     .where(IS_CURRENT)
-    .where('host_id', '=', hostId)
-    .modifyEnd(work.lock('passes'))
-    .execute();
-  for (const pass of unused.filter(({ status }) => status !== 'inside')) {
-    await updatePass(work, pass.id, withdrawal(pass, work.now));
-    announcePass(work, 'lists:changed', pass);
+    .where('unit_id', '=', host.unit_id)
+    .where('host_id', '=', host.id)
+    .where('status', '!=', 'inside');
+  // Stored, so that no change of the clock can bring them back.
+  await unused.set({ status: 'expired' }).where(hasLapsed(work.now)).execute();
+  for (const status of OPEN_STATUSES) {
+    const withdrawn = await unused
+      .set(withdrawal({ status, window_end: Infinity }, work.now))
+      .where('status', '=', status)
+      .returning(['id', 'unit_id', 'tenancy', 'gate_id'])
+      .execute();
+    for (const pass of withdrawn) announcePass(work, 'lists:changed', pass);
   }
 }
 
-/** Reads apply expiry by themselves. This stores it, and tells the phones. */
-export async function expireLapsedPasses(work: Work): Promise<void> {
-  const expired = await work.db
-    .updateTable('passes')
-    .set({ status: 'expired' })
-    .where('status', 'in', OPEN_STATUSES)
-    .where('window_end', '<=', work.now - LATE_ALLOWANCE)
-    .returning(['id', 'unit_id', 'tenancy', 'gate_id'])
+/** Expiry is not stored, since the clock may be wrong. This only tells the phones. */
+export async function announceLapses(work: Work, since: number): Promise<void> {
+  const lapsed = await lapsedBetween(work, since, work.now)
+    .select(['id', 'unit_id', 'tenancy', 'gate_id'])
+    .where('gate_id', 'in', work.db.selectFrom('gates').select('id'))
     .execute();
-  for (const pass of expired) announcePass(work, 'lists:changed', pass);
+  for (const pass of lapsed) announcePass(work, 'lists:changed', pass);
 }

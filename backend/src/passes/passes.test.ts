@@ -101,6 +101,9 @@ test('a held PIN is never given out again, and a lapsed one is', async ({ server
     return (await server.rows('passes')).find((pass) => pass.id === id).pin;
   }
   expect(await pinGiven('111111', '222222')).toBe('222222');
+  await expect(pinGiven(...Array(200).fill('111111'))).rejects.toMatchObject({
+    code: 'no_free_pin',
+  });
   server.advance(8 * DAY);
   expect(await pinGiven('111111')).toBe('111111');
 });

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { LIMITS, PIN_RETENTION, type PassStatus } from '@estate-pass/contract';
 import type { Insertable } from 'kysely';
 import type { Work } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
 import type { Tables } from '../platform/tables';
 
 const MOST_DRAWS = 200;
@@ -44,5 +45,5 @@ export async function insertWithFreePin(
       .executeTakeFirst();
     if (inserted) return;
   }
-  throw new Error('The community has run out of free PINs');
+  throw new Refusal('no_free_pin');
 }

@@ -4,6 +4,7 @@ import {
   fields,
   LATE_ALLOWANCE,
   LIMITS,
+  OPEN_STATUSES,
   type List,
 } from '@estate-pass/contract';
 import { sql, type InferResult, type Updateable } from 'kysely';
@@ -17,6 +18,18 @@ import type { Tables } from '../platform/tables';
 
 /** Spelled as in the index `passes_current_by_unit`, which SQLite would otherwise not use. */
 export const IS_CURRENT = sql<boolean>`passes.status in ('arrived_pending', 'approved', 'expected', 'inside')`;
+
+/** `statusAt` for SQL: an open pass has expired once this holds. */
+export const hasLapsed = (now: number) =>
+  sql<boolean>`passes.window_end <= ${now - LATE_ALLOWANCE}`;
+const hasNotLapsed = (now: number) => sql<boolean>`passes.window_end > ${now - LATE_ALLOWANCE}`;
+
+/** Passes that are unused and not yet expired. */
+export const openPasses = ({ db, now }: Pick<Work, 'db' | 'now'>) =>
+  db.selectFrom('passes').where('passes.status', 'in', OPEN_STATUSES).where(hasNotLapsed(now));
+
+export const lapsedBetween = ({ db }: Work, from: number, to: number) =>
+  openPasses({ db, now: from }).where(hasLapsed(to));
 
 /** Selects no phone, PIN or link token, so a guard's query cannot leak them. */
 export function gatePassQuery(db: Db) {
@@ -99,15 +112,12 @@ export async function updatePass(
   await db.updateTable('passes').set(changes).where('id', '=', id).execute();
 }
 
-export async function countOpenPasses({ db, now }: Work, resident: Resident): Promise<number> {
-  const { open } = await db
-    .selectFrom('passes')
+export async function countOpenPasses(work: Work, resident: Resident): Promise<number> {
+  const { open } = await openPasses(work)
     .select((row) => row.fn.countAll<number>().as('open'))
     .where('unit_id', '=', resident.unit_id)
     .where('tenancy', '=', resident.tenancy)
     .where(IS_CURRENT)
-    .where('status', '!=', 'inside')
-    .where('window_end', '>', now - LATE_ALLOWANCE)
     .executeTakeFirstOrThrow();
   return open;
 }
@@ -137,7 +147,7 @@ export async function pageOfPasses(
   const after = readCursor(cursor);
   const wanted = LIMITS.pageSize + 1;
   const isCurrent = sql<boolean>`(${IS_CURRENT} and
-    (passes.status = 'inside' or passes.window_end > ${now - LATE_ALLOWANCE}))`;
+    (passes.status = 'inside' or ${hasNotLapsed(now)}))`;
   const rows: (PassRow & { rank: number })[] = [];
 
   if (after.rank < PAST) {

@@ -1,4 +1,6 @@
-import { copyFileSync, mkdtempSync, statSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { copyFileSync, existsSync, mkdtempSync, readdirSync, statSync, watch } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
@@ -22,6 +24,26 @@ test('every commit is synced, and the file is private', async ({ server }) => {
   const { rows } = await sql`pragma synchronous`.execute(server.platform.database.db);
   expect(rows).toEqual([{ synchronous: 2 }]);
   expect(statSync(sqliteFile(server.environment.DATA_DIR)).mode & 0o777).toBe(0o600);
+});
+
+test('a backup that is killed halfway leaves nothing under its name', async ({
+  server,
+  estate,
+}) => {
+  await estate.addPassesLike(await estate.newPass({ vehicle_desc: 'x'.repeat(2000) }), 10_000);
+  const { DATA_DIR } = server.environment;
+  const file = join(DATA_DIR, 'copy.sqlite');
+  const child = spawn(process.execPath, [COMMAND, 'backup', file], {
+    env: { ...process.env, ...server.environment },
+  });
+  const watcher = watch(
+    DATA_DIR,
+    (_change, name) => name.startsWith('copy') && child.kill('SIGKILL'),
+  );
+  await once(child, 'exit').finally(() => watcher.close());
+  expect([child.signalCode, existsSync(file)]).toEqual(['SIGKILL', false]);
+  await commandLine(COMMAND, server.environment).json('backup', file);
+  expect(readdirSync(DATA_DIR).filter((name) => name.startsWith('copy'))).toEqual(['copy.sqlite']);
 });
 
 test('a backup taken during check-ins restores whole, and its visitor can be checked out', async ({

@@ -1,8 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Kysely, RawBuilder } from 'kysely';
+import type { Insertable, Kysely, RawBuilder } from 'kysely';
 import type { Server } from 'socket.io';
 import { migrate } from './migrate';
+import type { Patience } from './patience';
 import { openPostgres } from './postgres';
 import type { Settings } from './settings';
 import { openSqlite } from './sqlite';
@@ -20,16 +21,29 @@ export interface Database {
   /** Every row of `gate_changes` that has yet to commit will have this stamp or a higher one. */
   changeHorizon: RawBuilder<number>;
   /** Runs `job` atomically, and resolves once its writes are durable. */
-  transact<Result>(job: (db: Db) => Promise<Result>): Promise<Result>;
+  transact<Result>(
+    job: (db: Db) => Promise<Result>,
+    patience: Patience,
+    queue?: string,
+  ): Promise<Result>;
+  /** Turns rows into one statement beforehand. It gives how many of them met no conflict. */
+  insertMany<Table extends keyof Tables>(
+    table: Table,
+    rows: Insertable<Tables[Table]>[],
+  ): (db: Db) => Promise<number>;
   /** Ends a SELECT so that it holds its rows of `table` until the transaction ends. */
   rowLock(table: keyof Tables, mode: LockMode): RawBuilder<unknown>;
   /** A transaction that may be very large, and that one process at a time runs. */
   changeSchema(job: (db: Db) => Promise<void>): Promise<void>;
   findTable(name: string): RawBuilder<unknown>;
   isUnavailable(error: unknown): boolean;
+  isOutOfRoom(error: unknown): boolean;
+  /** Removes deleted text from the database's side files. False if a reader is in the way. */
+  wipeTraces(): Promise<boolean>;
   /** Lets socket events reach the other servers of this database. Gives a function to unlink. */
   linkServers(io: Server, onError: (error: Error) => void): Promise<() => void>;
   backUp(file: string): Promise<void>;
+  close(): Promise<void>;
 }
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'estate-pass.sqlite');
@@ -44,7 +58,7 @@ export async function openDatabase(
   try {
     await migrate(database);
   } catch (error) {
-    await database.db.destroy();
+    await database.close();
     throw error;
   }
   return database;

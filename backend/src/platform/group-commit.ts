@@ -1,13 +1,17 @@
+import { setTimeout } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import type { Database, Db } from './database';
+import type { Patience } from './patience';
 
 const LARGEST_GROUP = 64;
+const BUSY_PAUSE = 5;
 const SAVEPOINT = CompiledQuery.raw('savepoint job');
 const RELEASE = CompiledQuery.raw('release job');
 const UNDO = CompiledQuery.raw('rollback to job');
 
 interface Waiting {
   job(db: Db): Promise<unknown>;
+  patience: Patience;
   resolve(result: unknown): void;
   reject(error: unknown): void;
 }
@@ -32,7 +36,7 @@ async function attempt(db: Db, { job, resolve, reject }: Waiting): Promise<() =>
  * Writes that arrive together run one after another and share one commit, since the sync is most
  * of a write's cost. No caller hears anything, not even a refusal, until that commit is on disk.
  */
-export function groupCommits(db: Db): Database['transact'] {
+export function groupCommits(db: Db, isBusy: (error: unknown) => boolean): Database['transact'] {
   const queue: Waiting[] = [];
   let isScheduled = false;
 
@@ -46,7 +50,14 @@ export function groupCommits(db: Db): Database['transact'] {
       });
       for (const tell of results) tell();
     } catch (error) {
-      for (const { reject } of group) reject(error);
+      // Another process is writing. The wait for it must leave this one free to read.
+      const willRetry = ({ patience }: Waiting): boolean =>
+        isBusy(error) && patience.left > BUSY_PAUSE;
+      for (const waiting of group.reverse()) {
+        if (willRetry(waiting)) queue.unshift(waiting);
+        else waiting.reject(error);
+      }
+      if (isBusy(error)) await setTimeout(BUSY_PAUSE);
     }
     isScheduled = false;
     schedule();
@@ -55,12 +66,13 @@ export function groupCommits(db: Db): Database['transact'] {
   function schedule(): void {
     if (isScheduled || queue.length === 0) return;
     isScheduled = true;
-    setImmediate(commitGroup);
+    // Two turns of the loop, so that a caller who hung up while the server stood still is noticed.
+    setImmediate(() => setImmediate(commitGroup));
   }
 
-  return (job) =>
+  return (job, patience) =>
     new Promise((resolve, reject) => {
-      queue.push({ job, resolve, reject });
+      queue.push({ job, patience, resolve, reject });
       schedule();
     });
 }

@@ -1,4 +1,5 @@
 import { DAY, type ApiError, type Receipt, type Route } from '@estate-pass/contract';
+import { inBatches } from './batches';
 import { digest } from './ids';
 import type { Work } from './platform';
 import { RecordedRefusal, Refusal } from './refusal';
@@ -34,10 +35,16 @@ export async function readReceipt(work: Work, accountId: string, key: string): P
   return receiptOf(await findKey(work, accountId, key));
 }
 
+/** The caller holds those records, so no reply about one can be on its way in. */
+export async function forgetReplies({ db }: Work, subjectIds: string[]): Promise<void> {
+  for (const batch of inBatches(subjectIds, 500))
+    await db.deleteFrom('idempotency_keys').where('subject_id', 'in', batch).execute();
+}
+
 /** The caller holds the account's row, so two requests with one key cannot overlap. An `act` that gives nothing did nothing. */
 export async function runOnce<Reply extends object | undefined>(
   work: Work,
-  { accountId, key, attempt, identity, route: { replays, subject } }: KeyedRequest,
+  { accountId, key, attempt, identity, route: { replays, subject = 'nobody' } }: KeyedRequest,
   act: () => Promise<Reply>,
 ): Promise<Reply> {
   const requestHash = digest(JSON.stringify(identity));
@@ -54,7 +61,8 @@ export async function runOnce<Reply extends object | undefined>(
     const record = {
       request_hash: requestHash,
       attempt: attempt ?? null,
-      subject_id: (reply as Record<string, string | null>)[subject ?? 'id'] ?? null,
+      subject_id:
+        subject === 'nobody' ? null : ((reply as Record<string, string | null>)[subject] ?? null),
       refused,
       reply: JSON.stringify(reply),
       at: work.now,

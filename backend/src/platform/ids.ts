@@ -14,6 +14,8 @@ export function firstIdAt(instant: number): string {
   return v7({ msecs: Math.max(0, instant), seq: 0, random: new Uint8Array(16) });
 }
 
+export const timeOfId = (id: string): number => parseInt(id.slice(0, 13).replace('-', ''), 16);
+
 /** Hex, since messaging apps cut a trailing "-" or "_" off a link. */
 export const randomToken = (bytes: number): string => randomBytes(bytes).toString('hex');
 

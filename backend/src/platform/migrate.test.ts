@@ -84,7 +84,7 @@ test('what version 1 would have shown to the wrong household is hidden', async (
     insert into accounts (id, community_id, role, display_name, email, search_text, unit_id, status)
     values (${nextId()}, ${COMMUNITY}, 'resident', '${code}', '${code}', '', ${unit(label)}, 'invited');
     insert into invitations values
-      ('${codeHash(code)}', ${storedId('accounts', 'email', code)}, ${NOON + DAY}, null);`;
+      ('${codeHash(code.padEnd(8, 'X'))}', ${storedId('accounts', 'email', code)}, ${NOON + DAY}, null);`;
   const closed = (email) => `
     update accounts set status = 'closed' where email = '${email}';
     insert into audit_entries values
@@ -105,7 +105,8 @@ test('what version 1 would have shown to the wrong household is hidden', async (
     ${invited('PARTNER', 'A-3')} ${closed('mei@example.com')} ${invited('NEXT', 'A-3')}
     ${invited('SON', 'B-12')}`,
   );
-  const join = (code) => server.anyone.post('/v1/join', { code, password: PASSWORD });
+  const join = (code) =>
+    server.anyone.post('/v1/join', { code: code.padEnd(8, 'X'), password: PASSWORD });
   async function seenBy(code) {
     const resident = clientFor(server.url, (await join(code)).body.token);
     const claims = await resident.items('/v1/unit/claims');

@@ -5,12 +5,12 @@ import { firstRelease } from './migrations/0001-first-release';
 import { households } from './migrations/0002-households';
 import { visits } from './migrations/0003-visits';
 import { gateChanges } from './migrations/0004-gate-changes';
-import { attempts } from './migrations/0005-attempts';
+import { faults } from './migrations/0005-faults';
 import type { MigrationTools } from './migrations/migration';
 import { SetupError } from './settings';
 
 /** Append only. A database's version is the number of these that it has had. */
-const MIGRATIONS = [firstRelease, households, visits, gateChanges, attempts];
+const MIGRATIONS = [firstRelease, households, visits, gateChanges, faults];
 const RANGE = 2000;
 
 async function storedVersion(db: Db, database: Database): Promise<number> {

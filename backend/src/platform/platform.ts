@@ -1,47 +1,48 @@
-import type { RealtimeEvent } from '@estate-pass/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { inBatches } from './batches';
 import type { Database, Db, LockMode } from './database';
+import { randomToken } from './ids';
+import { LogClock } from './log-clock';
+import { LONG_WAIT, Patience } from './patience';
 import { RecordedRefusal } from './refusal';
 import type { Settings } from './settings';
+import { leaveForServer, noteChanges, type Signal } from './signals';
 import type { Tables } from './tables';
 
+export type { Household, Signal } from './signals';
 export type Clock = () => number;
-
-export interface Household {
-  unit_id: string | null;
-  tenancy: number | null;
-}
-
-/** News for the phones of a household and of gates, sent once the transaction has committed. */
-export interface Signal {
-  event: RealtimeEvent;
-  household?: Household;
-  gateIds?: string[];
-  passId?: string;
-  /** This community's other gates are told too, but only that their lists have changed. */
-  otherGatesOf?: string;
-  /** The rows that guards must fetch again: at `gateIds`, or else at all gates. Default: the pass. */
-  rowIds?: string[] | 'all';
-}
 
 /** What an action works with: one transaction and one reading of the clock. */
 export interface Work {
   db: Db;
   now: number;
+  /** `now`, unless the clock has stepped back. Events take their ids from it. */
+  logTime: number;
   publicUrl: string;
-  dialect: Pick<Database, 'eventIndex' | 'changeHorizon'>;
+  dialect: Pick<Database, 'eventIndex' | 'changeHorizon' | 'insertMany'>;
   lock(table: keyof Tables, mode?: LockMode): RawBuilder<unknown>;
   announce(signal: Signal): void;
+  /** Work that follows the commit. The caller waits for it while it has time, and no longer. */
+  afterwards(job: (platform: Platform) => Promise<void>): void;
 }
 
 type Job<Result> = (work: Work) => Promise<Result>;
 
 const NO_LOCK = sql``;
 
+// More than any write at the gate needs.
+const PROBE_BYTES = 64 * 1024;
+
+function refuseInRead(): never {
+  throw new Error('Only a write can do this');
+}
+
 export class Platform {
   /** Set by a server. Without it, signals wait in the database for a server to pick up. */
   deliver?: (signal: Signal) => void;
+  /** How long a read or a write may take, unless its caller says. */
+  wait = LONG_WAIT;
+  readonly logClock = new LogClock();
+  private isOutOfRoom = false;
 
   constructor(
     readonly settings: Settings,
@@ -49,28 +50,52 @@ export class Platform {
     readonly clock: Clock = Date.now,
   ) {}
 
-  read<Result>(job: Job<Result>): Promise<Result> {
-    return job({
-      db: this.database.db,
-      now: this.clock(),
-      publicUrl: this.settings.publicUrl,
-      dialect: this.database,
-      lock: () => NO_LOCK,
-      announce() {
-        throw new Error('A read has nothing to announce');
-      },
-    });
+  read<Result>(job: Job<Result>, patience = new Patience(this.wait)): Promise<Result> {
+    const tools = { lock: () => NO_LOCK, announce: refuseInRead, afterwards: refuseInRead };
+    return patience.bound(job(this.workOn(this.database.db, tools)));
   }
 
-  async write<Result>(job: Job<Result>): Promise<Result> {
-    const { outcome, signals } = await this.database.transact(async (db) => {
+  /** Writes with the same `queue` would wait for each other's locks, and so wait here instead. */
+  async write<Result>(
+    job: Job<Result>,
+    patience = new Patience(this.wait),
+    queue?: string,
+  ): Promise<Result> {
+    // Otherwise a right PIN, which writes nothing, would be answered while wrong ones go uncounted.
+    if (this.isOutOfRoom) await this.checkRoom(patience);
+    const { outcome, sequel } = await patience.bound(this.commit(job, patience, queue));
+    // What is left of it goes on alone, or is picked up by the server's chores.
+    if (sequel) await patience.bound(sequel).catch(() => undefined);
+    if (outcome instanceof RecordedRefusal) throw outcome;
+    return outcome;
+  }
+
+  /** Once a write has failed for want of room, this fails too until there is room again. */
+  async checkRoom(patience = new Patience(this.wait)): Promise<void> {
+    if (!this.isOutOfRoom) return;
+    async function probe({ db }: Work): Promise<void> {
+      await db.deleteFrom('write_probes').execute();
+      await db
+        .insertInto('write_probes')
+        .values({ filler: randomToken(PROBE_BYTES) })
+        .execute();
+    }
+    await patience.bound(this.commit(probe, patience));
+    this.isOutOfRoom = false;
+  }
+
+  private workOn(db: Db, tools: Pick<Work, 'lock' | 'announce' | 'afterwards'>): Work {
+    const now = this.clock();
+    const { publicUrl } = this.settings;
+    return { db, now, logTime: this.logClock.at(now), publicUrl, dialect: this.database, ...tools };
+  }
+
+  private async commit<Result>(job: Job<Result>, patience: Patience, queue?: string) {
+    const run = async (db: Db) => {
+      patience.check();
       const signals: Signal[] = [];
-      const now = this.clock();
-      const outcome = await job({
-        db,
-        now,
-        publicUrl: this.settings.publicUrl,
-        dialect: this.database,
+      const sequels: Parameters<Work['afterwards']>[0][] = [];
+      const work = this.workOn(db, {
         lock: (table, mode = 'exclusive') => this.database.rowLock(table, mode),
         announce: ({ household, ...signal }) =>
           signals.push({
@@ -78,29 +103,27 @@ export class Platform {
             // Callers give whole records, whose names must not be left in `waiting_signals`.
             household: household && { unit_id: household.unit_id, tenancy: household.tenancy },
           }),
-      }).catch((error: unknown) => {
+        afterwards: (sequel) => sequels.push(sequel),
+      });
+      const outcome = await job(work).catch((error: unknown) => {
         if (error instanceof RecordedRefusal) return error;
         throw error;
       });
-      await noteChanges(db, signals, now);
+      await noteChanges(db, signals, work.now);
       if (!this.deliver) await leaveForServer(db, signals);
-      return { outcome, signals };
-    });
-    for (const signal of signals) this.deliver?.(signal);
-    if (outcome instanceof RecordedRefusal) throw outcome;
-    return outcome;
+      patience.check();
+      return { outcome, signals, sequels };
+    };
+    try {
+      const { outcome, signals, sequels } = await this.database.transact(run, patience, queue);
+      for (const signal of signals) this.deliver?.(signal);
+      const sequel = sequels.length > 0 && Promise.allSettled(sequels.map((next) => next(this)));
+      return { outcome, sequel };
+    } catch (error) {
+      if (this.database.isOutOfRoom(error)) this.isOutOfRoom = true;
+      throw error;
+    }
   }
-}
-
-/** Sockets only say that there is news. This is what lets a phone fetch the news alone. */
-async function noteChanges(db: Db, signals: Signal[], at: number): Promise<void> {
-  const changes = signals.flatMap(({ gateIds, otherGatesOf, passId, rowIds }) => {
-    const audiences = gateIds ?? (otherGatesOf ? [otherGatesOf] : []);
-    const rows = rowIds === 'all' ? [null] : (rowIds ?? [passId ?? null]);
-    return audiences.flatMap((audience_id) => rows.map((row_id) => ({ audience_id, row_id, at })));
-  });
-  for (const batch of inBatches(changes, 1000))
-    await db.insertInto('gate_changes').values(batch).execute();
 }
 
 export const announceToAllGates = (
@@ -108,12 +131,3 @@ export const announceToAllGates = (
   communityId: string,
   rowIds: Signal['rowIds'],
 ): void => work.announce({ event: 'lists:changed', otherGatesOf: communityId, rowIds });
-
-async function leaveForServer(db: Db, signals: Signal[]): Promise<void> {
-  for (const signal of signals) {
-    await db
-      .insertInto('waiting_signals')
-      .values({ signal: JSON.stringify(signal) })
-      .execute();
-  }
-}

@@ -1,80 +1,59 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Kysely, PostgresDialect, sql } from 'kysely';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Database, Db } from './database';
+import type { Patience } from './patience';
+import { BOUNDED, openAdapterPool, openPool, withNamedStatements } from './postgres-pools';
 import { SetupError } from './settings';
 import type { Tables } from './tables';
+import { inTurn } from './turns';
 
 const MIGRATION_LOCK = 7_301_942;
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
-const MOST_NAMED_STATEMENTS = 500;
-const MOST_NAMED_VALUES = 24;
-// Lost connections, exhausted resources and shutdowns, as SQLSTATE classes or socket errors.
-const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|ENOENT)/;
+// A full or failing disk, or a database that has become read-only.
+const NO_ROOM_CODE = /^(53100|58030|25006)/;
+// Lost connections, exhausted resources, timeouts and shutdowns, as SQLSTATEs or socket errors.
+const OUTAGE_CODE =
+  /^(08|53|57|55P03|25P03|58030|25006|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|ENOENT)/;
 const OUTAGE_TEXT = /connection (terminated|error)|timeout exceeded|read timeout/i;
 
 const codeOf = (error: unknown): string => String((error as { code?: unknown } | null)?.code);
 
-function openPool(connectionString: string, max: number): pg.Pool {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, max, connectionTimeoutMillis: 4000 });
-  // A broken connection also fails its next query. Unheard, these events would end the process.
-  pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  return pool;
-}
-
-/** The adapter never returns a listening connection that broke, which would fill its pool. */
-function openAdapterPool(connectionString: string): pg.Pool {
-  const pool = openPool(connectionString, 4);
-  const lent = new Set<pg.PoolClient>();
-  pool.on('acquire', (client) => lent.add(client));
-  pool.on('release', (_error, client) => lent.delete(client));
-  pool.on('connect', (client) => client.on('end', () => lent.has(client) && client.release(true)));
-  return pool;
-}
-
-/** Planning a query cost more than running it. A named statement is planned once per connection. */
-function withNamedStatements(pool: pg.Pool): pg.Pool {
-  const names = new Map<string, string>();
-  function nameOf(text: string, values: unknown[]): string | undefined {
-    // Long lists of values make a new statement each time, which would only fill the server's memory.
-    const hasFewValues = values.length > 0 && values.length <= MOST_NAMED_VALUES;
-    // A common word and a rare one need different plans.
-    const isWorthNaming = hasFewValues && !text.includes(' like ');
-    if (isWorthNaming && !names.has(text) && names.size < MOST_NAMED_STATEMENTS)
-      names.set(text, `q${names.size}`);
-    return names.get(text);
-  }
-  return pool.on('connect', (client) => {
-    const query = client.query.bind(client);
-    client.query = ((text: string, values: unknown[] = []) =>
-      query({ name: nameOf(text, values), text, values })) as typeof query;
-  });
-}
+const kyselyOn = (pool: pg.Pool): Db =>
+  new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
 export function openPostgres(connectionString: string): Database {
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withNamedStatements(openPool(connectionString, 16)) }),
-  });
+  // Apart, so that neither a crowd of reads nor writes that wait for a lock can starve the other.
+  const [db, writer] = [6, 10].map((max) =>
+    kyselyOn(withNamedStatements(openPool({ connectionString, max, ...BOUNDED }))),
+  ) as [Db, Db];
 
-  async function transact<Result>(job: (db: Db) => Promise<Result>): Promise<Result> {
+  async function transact<Result>(
+    job: (db: Db) => Promise<Result>,
+    patience: Patience,
+  ): Promise<Result> {
     for (let retries = 0; ; retries += 1) {
+      patience.check();
       try {
-        return await db.transaction().execute(job);
+        return await writer.transaction().execute(job);
       } catch (error) {
         if (codeOf(error) !== DEADLOCK || retries === DEADLOCK_RETRIES) throw error;
       }
     }
   }
 
-  const changeSchema: Database['changeSchema'] = (job) =>
-    db.transaction().execute(async (transaction) => {
-      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(transaction);
-      await job(transaction);
-    });
+  async function changeSchema(job: (db: Db) => Promise<void>): Promise<void> {
+    const unbounded = kyselyOn(openPool({ connectionString, max: 1 }));
+    try {
+      await unbounded.transaction().execute(async (transaction) => {
+        await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(transaction);
+        await job(transaction);
+      });
+    } finally {
+      await unbounded.destroy();
+    }
+  }
 
   return {
     db,
@@ -83,7 +62,15 @@ export function openPostgres(connectionString: string): Database {
     eventIndex: { narrow: (events) => events, order: sql`event.id`, placeOf: (id) => sql`${id}` },
     // Transactions commit in any order, so this is the oldest one still running.
     changeHorizon: sql`pg_snapshot_xmin(pg_current_snapshot())::text::bigint`,
-    transact,
+    transact: (job, patience, queue) =>
+      queue ? inTurn(queue, () => transact(job, patience)) : transact(job, patience),
+    insertMany(table, rows) {
+      const [name, columns] = [sql.table(table), sql.raw(Object.keys(rows[0] ?? {}).join())];
+      const insert = sql`insert into ${name} (${columns}) select ${columns}
+        from json_populate_recordset(null::${name}, ${JSON.stringify(rows)}) on conflict do nothing`;
+      return async (transaction) => Number((await insert.execute(transaction)).numAffectedRows);
+    },
+    close: async () => void (await Promise.all([db.destroy(), writer.destroy()])),
     // NO KEY leaves other transactions free to insert rows that refer to the locked one.
     rowLock: (table, mode) =>
       sql.raw(`for ${mode === 'shared' ? 'share' : 'no key update'} of ${table}`),
@@ -93,6 +80,9 @@ export function openPostgres(connectionString: string): Database {
     isUnavailable: (error) =>
       error instanceof Error &&
       (OUTAGE_CODE.test(codeOf(error)) || OUTAGE_TEXT.test(error.message)),
+    isOutOfRoom: (error) => NO_ROOM_CODE.test(codeOf(error)),
+    // Its own vacuum and the recycling of its WAL see to that.
+    wipeTraces: async () => true,
     async linkServers(io, errorHandler) {
       await changeSchema(async (transaction) => {
         // The adapter's own table, for messages too large for NOTIFY.

@@ -1,12 +1,10 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
-  CompiledQuery,
   Kysely,
   sql,
   SqliteDialect,
   SqliteDriver,
-  type DatabaseConnection,
   type SelectQueryBuilder,
   type SqliteDatabase,
 } from 'kysely';
@@ -20,12 +18,14 @@ const CACHED_STATEMENTS = 500;
 const LONGEST_CACHED = 5000;
 const NOTHING = sql``;
 
-class ImmediateDriver extends SqliteDriver {
-  // A deferred transaction fails with SQLITE_BUSY_SNAPSHOT when another process writes beside it.
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
+// SQLite waits for a lock with the whole process standing still, so only start-up does that.
+const START_WAIT = 600_000;
+const READ_WAIT = 250;
+
+const hasCode =
+  (pattern: RegExp) =>
+  (error: unknown): boolean =>
+    error instanceof Sqlite.SqliteError && pattern.test(error.code);
 
 function withStatementCache(handle: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
@@ -67,7 +67,7 @@ const eventIndex: EventIndex = {
 export function openSqlite(file: string): Database {
   // The file holds PINs and phone numbers. SQLite gives its side files the same mode.
   writeFileSync(file, '', { flag: 'a', mode: 0o600 });
-  const handle = new Sqlite(file, { timeout: 10_000 });
+  const handle = new Sqlite(file, { timeout: START_WAIT });
   for (const pragma of [
     'journal_mode = WAL',
     'synchronous = FULL',
@@ -78,9 +78,23 @@ export function openSqlite(file: string): Database {
   ]) {
     handle.pragma(pragma);
   }
+  let beginWait = 0;
+  function waitingAtMost<Result>(wait: number, step: () => Result): Result {
+    handle.exec(`pragma busy_timeout = ${wait}`);
+    try {
+      return step();
+    } finally {
+      handle.exec(`pragma busy_timeout = ${READ_WAIT}`);
+    }
+  }
   const config = { database: withStatementCache(handle) };
   const dialect = new SqliteDialect(config);
-  dialect.createDriver = () => new ImmediateDriver(config);
+  dialect.createDriver = () =>
+    Object.assign(new SqliteDriver(config), {
+      // A deferred transaction fails with SQLITE_BUSY_SNAPSHOT when another process writes beside it.
+      beginTransaction: async () =>
+        void waitingAtMost(beginWait, () => handle.exec('begin immediate')),
+    });
   const db = new Kysely<Tables>({ dialect });
 
   return {
@@ -88,28 +102,52 @@ export function openSqlite(file: string): Database {
     dialect: 'sqlite',
     eventIndex,
     changeHorizon: sql`1 + coalesce((select seq from sqlite_sequence where name = 'gate_changes'), 0)`,
-    transact: groupCommits(db),
+    transact: groupCommits(db, hasCode(/^SQLITE_BUSY/)),
+    insertMany(table, rows) {
+      const columns = Object.keys(rows[0] ?? {});
+      const text = `insert into ${table} (${columns.join()}) values (${columns.map(() => '?').join()})
+        on conflict do nothing`;
+      const values = rows.map(Object.values);
+      // Straight on the handle, which the caller's transaction holds: Kysely would take longer than SQLite.
+      return async () => {
+        const insert = handle.prepare(text);
+        return values.reduce((count, row) => count + insert.run(row).changes, 0);
+      };
+    },
     // BEGIN IMMEDIATE has already shut every other writer out.
     rowLock: () => NOTHING,
     async changeSchema(job) {
       // The journal of a statement that drops a long table would not fit in memory.
       handle.pragma('temp_store = FILE');
+      beginWait = START_WAIT;
       await db.transaction().execute(job);
+      beginWait = 0;
       handle.pragma('temp_store = MEMORY');
       handle.pragma('wal_checkpoint(TRUNCATE)');
     },
     findTable: (name) => sql`select 1 from sqlite_schema where name = ${name}`,
-    isUnavailable: (error) =>
-      error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|FULL|IOERR)/.test(error.code),
+    isUnavailable: hasCode(/^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN)/),
+    isOutOfRoom: hasCode(/^SQLITE_(FULL|IOERR|READONLY|CANTOPEN)/),
+    wipeTraces: () =>
+      db
+        .connection()
+        .execute(async () =>
+          waitingAtMost(0, () => handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0),
+        ),
+    close: () => db.destroy(),
     linkServers: async () => () => undefined,
     async backUp(target) {
-      writeFileSync(target, '', { flag: 'wx', mode: 0o600 });
-      // One read snapshot, so the copy is consistent and a busy server cannot make it start over.
-      await sql`vacuum into ${target}`.execute(db).catch((error: unknown) => {
-        // Half a backup must not pass for one.
-        rmSync(target);
-        throw error;
-      });
+      // Half a backup must not pass for one, so it gets its name only once it is whole and on disk.
+      const partial = `${target}.partial`;
+      for (const leftover of [partial, `${partial}-journal`]) rmSync(leftover, { force: true });
+      try {
+        writeFileSync(partial, '', { flag: 'wx', mode: 0o600 });
+        // One read snapshot, so the copy is consistent and a busy server cannot make it start over.
+        await sql`vacuum into ${partial}`.execute(db);
+        renameSync(partial, target);
+      } finally {
+        rmSync(partial, { force: true });
+      }
     },
   };
 }

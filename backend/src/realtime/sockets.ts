@@ -5,6 +5,7 @@ import { authenticate, liveSessions } from '../accounts/sessions';
 import { inBatches } from '../platform/batches';
 import type { Household, Platform, Signal } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
+import { standInLine } from '../platform/turns';
 import { pushArrival, type PushService } from './push';
 
 interface Seat {
@@ -28,7 +29,8 @@ const roomOf = (account: Household & { gate_id: string | null }): string =>
 const seatOf = (socket: Socket): Seat => socket.data as Seat;
 
 async function dropStaleSockets(platform: Platform, sockets: Socket[]): Promise<void> {
-  for (const batch of inBatches(sockets, 500)) {
+  for (const batch of inBatches(sockets, 100)) {
+    await standInLine();
     const sessions = await platform.read((work) =>
       liveSessions(work)
         .clearSelect()
@@ -48,11 +50,9 @@ async function dropStaleSockets(platform: Platform, sockets: Socket[]): Promise<
 }
 
 async function relayWaitingSignals(platform: Platform): Promise<void> {
-  const waiting = await platform.database.db
-    .selectFrom('waiting_signals')
-    .select('signal')
-    .limit(1)
-    .execute();
+  const waiting = await platform.read(({ db }) =>
+    db.selectFrom('waiting_signals').select('signal').limit(1).execute(),
+  );
   if (waiting.length === 0) return;
   await platform.write(async (work) => {
     const taken = await work.db.deleteFrom('waiting_signals').returning('signal').execute();
@@ -77,8 +77,9 @@ export async function attachRealtime(
 
   io.use((socket, next) => {
     const { token } = socket.handshake.auth as { token?: unknown };
-    platform
-      .read((work) => authenticate(work, typeof token === 'string' ? token : undefined, 'app'))
+    const given = typeof token === 'string' ? token : undefined;
+    standInLine()
+      .then(() => platform.read((work) => authenticate(work, given, 'app')))
       .then(
         (actor) => {
           socket.data = {
@@ -96,12 +97,24 @@ export async function attachRealtime(
     void socket.join([room, ...sharedRooms]);
   });
 
+  // Cars that are let in together tell the other gates once, which spares a message between servers.
+  const toldJustNow = new Set<string>();
+  function tellOtherGates(communityId: string, rooms: string[]): void {
+    const key = `${communityId} ${rooms.find((room) => room.startsWith('gate:'))}`;
+    if (toldJustNow.has(key)) return;
+    toldJustNow.add(key);
+    setImmediate(() => {
+      toldJustNow.delete(key);
+      io.to(`gates:${communityId}`).except(rooms).emit('lists:changed', {});
+    });
+  }
+
   platform.deliver = ({ event, household, gateIds = [], passId, otherGatesOf }) => {
     const rooms = gateIds.map((id) => `gate:${id}`);
     if (household) rooms.push(householdRoom(household));
     // With no room, Socket.IO would send to everyone.
     if (rooms.length > 0) io.to(rooms).emit(event, { pass_id: passId });
-    if (otherGatesOf) io.to(`gates:${otherGatesOf}`).except(rooms).emit('lists:changed', {});
+    if (otherGatesOf) tellOtherGates(otherGatesOf, rooms);
     if (event === 'pass:arrived' && household && passId) {
       platform.read((work) => pushArrival(work, push, household, passId)).catch(report);
     }

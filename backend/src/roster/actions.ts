@@ -1,116 +1,30 @@
 import type { Role } from '@estate-pass/contract';
-import { people, type Person } from '../accounts/directory';
-import { occupantsOf, type Occupant } from '../accounts/households';
+import type { Insertable } from 'kysely';
 import { drawInvitation, newAccount } from '../accounts/invitations';
-import { IS_LIVE, type Actor } from '../accounts/queries';
+import type { Actor } from '../accounts/queries';
 import { audit, type Authority } from '../audit/actions';
-import { nameKey, newUnit } from '../communities/actions';
-import { gatesOf, unitsOf } from '../communities/queries';
 import { inBatches } from '../platform/batches';
 import { toCsv } from '../platform/csv';
+import type { Db } from '../platform/database';
 import { announceToAllGates, type Work } from '../platform/platform';
-import type { Entry, Roster } from './entries';
-import { RosterRefusal } from './problems';
+import { Refusal } from '../platform/refusal';
+import type { Tables } from '../platform/tables';
+import { inSlices } from '../platform/turns';
+import type { Entry } from './entries';
+import { notYetJoined, type RosterPlan } from './plan';
 
 const BATCH = 500;
+const COLUMNS = ['name', 'email', 'role', 'unit', 'gate', 'code', 'link'] as const;
 
 export type RosterInvitation = Omit<Entry, 'line'> & { code: string | null; link: string | null };
 
-export type Housemate = Occupant & { unit: string };
-
-export interface RosterPlan {
-  newPeople: (Entry & { unit_id?: string; tenancy?: number; gate_id?: string })[];
-  newUnits: ReturnType<typeof newUnit>[];
-  oldUnits: { label: string }[];
-  /** People with an account here already, a closed one included. An import never changes them. */
-  known: { entry: Entry; account: Person }[];
+export interface PreparedImport {
+  invitations: RosterInvitation[];
+  /** All or nothing. It is refused if what the plan found has changed since. */
+  save(work: Work): Promise<void>;
 }
 
-async function emailsUsedElsewhere({ db }: Work, emails: string[]): Promise<Set<string>> {
-  const used = new Set<string>();
-  for (const batch of inBatches(emails, BATCH)) {
-    const rows = await db
-      .selectFrom('accounts')
-      .select('email')
-      .where('email', 'in', batch)
-      .where(IS_LIVE)
-      .execute();
-    for (const { email } of rows) used.add(email);
-  }
-  return used;
-}
-
-/** Works out what an import would add, or refuses the whole file with every problem in it. */
-export async function planImport(
-  work: Work,
-  { communityId }: Authority,
-  roster: Roster,
-): Promise<RosterPlan> {
-  const members = await people(work, communityId).orderBy('accounts.id').execute();
-  const memberOf = new Map(members.map((member) => [member.email, member]));
-  const newcomers = roster.entries.filter(({ email }) => !memberOf.has(email));
-  const taken = await emailsUsedElsewhere(
-    work,
-    newcomers.map(({ email }) => email),
-  );
-  const gates = new Map(
-    (await gatesOf(work, communityId))
-      .filter((gate) => gate.active)
-      .map((gate) => [gate.name_key, gate]),
-  );
-  const units = new Map((await unitsOf(work, communityId)).map((unit) => [unit.label_key, unit]));
-
-  const problems = [...roster.problems];
-  const known = roster.entries.flatMap((entry) => {
-    const account = memberOf.get(entry.email);
-    return account ? { entry, account } : [];
-  });
-  const plan: RosterPlan = { newPeople: [], newUnits: [], oldUnits: [...units.values()], known };
-  for (const entry of newcomers) {
-    const { line } = entry;
-    if (taken.has(entry.email)) problems.push({ line, field: 'email', cause: 'taken' });
-    if (entry.unit) {
-      let unit = units.get(nameKey(entry.unit));
-      if (!unit) {
-        const created = newUnit(work.now, communityId, entry.unit);
-        plan.newUnits.push(created);
-        units.set(created.label_key, (unit = created));
-      }
-      plan.newPeople.push({ ...entry, unit: unit.label, unit_id: unit.id, tenancy: unit.tenancy });
-    } else {
-      const gate = gates.get(nameKey(entry.gate ?? ''));
-      if (gate) plan.newPeople.push({ ...entry, gate: gate.name, gate_id: gate.id });
-      else problems.push({ line, field: 'gate', cause: 'not_found' });
-    }
-  }
-  if (problems.length > 0) throw new RosterRefusal(problems);
-  return plan;
-}
-
-export const notYetJoined = (plan: RosterPlan): Actor[] =>
-  plan.known
-    .map(({ account }) => account)
-    .filter(({ status, standing }) => status === 'invited' && standing !== 'shut_out');
-
-/** Those who are already in the units that the plan adds people to. */
-export async function housematesOf(
-  work: Work,
-  { newPeople, newUnits }: RosterPlan,
-): Promise<Housemate[]> {
-  const labels = new Map(
-    newPeople.flatMap(({ unit_id, unit }) => (unit_id && unit ? [[unit_id, unit]] : [])),
-  );
-  for (const { id } of newUnits) labels.delete(id);
-  const occupants = await occupantsOf(work, [...labels.keys()]);
-  return occupants.map((occupant) => ({ ...occupant, unit: labels.get(occupant.unit_id) ?? '' }));
-}
-
-export const invitationRow = (
-  { name, email, role, unit, gate }: Omit<Entry, 'line'>,
-  { code, link }: Pick<RosterInvitation, 'code' | 'link'> = { code: null, link: null },
-): RosterInvitation => ({ name, email, role, unit, gate, code, link });
-
-export const entryOfAccount = (account: Actor): Omit<Entry, 'line'> => ({
+const entryOfAccount = (account: Actor): Omit<Entry, 'line'> => ({
   name: account.display_name,
   email: account.email,
   role: account.role as Role,
@@ -118,68 +32,79 @@ export const entryOfAccount = (account: Actor): Omit<Entry, 'line'> => ({
   gate: account.gate_name,
 });
 
-/** `renew` replaces the codes of those who have not joined, for when the file of codes is lost. */
-export async function importRoster(
-  work: Work,
-  by: Authority,
-  roster: Roster,
-  renew: boolean,
-): Promise<{ invitations: RosterInvitation[]; housemates: Housemate[]; plan: RosterPlan }> {
-  const { db, now } = work;
-  // Two imports into one community take turns, so the second sees what the first added.
-  await db
-    .selectFrom('communities')
+async function dropCodesOf(work: Work, ids: string[]): Promise<void> {
+  const waiting = await work.db
+    .selectFrom('accounts')
     .select('id')
-    .where('id', '=', by.communityId)
-    .modifyEnd(work.lock('communities'))
+    .where('id', 'in', ids)
+    .where('status', '=', 'invited')
+    .modifyEnd(work.lock('accounts'))
     .execute();
-  const plan = await planImport(work, by, roster);
-  const housemates = await housematesOf(work, plan);
-  const added = plan.newPeople.map((entry) => ({
-    entry,
-    account: newAccount(now, by.communityId, entry),
-  }));
-  const renewed = (renew ? notYetJoined(plan) : []).map((account) => ({
-    entry: entryOfAccount(account),
-    account,
-  }));
-  const invited = [...added, ...renewed].map(({ entry, account }) => ({
-    entry,
-    ...drawInvitation(work, account),
-  }));
-
-  for (const batch of inBatches(plan.newUnits, BATCH))
-    await db.insertInto('units').values(batch).execute();
-  for (const batch of inBatches(added, BATCH)) {
-    await db
-      .insertInto('accounts')
-      .values(batch.map(({ account }) => account))
-      .execute();
-  }
-  for (const batch of inBatches(renewed, BATCH)) {
-    await db
-      .deleteFrom('invitations')
-      .where(
-        'account_id',
-        'in',
-        batch.map(({ account }) => account.id),
-      )
-      .execute();
-  }
-  for (const batch of inBatches(invited, BATCH)) {
-    await db
-      .insertInto('invitations')
-      .values(batch.map(({ row }) => row))
-      .execute();
-  }
-  await audit(work, by, 'roster_imported', null);
-  if (plan.newUnits.length > 0) announceToAllGates(work, by.communityId, 'all');
-  const invitations = invited.map(({ entry, invitation }) => invitationRow(entry, invitation));
-  return { invitations, housemates, plan };
+  if (waiting.length < ids.length) throw new Refusal('roster_changed');
+  await work.db.deleteFrom('invitations').where('account_id', 'in', ids).execute();
 }
 
-export function invitationsCsv(invitations: RosterInvitation[]): string {
-  const columns = ['name', 'email', 'role', 'unit', 'gate', 'code', 'link'] as const;
-  const rows = invitations.map((invitation) => columns.map((column) => invitation[column]));
-  return toCsv([[...columns], ...rows], { opensFile: true });
+/**
+ * Draws the codes and makes the rows beforehand, so that the transaction is as short as can be.
+ * `renew` replaces the codes of those who have not joined, for when the file of codes is lost.
+ */
+export async function prepareImport(
+  work: Work,
+  by: Authority,
+  plan: RosterPlan,
+  renew: boolean,
+): Promise<PreparedImport> {
+  const accounts: Insertable<Tables['accounts']>[] = [];
+  const codes: Insertable<Tables['invitations']>[] = [];
+  const invitations: RosterInvitation[] = [];
+  function invite({ name, email, role, unit, gate }: Omit<Entry, 'line'>, id: string): void {
+    const { invitation, row } = drawInvitation(work, { id, role });
+    codes.push(row);
+    invitations.push({ name, email, role, unit, gate, ...invitation });
+  }
+  await inSlices(plan.newPeople, (entry) => {
+    const account = newAccount(work.now, by.communityId, entry);
+    accounts.push(account);
+    invite(entry, account.id);
+  });
+  const renewed = renew ? notYetJoined(plan) : [];
+  await inSlices(renewed, (account) => invite(entryOfAccount(account), account.id));
+
+  const inserts: [size: number, run: (db: Db) => Promise<number>][] = [];
+  const tables = [
+    ['units', plan.newUnits],
+    ['accounts', accounts],
+    ['invitations', codes],
+  ] as const;
+  for (const [table, rows] of tables) {
+    await inSlices(inBatches<(typeof rows)[number]>(rows, BATCH), (batch) =>
+      inserts.push([batch.length, work.dialect.insertMany(table, batch)]),
+    );
+  }
+  const hasNewUnits = plan.newUnits.length > 0;
+
+  async function save(saving: Work): Promise<void> {
+    for (const batch of inBatches(renewed, BATCH))
+      await dropCodesOf(
+        saving,
+        batch.map(({ id }) => id),
+      );
+    for (const [size, run] of inserts) {
+      if ((await run(saving.db)) < size) throw new Refusal('roster_changed');
+    }
+    await audit(saving, by, 'roster_imported', null);
+    if (hasNewUnits) announceToAllGates(saving, by.communityId, 'all');
+  }
+  return { invitations, save };
+}
+
+export async function invitationsCsv(invitations: RosterInvitation[]): Promise<string> {
+  let csv = toCsv([[...COLUMNS]], { opensFile: true });
+  await inSlices(inBatches(invitations, 100), (batch) => {
+    csv += toCsv(
+      batch.map((invitation) => COLUMNS.map((column) => invitation[column])),
+      { opensFile: false },
+    );
+  });
+  return csv;
 }

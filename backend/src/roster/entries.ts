@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   because,
   checkInput,
@@ -10,7 +9,7 @@ import {
   type Role,
 } from '@estate-pass/contract';
 import { personInput } from '../accounts/invitations';
-import { inBatches } from '../platform/batches';
+import { inSlices } from '../platform/turns';
 import type { Cells } from './columns';
 import { readSheet, type Sheet } from './sheet';
 
@@ -77,24 +76,17 @@ function withMissingColumns(
 }
 
 export async function readRoster(bytes: Uint8Array): Promise<Roster> {
-  const { header, rows, problems } = readSheet(bytes);
+  const { header, rows, problems } = await readSheet(bytes);
   const repeats: Entry[] = [];
   const byEmail = new Map<string, Entry>();
-  for (const batch of inBatches(rows, 250)) {
-    // Lets check-ins through while a long file is checked.
-    await setImmediate();
-    for (const { line, cells } of batch) {
-      const entry = entryOf(line, cells);
-      if (Array.isArray(entry)) {
-        problems.push(...entry);
-        continue;
-      }
-      const earlier = byEmail.get(entry.email);
-      if (!earlier) byEmail.set(entry.email, entry);
-      else if (sameDetails(earlier, entry)) repeats.push(entry);
-      else problems.push({ line, field: 'email', cause: 'repeated' });
-    }
-  }
+  await inSlices(rows, ({ line, cells }) => {
+    const entry = entryOf(line, cells);
+    if (Array.isArray(entry)) return void problems.push(...entry);
+    const earlier = byEmail.get(entry.email);
+    if (!earlier) byEmail.set(entry.email, entry);
+    else if (sameDetails(earlier, entry)) repeats.push(entry);
+    else problems.push({ line, field: 'email', cause: 'repeated' });
+  });
   return {
     entries: [...byEmail.values()],
     repeats,

@@ -1,12 +1,17 @@
 import { labelParts } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
-import type { RosterPlan } from './actions';
+import { inSlices } from '../platform/turns';
 import type { Roster } from './entries';
+import type { RosterPlan } from './plan';
 
 /** They are not merged, since a wrong guess would put strangers in one household. */
-export function lookAlikeUnits({ oldUnits, newUnits }: RosterPlan): string[] {
-  const groups = new Map(newUnits.map(({ label }) => [labelParts(label), [] as string[]]));
-  for (const { label } of [...oldUnits, ...newUnits]) groups.get(labelParts(label))?.push(label);
+export async function lookAlikeUnits({ oldUnits, newUnits }: RosterPlan): Promise<string[]> {
+  const groups = new Map<string, string[]>();
+  await inSlices(newUnits, ({ label }) => {
+    const key = labelParts(label);
+    groups.set(key, [...(groups.get(key) ?? []), label]);
+  });
+  await inSlices(oldUnits, ({ label }) => groups.get(labelParts(label))?.unshift(label));
   return [...groups.values()]
     .filter(({ length }) => length > 1)
     .map((labels) => labels.join(' · '));

@@ -1,12 +1,16 @@
 import { isUtf8 } from 'node:buffer';
+import { finished } from 'node:stream/promises';
 import { LIMITS, type FieldProblem } from '@estate-pass/contract';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { CsvError, Parser, type Options } from 'csv-parse';
+import { parse } from 'csv-parse/sync';
+import { inSlices } from '../platform/turns';
 import { cellsOf, findColumns, hasNameColumn, type Cells, type Places } from './columns';
 import { fileRefusal, RosterRefusal } from './problems';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_WITHIN = 30;
+const PIECES = /.{1,4096}/gsu;
 
 interface Header {
   line: number;
@@ -66,7 +70,7 @@ function findHeader(text: string): Header {
 }
 
 /** Reads the file's cells as text, so that a unit 007 stays 007. */
-export function readSheet(bytes: Uint8Array): Sheet {
+export async function readSheet(bytes: Uint8Array): Promise<Sheet> {
   if (bytes.length > LIMITS.rosterBytes) throw tooLarge();
   // A byte-order mark, which every UTF-16 export has, overrides the encoding given here.
   const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').replace(
@@ -92,10 +96,17 @@ export function readSheet(bytes: Uint8Array): Sheet {
     return null;
   }
 
+  const body = text.slice(text.split('\n', headerLine).join('\n').length + 1);
   try {
-    const body = text.split('\n').slice(headerLine).join('\n');
     // Trimming would swallow the empty cells of a tab-separated row.
-    parse(body, { ...AS_TYPED, ltrim: delimiter !== '\t', delimiter, on_record: take });
+    const parser = new Parser({
+      ...AS_TYPED,
+      ltrim: delimiter !== '\t',
+      delimiter,
+      on_record: take,
+    });
+    const feeding = inSlices(body.matchAll(PIECES), ([piece]) => parser.write(piece));
+    await Promise.all([finished(parser.resume()), feeding.then(() => parser.end())]);
   } catch (error) {
     throw error instanceof CsvError
       ? fileRefusal({ cause: 'open_quote', line: lastLine + 1 })

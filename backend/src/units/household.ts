@@ -1,5 +1,6 @@
 import type { InputOf, List, Member, MemberInput } from '@estate-pass/contract';
 import type { Resident } from '../accounts/queries';
+import { forgetReplies } from '../platform/idempotency';
 import { newId } from '../platform/ids';
 import { newestFirst } from '../platform/paging';
 import type { Work } from '../platform/platform';
@@ -61,12 +62,6 @@ export async function removeMember(work: Work, resident: Resident, id: string): 
   await readMember(work, resident, id);
   await work.db.deleteFrom('household_members').where('id', '=', id).execute();
   // Stored replies repeat the entry, and nothing would lead a later account deletion to them.
-  await work.db
-    .deleteFrom('idempotency_keys')
-    .where('account_id', 'in', (row) =>
-      row.selectFrom('accounts').select('id').where('unit_id', '=', resident.unit_id),
-    )
-    .where('subject_id', '=', id)
-    .execute();
+  await forgetReplies(work, [id]);
   work.announce({ event: 'lists:changed', household: resident });
 }

@@ -478,6 +478,7 @@ export const en = {
     end_in_past: 'The end must lie ahead. To stop the pass, cancel it.',
     no_such_unit: 'No unit has this label. Check it, or add the unit.',
     missing_column: 'The header has no such column.',
+    too_deep: 'This is nested more than {{limit}} levels deep.',
   },
   error: {
     no_connection: 'No connection — action not saved',
@@ -527,6 +528,10 @@ export const en = {
     gate_has_guards:
       'Guards work at this gate, and could admit nobody. Move them first, or confirm below.',
     joined_already: 'You have joined already. Sign in with the password that you typed first.',
+    no_free_pin:
+      'Nearly every PIN in the community is in use. Each is freed a week after its pass ends. Try again later.',
+    roster_changed:
+      'People or units changed during the import, so nothing was saved. Import the file again.',
   },
   move: {
     inviteTo: 'Invite to unit {{label}}',

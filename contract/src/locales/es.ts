@@ -485,6 +485,7 @@ export const es: Translation = {
     end_in_past: 'El fin debe ser posterior a este momento. Para anular el pase, cancélelo.',
     no_such_unit: 'Ninguna unidad tiene este nombre. Revíselo o añada la unidad.',
     missing_column: 'El encabezado no tiene esta columna.',
+    too_deep: 'Tiene más de {{limit}} niveles de anidación.',
   },
   error: {
     no_connection: 'Sin conexión — acción no guardada',
@@ -535,6 +536,10 @@ export const es: Translation = {
     gate_has_guards:
       'En esta puerta hay guardias, que no podrían admitir a nadie. Trasládelos primero o confirme abajo.',
     joined_already: 'Ya se ha unido. Inicie sesión con la contraseña que escribió primero.',
+    no_free_pin:
+      'Casi todos los PIN de la comunidad están en uso. Cada uno se libera una semana después de terminar su pase. Inténtelo más tarde.',
+    roster_changed:
+      'Hubo cambios en personas o unidades durante la importación, así que no se guardó nada. Importe el archivo de nuevo.',
   },
   move: {
     inviteTo: 'Invitar a la unidad {{label}}',

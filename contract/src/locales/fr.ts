@@ -487,6 +487,7 @@ export const fr: Translation = {
     end_in_past: 'La fin doit être à venir. Pour arrêter le pass, annulez-le.',
     no_such_unit: 'Aucun logement ne porte ce nom. Vérifiez-le ou ajoutez le logement.',
     missing_column: 'L’en-tête n’a pas cette colonne.',
+    too_deep: 'Ceci est imbriqué sur plus de {{limit}} niveaux.',
   },
   error: {
     no_connection: 'Pas de connexion — action non enregistrée',
@@ -538,6 +539,10 @@ export const fr: Translation = {
       'Des gardiens sont à ce portail et ne pourraient admettre personne. Déplacez-les d’abord, ou confirmez ci-dessous.',
     joined_already:
       'Vous avez déjà rejoint la résidence. Connectez-vous avec le premier mot de passe saisi.',
+    no_free_pin:
+      'Presque tous les codes de la résidence sont utilisés. Chacun se libère une semaine après la fin de son pass. Réessayez plus tard.',
+    roster_changed:
+      'Des personnes ou des logements ont changé pendant l’import : rien n’a été enregistré. Importez de nouveau le fichier.',
   },
   move: {
     inviteTo: 'Inviter au logement {{label}}',

@@ -482,6 +482,7 @@ export const pt: Translation = {
     end_in_past: 'O fim deve estar no futuro. Para encerrar o passe, cancele-o.',
     no_such_unit: 'Nenhuma unidade tem este nome. Confira ou adicione a unidade.',
     missing_column: 'O cabeçalho não tem esta coluna.',
+    too_deep: 'Há mais de {{limit}} níveis de aninhamento.',
   },
   error: {
     no_connection: 'Sem conexão — ação não salva',
@@ -531,6 +532,10 @@ export const pt: Translation = {
     gate_has_guards:
       'Há porteiros nesta portaria, que não poderiam liberar ninguém. Transfira-os antes ou confirme abaixo.',
     joined_already: 'Você já entrou no condomínio. Entre com a primeira senha que digitou.',
+    no_free_pin:
+      'Quase todos os PINs do condomínio estão em uso. Cada um é liberado uma semana após o fim do passe. Tente mais tarde.',
+    roster_changed:
+      'Pessoas ou unidades mudaram durante a importação, então nada foi salvo. Importe o arquivo de novo.',
   },
   move: {
     inviteTo: 'Convidar para a unidade {{label}}',

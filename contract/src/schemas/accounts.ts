@@ -41,12 +41,13 @@ export const account = object({
 });
 export type Account = InferType<typeof account>;
 
-export const session = object({ token: sent.text, account });
+/** A phone sends `device` with later sign-ins, and is then not locked out by others' failures. */
+export const session = object({ token: sent.text, device: sent.text, account });
 export type Session = InferType<typeof session>;
 
 export const codeInput = object({ code: requiredText() });
-export const joinInput = codeInput.shape({ password: newPassword() });
-export const signInInput = object({ email: email(), password: password() });
+export const joinInput = codeInput.shape({ password: newPassword(), device: optionalText() });
+export const signInInput = object({ email: email(), password: password(), device: optionalText() });
 
 export const deletionInput = object({
   confirmation: requiredText().matches(/^DELETE$/, {

@@ -6,7 +6,10 @@ import { LIMITS } from '../limits';
 
 /** Turns yup's casting off: it would read the PIN 4217 as "4217", or "3" as a number. */
 function uncast<Field extends Schema>(field: Field, tidy = (text: string): unknown => text): Field {
-  return field.transform((_cast, raw) => (typeof raw === 'string' ? tidy(raw) : raw));
+  // yup's own message would print the whole value, however large.
+  return field
+    .typeError(because('wrong_type'))
+    .transform((_cast, raw) => (typeof raw === 'string' ? tidy(raw) : raw));
 }
 
 // Control codes would act on a terminal, and PostgreSQL cannot store NUL. The rest is broken text.

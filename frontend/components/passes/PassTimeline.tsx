@@ -50,12 +50,15 @@ const STATUS_AFTER: Partial<Record<string, PassStatus>> = {
 };
 
 function gateSteps({ events }: Pass, t: TFunction, dates: Dates): Step[] {
+  // Events keep their order, even if the clock stepped back between two.
+  let recordedAt = '';
   return events.map((event) => {
+    if (event.at > recordedAt) recordedAt = event.at;
     const status = event.undone ? undefined : STATUS_AFTER[event.kind];
     return {
       title: status ? t(`status.${status}`) : eventTitle(t, event),
       status,
-      recordedAt: event.at,
+      recordedAt,
       at: event.happened_at,
       undone: event.undone,
       detail: dotted(
