@@ -1,6 +1,7 @@
 import { DAY, HOUR, type ErrorDetails } from '@estate-pass/contract';
 import { digest, randomToken } from '../platform/ids';
 import type { Work } from '../platform/platform';
+import { firstRow, prepared } from '../platform/prepared';
 import { Refusal } from '../platform/refusal';
 import { actorQuery, type Actor } from './queries';
 
@@ -41,6 +42,12 @@ export function liveSessions({ db, now }: Work) {
     .where('accounts.password_hash', 'is not', null);
 }
 
+const sessionQuery = prepared((work, { hash, now }: { hash: string; now: number }) =>
+  liveSessions({ ...work, now })
+    .where('sessions.token_hash', '=', hash)
+    .modifyEnd(work.lock('accounts')),
+);
+
 /** Sessions outlive a deletion, though they open nothing, so that a lost reply can be made good. */
 export async function whyEnded({ db, now }: Work, token = ''): Promise<ErrorDetails | undefined> {
   const ended = await db
@@ -62,10 +69,10 @@ export async function authenticate(
   token: string | undefined,
   place: 'app' | 'console',
 ): Promise<SignedIn> {
-  const actor = await liveSessions(work)
-    .where('sessions.token_hash', '=', digest(token ?? ''))
-    .modifyEnd(work.lock('accounts'))
-    .executeTakeFirst();
+  const actor = await firstRow(
+    work,
+    sessionQuery(work, { hash: digest(token ?? ''), now: work.now }),
+  );
   if (!actor || (actor.role === 'administrator') !== (place === 'console')) {
     throw new Refusal('unauthenticated', await whyEnded(work, token));
   }

@@ -103,7 +103,7 @@ test('a change that commits after a later one is not missed', async ({ server, e
   const mayCommit = new Promise((resolve) => (commit = resolve));
   const held = new Promise((resolve) => {
     server.platform.database.transact = (job, patience) =>
-      transact((db) => job(db).finally(() => (resolve(), mayCommit)), patience);
+      transact((...given) => job(...given).finally(() => (resolve(), mayCommit)), patience);
   });
   const author = { id: guard.id, community_id: estate.id, gate_id: estate.north };
   const slow = server.write((work) => addNote(work, author, 'Slow'));

@@ -21,12 +21,12 @@ function arrivalOn(pass: GatePassRow, status: Arrival['status'], at: number): Ar
   const { unit_id, tenancy, unit_label, host_id, host_name, visitor_name, party_size, plate } =
     pass;
   return {
-    ...{ unit_id, tenancy, unit_label, host_id, host_name, visitor_name, party_size, plate },
     pass_id: pass.id,
     status,
     reason: null,
     entered_at: at,
     due_at: pass.window_end,
+    ...{ unit_id, tenancy, unit_label, host_id, host_name, visitor_name, party_size, plate },
   };
 }
 

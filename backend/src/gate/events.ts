@@ -14,6 +14,7 @@ import type { Db } from '../platform/database';
 import { newId } from '../platform/ids';
 import { isoOrNull } from '../platform/iso';
 import type { Work } from '../platform/platform';
+import { preparedInsert } from '../platform/prepared';
 import type { Tables } from '../platform/tables';
 
 export type Marks = Partial<
@@ -23,18 +24,20 @@ export type Marks = Partial<
   >
 >;
 
+const insertEvent = preparedInsert('gate_events');
+
 /** The log only grows: nothing that an event says is ever changed or removed. */
 export async function recordEvent(
-  { db, now, logTime, announce }: Work,
+  work: Work,
   guard: Guard,
   kind: EventKind,
   visit: { id: string; gate_id: string; unit_id: string; tenancy: number } | null,
   marks: Marks = {},
 ): Promise<string> {
+  const { now, logTime, announce } = work;
   const id = newId(logTime);
-  await db
-    .insertInto('gate_events')
-    .values({
+  await work.send(
+    insertEvent(work, {
       id,
       community_id: guard.community_id,
       gate_id: guard.gate_id,
@@ -47,8 +50,8 @@ export async function recordEvent(
       at: now,
       happened_at: now,
       ...marks,
-    })
-    .execute();
+    }),
+  );
   // Otherwise the visit's own news brings the event along.
   if (visit?.gate_id !== guard.gate_id) {
     const rowIds = marks.undoes_id ? [id, marks.undoes_id] : [id];

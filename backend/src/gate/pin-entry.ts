@@ -2,17 +2,21 @@ import type { Guard } from '../accounts/queries';
 import { holdsPin } from '../passes/pins';
 import { gatePassQuery, type GatePassRow } from '../passes/queries';
 import type { Work } from '../platform/platform';
+import { firstRow, prepared } from '../platform/prepared';
 import { Refusal } from '../platform/refusal';
 import { countWrongPin, refuseWhileLocked } from './pin-lock';
+
+const pinQuery = prepared((work, { communityId, pin }: { communityId: string; pin: string }) =>
+  gatePassQuery(work.db)
+    .where('passes.community_id', '=', communityId)
+    .where('passes.pin', '=', pin)
+    .modifyEnd(work.lock('passes')),
+);
 
 /** The one way from a PIN to a pass. It holds the pass, so racing writers take turns. */
 export async function passAtAnyGate(work: Work, guard: Guard, pin: string): Promise<GatePassRow> {
   refuseWhileLocked(guard, work.now);
-  const pass = await gatePassQuery(work.db)
-    .where('passes.community_id', '=', guard.community_id)
-    .where('passes.pin', '=', pin)
-    .modifyEnd(work.lock('passes'))
-    .executeTakeFirst();
+  const pass = await firstRow(work, pinQuery(work, { communityId: guard.community_id, pin }));
   if (!pass || !holdsPin(pass, work.now)) throw await countWrongPin(work, guard);
   return pass;
 }

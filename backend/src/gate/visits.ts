@@ -12,6 +12,7 @@ import type { Db } from '../platform/database';
 import { newId } from '../platform/ids';
 import { iso, isoOrNull } from '../platform/iso';
 import type { Work } from '../platform/platform';
+import { preparedInsert } from '../platform/prepared';
 import { invalidFields } from '../platform/refusal';
 import type { Tables } from '../platform/tables';
 import { recordEvent, type Marks } from './events';
@@ -92,6 +93,8 @@ export type Arrival = Omit<
 > &
   Pick<VisitRow, 'unit_label' | 'host_name'>;
 
+const insertVisit = preparedInsert('visits');
+
 /** Records a party's coming to the guard's gate, whether or not it was let in. */
 export async function openVisit(
   work: Work,
@@ -102,15 +105,15 @@ export async function openVisit(
 ): Promise<Visit> {
   const names = { unit_label, host_name: party.visitor_name === null ? null : host_name };
   const stored = {
-    ...party,
     id: newId(work.now),
     community_id: guard.community_id,
     gate_id: guard.gate_id,
-    search_text: partyIndex({ ...party, ...names }),
+    search_text: partyIndex({ visitor_name: party.visitor_name, plate: party.plate, ...names }),
     exited_at: null,
+    ...party,
   };
-  await work.db.insertInto('visits').values(stored).execute();
-  const visit = { ...stored, ...names, gate_name: guard.gate_name };
+  await work.send(insertVisit(work, stored));
+  const visit = { gate_name: guard.gate_name, ...names, ...stored };
   const eventId = await recordEvent(work, guard, kind, visit, {
     ...marks,
     happened_at: visit.entered_at,

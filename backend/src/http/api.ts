@@ -30,18 +30,12 @@ type AnyHandler = (
 
 const handlers: Handlers = { ...accountRoutes, ...passRoutes, ...gateRoutes, ...unitRoutes };
 const LONGEST_KEY = 200;
-// These guard pages. On JSON they would only outweigh most replies.
-const PAGE_HEADERS = [
-  'content-security-policy',
-  'cross-origin-opener-policy',
-  'origin-agent-cluster',
-  'referrer-policy',
-  'x-dns-prefetch-control',
-  'x-download-options',
-  'x-frame-options',
-  'x-permitted-cross-domain-policies',
-  'x-xss-protection',
-];
+// Helmet's other headers guard pages. On JSON they would only outweigh most replies.
+const HEADERS = {
+  'cache-control': 'no-store',
+  'x-content-type-options': 'nosniff',
+  'cross-origin-resource-policy': 'same-origin',
+};
 
 function readInput(route: Route, request: FastifyRequest): object {
   const { id } = request.params as { id?: string };
@@ -117,8 +111,7 @@ export async function api(
   }
 
   app.addHook('onSend', (_request, reply, _payload, done) => {
-    for (const name of PAGE_HEADERS) reply.removeHeader(name);
-    reply.header(SERVER_TIME_HEADER, platform.clock()).header('cache-control', 'no-store');
+    reply.header(SERVER_TIME_HEADER, platform.clock()).headers(HEADERS);
     done();
   });
 
@@ -127,6 +120,7 @@ export async function api(
     app.route({
       method: route.method,
       url: route.path,
+      helmet: false,
       // The serializer writes declared fields only, so a reply cannot carry anything else.
       schema: { response: { 200: jsonSchema(route.reply) } },
       // Lists can be long and the signal poor.

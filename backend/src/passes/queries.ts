@@ -13,6 +13,7 @@ import { zoneNamed } from '../communities/zones';
 import type { Db } from '../platform/database';
 import { pageFrom } from '../platform/paging';
 import type { Work } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { invalidField } from '../platform/refusal';
 import type { Tables } from '../platform/tables';
 
@@ -104,12 +105,14 @@ export function findUnitPass({ db }: Work, resident: Resident, id: string) {
   return unitPasses(db, resident).where('passes.id', '=', id).executeTakeFirst();
 }
 
-export async function updatePass(
-  { db }: Work,
-  id: string,
-  changes: Updateable<Tables['passes']>,
-): Promise<void> {
-  await db.updateTable('passes').set(changes).where('id', '=', id).execute();
+type PassChanges = Updateable<Tables['passes']>;
+
+const passUpdate = prepared(({ db }, { id, ...changes }: PassChanges & { id: string }) =>
+  db.updateTable('passes').set(changes).where('id', '=', id),
+);
+
+export async function updatePass(work: Work, id: string, changes: PassChanges): Promise<void> {
+  await work.send(passUpdate(work, { id, ...changes }));
 }
 
 export async function countOpenPasses(work: Work, resident: Resident): Promise<number> {

@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Insertable, Kysely, RawBuilder } from 'kysely';
+import type { CompiledQuery, Insertable, Kysely, RawBuilder } from 'kysely';
 import type { Server } from 'socket.io';
 import { migrate } from './migrate';
 import type { Patience } from './patience';
@@ -13,6 +13,11 @@ import type { EventIndex } from './text-search';
 export type Db = Kysely<Tables>;
 export type LockMode = 'exclusive' | 'shared';
 
+export type Transaction<Result> = (
+  db: Db,
+  send: (statement: CompiledQuery) => Promise<unknown>,
+) => Promise<Result>;
+
 /** Everything in which SQLite and PostgreSQL differ. */
 export interface Database {
   db: Db;
@@ -21,18 +26,14 @@ export interface Database {
   /** Every row of `gate_changes` that has yet to commit will have this stamp or a higher one. */
   changeHorizon: RawBuilder<number>;
   /** Runs `job` atomically, and resolves once its writes are durable. */
-  transact<Result>(
-    job: (db: Db) => Promise<Result>,
-    patience: Patience,
-    queue?: string,
-  ): Promise<Result>;
+  transact<Result>(job: Transaction<Result>, patience: Patience, queue?: string): Promise<Result>;
   /** Turns rows into one statement beforehand. It gives how many of them met no conflict. */
   insertMany<Table extends keyof Tables>(
     table: Table,
     rows: Insertable<Tables[Table]>[],
   ): (db: Db) => Promise<number>;
   /** Ends a SELECT so that it holds its rows of `table` until the transaction ends. */
-  rowLock(table: keyof Tables, mode: LockMode): RawBuilder<unknown>;
+  rowLock(table: keyof Tables, mode?: LockMode): RawBuilder<unknown>;
   /** A transaction that may be very large, and that one process at a time runs. */
   changeSchema(job: (db: Db) => Promise<void>): Promise<void>;
   findTable(name: string): RawBuilder<unknown>;

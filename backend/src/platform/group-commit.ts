@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
-import type { Database, Db } from './database';
+import type { Database, Db, Transaction } from './database';
 import type { Patience } from './patience';
 
 const LARGEST_GROUP = 64;
@@ -10,7 +10,7 @@ const RELEASE = CompiledQuery.raw('release job');
 const UNDO = CompiledQuery.raw('rollback to job');
 
 interface Waiting {
-  job(db: Db): Promise<unknown>;
+  job: Transaction<unknown>;
   patience: Patience;
   resolve(result: unknown): void;
   reject(error: unknown): void;
@@ -21,7 +21,7 @@ async function attempt(db: Db, { job, resolve, reject }: Waiting): Promise<() =>
   await db.executeQuery(SAVEPOINT);
   let tell: () => void;
   try {
-    const result = await job(db);
+    const result = await job(db, (statement) => db.executeQuery(statement));
     tell = () => resolve(result);
   } catch (error) {
     // After a full disk SQLite has already dropped the whole transaction, and the group fails.

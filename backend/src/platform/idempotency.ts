@@ -2,6 +2,7 @@ import { DAY, type ApiError, type Receipt, type Route } from '@estate-pass/contr
 import { inBatches } from './batches';
 import { digest } from './ids';
 import type { Work } from './platform';
+import { firstRow, prepared, preparedInsert } from './prepared';
 import { RecordedRefusal, Refusal } from './refusal';
 
 export const KEY_LIFETIME = DAY;
@@ -16,14 +17,17 @@ interface KeyedRequest {
   route: Pick<Route, 'replays' | 'subject'>;
 }
 
-function findKey({ db }: Work, accountId: string, key: string) {
-  return db
+const keyQuery = prepared(({ db }, { accountId, key }: { accountId: string; key: string }) =>
+  db
     .selectFrom('idempotency_keys')
     .select(['request_hash', 'refused', 'reply', 'attempt', 'at'])
     .where('account_id', '=', accountId)
-    .where('key', '=', key)
-    .executeTakeFirst();
-}
+    .where('key', '=', key),
+);
+const insertKey = preparedInsert('idempotency_keys');
+
+const findKey = (work: Work, accountId: string, key: string) =>
+  firstRow(work, keyQuery(work, { accountId, key }));
 
 function receiptOf(stored: Awaited<ReturnType<typeof findKey>>): Receipt {
   if (stored?.refused !== 0) return { saved: false, id: null, event_id: null, attempt: null };
@@ -67,15 +71,13 @@ export async function runOnce<Reply extends object | undefined>(
       reply: JSON.stringify(reply),
       at: work.now,
     };
-    await work.db
-      .insertInto('idempotency_keys')
-      .values({ account_id: accountId, key, ...record })
-      .$if(earlier !== undefined, (insert) =>
-        insert.onConflict((conflict) =>
-          conflict.columns(['account_id', 'key']).doUpdateSet(record),
-        ),
-      )
-      .execute();
+    if (earlier)
+      await work.db
+        .deleteFrom('idempotency_keys')
+        .where('account_id', '=', accountId)
+        .where('key', '=', key)
+        .execute();
+    await work.send(insertKey(work, { account_id: accountId, key, ...record }));
   }
 
   try {

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database, Db, LockMode } from './database';
 import { randomToken } from './ids';
 import { LogClock } from './log-clock';
@@ -20,14 +20,14 @@ export interface Work {
   publicUrl: string;
   dialect: Pick<Database, 'eventIndex' | 'changeHorizon' | 'insertMany'>;
   lock(table: keyof Tables, mode?: LockMode): RawBuilder<unknown>;
+  /** Runs a statement whose result is not needed. Its failure may come later, but before the commit. */
+  send(statement: CompiledQuery): Promise<unknown>;
   announce(signal: Signal): void;
   /** Work that follows the commit. The caller waits for it while it has time, and no longer. */
   afterwards(job: (platform: Platform) => Promise<void>): void;
 }
 
 type Job<Result> = (work: Work) => Promise<Result>;
-
-const NO_LOCK = sql``;
 
 // More than any write at the gate needs.
 const PROBE_BYTES = 64 * 1024;
@@ -36,12 +36,15 @@ function refuseInRead(): never {
   throw new Error('Only a write can do this');
 }
 
+const READ_TOOLS = { send: refuseInRead, announce: refuseInRead, afterwards: refuseInRead };
+
 export class Platform {
   /** Set by a server. Without it, signals wait in the database for a server to pick up. */
   deliver?: (signal: Signal) => void;
   /** How long a read or a write may take, unless its caller says. */
   wait = LONG_WAIT;
   readonly logClock = new LogClock();
+  private readonly noLock = (): RawBuilder<unknown> => sql``;
   private isOutOfRoom = false;
 
   constructor(
@@ -51,8 +54,7 @@ export class Platform {
   ) {}
 
   read<Result>(job: Job<Result>, patience = new Patience(this.wait)): Promise<Result> {
-    const tools = { lock: () => NO_LOCK, announce: refuseInRead, afterwards: refuseInRead };
-    return patience.bound(job(this.workOn(this.database.db, tools)));
+    return patience.bound(job(this.workOn(this.database.db, { ...READ_TOOLS, lock: this.noLock })));
   }
 
   /** Writes with the same `queue` would wait for each other's locks, and so wait here instead. */
@@ -84,19 +86,20 @@ export class Platform {
     this.isOutOfRoom = false;
   }
 
-  private workOn(db: Db, tools: Pick<Work, 'lock' | 'announce' | 'afterwards'>): Work {
+  private workOn(db: Db, tools: Pick<Work, 'lock' | keyof typeof READ_TOOLS>): Work {
     const now = this.clock();
     const { publicUrl } = this.settings;
     return { db, now, logTime: this.logClock.at(now), publicUrl, dialect: this.database, ...tools };
   }
 
   private async commit<Result>(job: Job<Result>, patience: Patience, queue?: string) {
-    const run = async (db: Db) => {
+    const run = async (db: Db, send: Work['send']) => {
       patience.check();
       const signals: Signal[] = [];
       const sequels: Parameters<Work['afterwards']>[0][] = [];
       const work = this.workOn(db, {
-        lock: (table, mode = 'exclusive') => this.database.rowLock(table, mode),
+        lock: this.database.rowLock,
+        send,
         announce: ({ household, ...signal }) =>
           signals.push({
             ...signal,
@@ -109,7 +112,7 @@ export class Platform {
         if (error instanceof RecordedRefusal) return error;
         throw error;
       });
-      await noteChanges(db, signals, work.now);
+      await noteChanges(work, signals);
       if (!this.deliver) await leaveForServer(db, signals);
       patience.check();
       return { outcome, signals, sequels };

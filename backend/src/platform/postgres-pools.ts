@@ -52,7 +52,12 @@ export function withNamedStatements(pool: pg.Pool): pg.Pool {
   }
   return pool.on('connect', (client) => {
     const query = client.query.bind(client);
-    client.query = ((text: string, values: unknown[] = []) =>
-      query({ name: nameOf(text, values), text, values })) as typeof query;
+    const { stream } = client.connection;
+    client.query = ((text: string, values: unknown[] = []) => {
+      // Statements that are sent together leave in one packet.
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+      return query({ name: nameOf(text, values), text, values });
+    }) as typeof query;
   });
 }

@@ -1,9 +1,10 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import type pg from 'pg';
-import type { Database, Db } from './database';
+import type { Database, Db, Transaction } from './database';
 import type { Patience } from './patience';
 import { BOUNDED, openAdapterPool, openPool, withNamedStatements } from './postgres-pools';
+import { pipelinedTransaction } from './postgres-transaction';
 import { SetupError } from './settings';
 import type { Tables } from './tables';
 import { inTurn } from './turns';
@@ -25,18 +26,15 @@ const kyselyOn = (pool: pg.Pool): Db =>
 
 export function openPostgres(connectionString: string): Database {
   // Apart, so that neither a crowd of reads nor writes that wait for a lock can starve the other.
-  const [db, writer] = [6, 10].map((max) =>
-    kyselyOn(withNamedStatements(openPool({ connectionString, max, ...BOUNDED }))),
-  ) as [Db, Db];
+  const poolOf = (max: number): pg.Pool =>
+    withNamedStatements(openPool({ connectionString, max, ...BOUNDED }));
+  const [db, writers] = [kyselyOn(poolOf(6)), poolOf(10)];
 
-  async function transact<Result>(
-    job: (db: Db) => Promise<Result>,
-    patience: Patience,
-  ): Promise<Result> {
+  async function transact<Result>(job: Transaction<Result>, patience: Patience): Promise<Result> {
     for (let retries = 0; ; retries += 1) {
       patience.check();
       try {
-        return await writer.transaction().execute(job);
+        return await pipelinedTransaction(writers, job, patience);
       } catch (error) {
         if (codeOf(error) !== DEADLOCK || retries === DEADLOCK_RETRIES) throw error;
       }
@@ -70,7 +68,7 @@ export function openPostgres(connectionString: string): Database {
         from json_populate_recordset(null::${name}, ${JSON.stringify(rows)}) on conflict do nothing`;
       return async (transaction) => Number((await insert.execute(transaction)).numAffectedRows);
     },
-    close: async () => void (await Promise.all([db.destroy(), writer.destroy()])),
+    close: async () => void (await Promise.all([db.destroy(), writers.end()])),
     // NO KEY leaves other transactions free to insert rows that refer to the locked one.
     rowLock: (table, mode) =>
       sql.raw(`for ${mode === 'shared' ? 'share' : 'no key update'} of ${table}`),

@@ -1,6 +1,7 @@
 import type { RealtimeEvent } from '@estate-pass/contract';
-import { inBatches } from './batches';
 import type { Db } from './database';
+import type { Work } from './platform';
+import { preparedInsert } from './prepared';
 
 export interface Household {
   unit_id: string | null;
@@ -19,15 +20,17 @@ export interface Signal {
   rowIds?: string[] | 'all';
 }
 
+const insertChange = preparedInsert('gate_changes');
+
 /** Sockets only say that there is news. This is what lets a phone fetch the news alone. */
-export async function noteChanges(db: Db, signals: Signal[], at: number): Promise<void> {
+export async function noteChanges(work: Work, signals: Signal[]): Promise<void> {
+  const at = work.now;
   const changes = signals.flatMap(({ gateIds, otherGatesOf, passId, rowIds }) => {
     const audiences = gateIds ?? (otherGatesOf ? [otherGatesOf] : []);
     const rows = rowIds === 'all' ? [null] : (rowIds ?? [passId ?? null]);
     return audiences.flatMap((audience_id) => rows.map((row_id) => ({ audience_id, row_id, at })));
   });
-  for (const batch of inBatches(changes, 1000))
-    await db.insertInto('gate_changes').values(batch).execute();
+  for (const change of changes) await work.send(insertChange(work, change));
 }
 
 export async function leaveForServer(db: Db, signals: Signal[]): Promise<void> {

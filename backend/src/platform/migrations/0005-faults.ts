@@ -16,6 +16,8 @@ create table erasures (account_id ID primary key references accounts, last_pass_
 
 create table write_probes (filler text not null);
 
+create index gate_events_by_unit_and_gate on gate_events (unit_id, gate_id, id);
+
 drop index passes_by_host;
 create index passes_by_host on passes (host_id, id);
 
