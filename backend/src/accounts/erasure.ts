@@ -1,9 +1,9 @@
 import { forgetReplies } from '../platform/idempotency';
 import { firstIdAt } from '../platform/ids';
 import { announceToAllGates, type Household, type Platform, type Work } from '../platform/platform';
-import { inTurn } from '../platform/turns';
+import { inTurn, standInLine } from '../platform/turns';
 
-// Wiping a name from the search index is slow, and check-ins wait while it is done.
+// Few, since check-ins wait while they are erased.
 const PASSES_AT_A_TIME = 10;
 
 type Residence = Household & { id: string; community_id: string };
@@ -46,7 +46,7 @@ export async function beginErasure(work: Work, person: Residence): Promise<void>
     .values({ account_id: person.id, last_pass_id: firstIdAt(0) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  work.afterwards((platform) => finishErasure(platform, person));
+  work.afterwards((platform) => finishErasure(platform, person, false));
 }
 
 /** False once there are none left. */
@@ -89,12 +89,25 @@ async function eraseNextPasses(work: Work, hostId: string): Promise<boolean> {
   return true;
 }
 
+const unfinished = ({ db }: Work): Promise<Residence[]> =>
+  db
+    .selectFrom('accounts')
+    .select(['id', 'community_id', 'unit_id', 'tenancy'])
+    .where('id', 'in', db.selectFrom('erasures').select('account_id'))
+    .execute();
+
 /** A long history takes many short transactions. Its row in `erasures` outlasts a crash. */
-function finishErasure(platform: Platform, person: Residence): Promise<void> {
+function finishErasure(platform: Platform, person: Residence, isResumed: boolean): Promise<void> {
+  const { database } = platform;
+  const step = (job: (work: Work) => Promise<boolean>): Promise<boolean> =>
+    standInLine().then(() => platform.write(job));
   return inTurn(`erasure ${person.id}`, async () => {
-    let hadPasses = false;
-    while (await platform.write((work) => eraseNextPasses(work, person.id))) hadPasses = true;
-    const isWiped = await platform.database.wipeTraces();
+    if (!(await platform.read(unfinished)).some(({ id }) => id === person.id)) return;
+    let hadPasses = isResumed;
+    while (await step((work) => eraseNextPasses(work, person.id))) hadPasses = true;
+    let isCompacting = hadPasses && (await step(({ db }) => database.compactIndex(db, 'first')));
+    while (isCompacting) isCompacting = await step(({ db }) => database.compactIndex(db, 'next'));
+    const isWiped = await database.wipeTraces();
     await platform.write(async (work) => {
       // The names may be on any page of a log that a phone holds.
       if (hadPasses) announceToAllGates(work, person.community_id, 'all');
@@ -106,12 +119,5 @@ function finishErasure(platform: Platform, person: Residence): Promise<void> {
 }
 
 export async function finishErasures(platform: Platform): Promise<void> {
-  const unfinished = await platform.read(({ db }) =>
-    db
-      .selectFrom('accounts')
-      .select(['id', 'community_id', 'unit_id', 'tenancy'])
-      .where('id', 'in', db.selectFrom('erasures').select('account_id'))
-      .execute(),
-  );
-  for (const person of unfinished) await finishErasure(platform, person);
+  for (const person of await platform.read(unfinished)) await finishErasure(platform, person, true);
 }

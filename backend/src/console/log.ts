@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import {
   because,
   daySpan,
@@ -22,6 +21,7 @@ import { toCsv } from '../platform/csv';
 import { pageFrom } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { invalidField, Refusal, valid } from '../platform/refusal';
+import { standInLine } from '../platform/turns';
 import { unitIdFrom, type Call, type Desk, type Screen } from './desk';
 
 // Small, since check-ins wait while one batch is read and written out.
@@ -152,7 +152,7 @@ async function* csvOf(
 ): AsyncGenerator<string> {
   yield toCsv([[...headings(t), t('console.recorded'), t('console.zone')]], { opensFile: true });
   const cellsOf = cellWriter(t, zone);
-  for (let cursor: string | undefined; ; await setImmediate()) {
+  for (let cursor: string | undefined; ; await standInLine()) {
     const batch = { direction: 'asc', cursor, count: EXPORT_BATCH } as const;
     const events: LoggedEvent[] = await platform.read((work) => searchLog(work, filter, batch));
     if (events.length === 0) return;

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import {
   AUDIENCES,
   fields,
@@ -6,8 +7,8 @@ import {
   type Route,
   type RouteName,
 } from '@estate-pass/contract';
-import compress from '@fastify/compress';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
 import { accountRoutes } from '../accounts/routes';
 import { authenticate, isDueForRenewal, renewSession, type SignedIn } from '../accounts/sessions';
 import { gateRoutes } from '../gate/routes';
@@ -16,7 +17,7 @@ import { runOnce } from '../platform/idempotency';
 import { Patience } from '../platform/patience';
 import type { Platform, Work } from '../platform/platform';
 import { invalidFields, Refusal, valid } from '../platform/refusal';
-import { standInLine } from '../platform/turns';
+import { aheadOfTheLine, inLine } from '../platform/turns';
 import { unitRoutes } from '../units/routes';
 import type { Caller, Handlers } from './handlers';
 import { jsonSchema } from './openapi';
@@ -64,12 +65,6 @@ export async function api(
   app: FastifyInstance,
   { platform, table = routes }: { platform: Platform; table?: Record<RouteName, Route> },
 ): Promise<void> {
-  await app.register(compress, {
-    global: false,
-    encodings: ['gzip'],
-    zlibOptions: { level: 4 },
-    globalDecompression: false,
-  });
   const countRequest = rateLimit(platform.settings.rateLimitPerMinute);
 
   async function authorise(work: Work, route: Route, token?: string): Promise<SignedIn> {
@@ -104,15 +99,17 @@ export async function api(
         act,
       );
     }
-    if (route.method !== 'GET') return platform.write(job, patience, token);
-    await standInLine();
-    patience.check();
-    return platform.read(job, patience);
+    if (route.method !== 'GET') return aheadOfTheLine(platform.write(job, patience, token));
+    return patience.bound(inLine(() => (patience.check(), platform.read(job, patience))));
   }
 
-  app.addHook('onSend', (_request, reply, _payload, done) => {
+  app.addHook('onSend', (request, reply, payload: string, done) => {
     reply.header(SERVER_TIME_HEADER, platform.clock()).headers(HEADERS);
-    done();
+    // Lists can be long and the signal poor. A stream for each reply would hold far more memory.
+    const isWorthPacking = request.method === 'GET' && payload.length > 512;
+    if (!isWorthPacking || !new Negotiator(request).encoding(['gzip'])) return done();
+    reply.header('content-encoding', 'gzip');
+    done(null, gzipSync(payload, { level: 4 }));
   });
 
   for (const [name, route] of Object.entries(table) as [RouteName, Route][]) {
@@ -123,8 +120,6 @@ export async function api(
       helmet: false,
       // The serializer writes declared fields only, so a reply cannot carry anything else.
       schema: { response: { 200: jsonSchema(route.reply) } },
-      // Lists can be long and the signal poor.
-      compress: route.method === 'GET' && { threshold: 512 },
       handler: (request) => serve(name, route, request),
     });
   }

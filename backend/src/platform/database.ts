@@ -39,6 +39,8 @@ export interface Database {
   findTable(name: string): RawBuilder<unknown>;
   isUnavailable(error: unknown): boolean;
   isOutOfRoom(error: unknown): boolean;
+  /** Rewrites a little of the search index without what was erased, and says whether any is left to do. */
+  compactIndex(db: Db, step: 'first' | 'next'): Promise<boolean>;
   /** Removes deleted text from the database's side files. False if a reader is in the way. */
   wipeTraces(): Promise<boolean>;
   /** Lets socket events reach the other servers of this database. Gives a function to unlink. */

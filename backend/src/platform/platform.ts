@@ -32,6 +32,8 @@ type Job<Result> = (work: Work) => Promise<Result>;
 // More than any write at the gate needs.
 const PROBE_BYTES = 64 * 1024;
 
+const SEQUEL_WAIT = 2000;
+
 function refuseInRead(): never {
   throw new Error('Only a write can do this');
 }
@@ -67,7 +69,8 @@ export class Platform {
     if (this.isOutOfRoom) await this.checkRoom(patience);
     const { outcome, sequel } = await patience.bound(this.commit(job, patience, queue));
     // What is left of it goes on alone, or is picked up by the server's chores.
-    if (sequel) await patience.bound(sequel).catch(() => undefined);
+    if (sequel)
+      await new Patience(Math.min(patience.left, SEQUEL_WAIT)).bound(sequel).catch(() => undefined);
     if (outcome instanceof RecordedRefusal) throw outcome;
     return outcome;
   }

@@ -79,7 +79,8 @@ export function openPostgres(connectionString: string): Database {
       error instanceof Error &&
       (OUTAGE_CODE.test(codeOf(error)) || OUTAGE_TEXT.test(error.message)),
     isOutOfRoom: (error) => NO_ROOM_CODE.test(codeOf(error)),
-    // Its own vacuum and the recycling of its WAL see to that.
+    // Its own vacuum and the recycling of its WAL see to these.
+    compactIndex: async () => false,
     wipeTraces: async () => true,
     async linkServers(io, errorHandler) {
       await changeSchema(async (transaction) => {

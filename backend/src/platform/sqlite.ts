@@ -16,6 +16,7 @@ import { INDEXED_LENGTH, type EventIndex } from './text-search';
 const CACHED_STATEMENTS = 500;
 // Longer ones are bulk inserts, which hold megabytes and seldom come again.
 const LONGEST_CACHED = 5000;
+const PAGES_MERGED = 8;
 const NOTHING = sql``;
 
 // SQLite waits for a lock with the whole process standing still, so only start-up does that.
@@ -128,6 +129,16 @@ export function openSqlite(file: string): Database {
     findTable: (name) => sql`select 1 from sqlite_schema where name = ${name}`,
     isUnavailable: hasCode(/^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN)/),
     isOutOfRoom: hasCode(/^SQLITE_(FULL|IOERR|READONLY|CANTOPEN)/),
+    // FTS5's own secure-delete walks each term's whole list, which takes minutes in a long log.
+    async compactIndex(transaction, step) {
+      const changes = handle.prepare('select total_changes()').pluck();
+      const before = Number(changes.get());
+      const pages = sql.lit(step === 'first' ? -PAGES_MERGED : PAGES_MERGED);
+      await sql`insert into event_search (event_search, rank) values ('merge', ${pages})`.execute(
+        transaction,
+      );
+      return Number(changes.get()) - before > 1;
+    },
     wipeTraces: () =>
       db
         .connection()

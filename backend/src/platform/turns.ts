@@ -1,9 +1,41 @@
-import { setImmediate as nextLoop } from 'node:timers/promises';
+import pLimit from 'p-limit';
 
-const LONGEST_SLICE = 1.5;
-const LET_THROUGH_TOGETHER = 2;
+const LONGEST_SLICE = 2;
+/** A write that takes longer is waiting for something else, and a run of writes must not starve reads. */
+const LONGEST_HOLD = 15;
 
-/** Walks a long list in slices of a millisecond or two, so that check-ins run in between. */
+const standing: (() => void)[] = [];
+let writes = 0;
+let heldSince = 0;
+
+function letThrough(): void {
+  if (writes > 0 && performance.now() < heldSince + LONGEST_HOLD)
+    return void setTimeout(letThrough, 1);
+  for (const resume of standing.splice(0, writes > 0 ? standing.length : 1)) resume();
+  heldSince = performance.now();
+  if (standing.length > 0) setImmediate(letThrough);
+}
+
+/** Whatever can wait does so here, so that a crowd of reads or a long job is never ahead of a check-in. */
+export function standInLine(): Promise<void> {
+  return new Promise((resolve) => {
+    if (standing.push(resolve) > 1) return;
+    heldSince = performance.now();
+    setImmediate(letThrough);
+  });
+}
+
+export function aheadOfTheLine<Result>(write: Promise<Result>): Promise<Result> {
+  writes += 1;
+  return write.finally(() => (writes -= 1));
+}
+
+const fewAtOnce = pLimit(4);
+
+export const inLine = <Result>(read: () => Promise<Result>): Promise<Result> =>
+  fewAtOnce(() => standInLine().then(read));
+
+/** Walks a long list in slices of a millisecond or two. */
 export async function inSlices<Item>(
   items: Iterable<Item>,
   step: (item: Item) => void,
@@ -12,21 +44,10 @@ export async function inSlices<Item>(
   for (const item of items) {
     step(item);
     if (performance.now() < sliceEnd) continue;
-    await nextLoop();
+    await standInLine();
     sliceEnd = performance.now() + LONGEST_SLICE;
   }
 }
-
-const standing: (() => void)[] = [];
-
-function letThrough(): void {
-  for (const resume of standing.splice(0, LET_THROUGH_TOGETHER)) resume();
-  if (standing.length > 0) setImmediate(letThrough);
-}
-
-/** Reads queue here, so that a crowd of them is never ahead of a check-in. */
-export const standInLine = (): Promise<void> =>
-  new Promise((resolve) => standing.push(resolve) === 1 && setImmediate(letThrough));
 
 const lastOf = new Map<string, Promise<unknown>>();
 

@@ -5,7 +5,7 @@ import { authenticate, liveSessions } from '../accounts/sessions';
 import { inBatches } from '../platform/batches';
 import type { Household, Platform, Signal } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
-import { standInLine } from '../platform/turns';
+import { inLine, standInLine } from '../platform/turns';
 import { pushArrival, type PushService } from './push';
 
 interface Seat {
@@ -78,19 +78,17 @@ export async function attachRealtime(
   io.use((socket, next) => {
     const { token } = socket.handshake.auth as { token?: unknown };
     const given = typeof token === 'string' ? token : undefined;
-    standInLine()
-      .then(() => platform.read((work) => authenticate(work, given, 'app')))
-      .then(
-        (actor) => {
-          socket.data = {
-            tokenHash: actor.token_hash,
-            room: roomOf(actor),
-            sharedRooms: actor.gate_id ? [`gates:${actor.community_id}`] : [],
-          } satisfies Seat;
-          next();
-        },
-        (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
-      );
+    inLine(() => platform.read((work) => authenticate(work, given, 'app'))).then(
+      (actor) => {
+        socket.data = {
+          tokenHash: actor.token_hash,
+          room: roomOf(actor),
+          sharedRooms: actor.gate_id ? [`gates:${actor.community_id}`] : [],
+        } satisfies Seat;
+        next();
+      },
+      (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
+    );
   });
   io.on('connection', (socket) => {
     const { room, sharedRooms } = seatOf(socket);

@@ -60,7 +60,7 @@ create index gate_events_by_entry_gate on gate_events (entry_gate_id, id)
   where entry_gate_id is not null;
 create unique index gate_events_by_undone on gate_events (undoes_id) where undoes_id is not null`;
 
-// It keeps no text of its own, and secure-delete wipes an erased name from its pages at once.
+// It keeps no text of its own.
 const SQLITE_SEARCH = `
 create view event_words as
   select place, search_text as words from gate_events join visits on visits.id = visit_id;
@@ -69,7 +69,6 @@ create virtual table event_search using fts5(
   words, content = event_words, content_rowid = place,
   columnsize = 0, detail = none, tokenize = 'trigram case_sensitive 1'
 );
-insert into event_search (event_search, rank) values ('secure-delete', 1);
 
 create trigger index_event after insert on gate_events begin
   insert into event_search (rowid, words)
