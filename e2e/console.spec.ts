@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
-import { COMMAND } from '../scripts/build-command';
-import { commandLine } from '../backend/test/command';
+import { addClaim } from '../backend/src/units/actions/records';
 import { PASSWORD } from '../backend/test/client';
+import { commandLine } from '../backend/test/command';
 import { addConsoleUser } from '../backend/test/console-client';
-import { addClaim } from '../backend/src/units/records';
+import { COMMAND } from '../scripts/build-command';
 import { agree, button, expect, field, openTab, test, text } from './support/fixtures';
 import { inviteAndAdmit, joinByLink, setPassword } from './support/journeys';
 

@@ -1,5 +1,5 @@
 import { HOUR, toWallTime, UTC } from '@estate-pass/contract';
-import { addClaim } from '../backend/src/units/records';
+import { addClaim } from '../backend/src/units/actions/records';
 import { FAULTS } from './support/faulty-proxy';
 import { agree, button, card, expect, field, openTab, test, text } from './support/fixtures';
 

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@estate-pass/contract';
-import { closeAccount, moveGuard, reissue } from '../backend/src/accounts/lifecycle';
 import { newUnit } from '../backend/src/communities/actions';
+import { closeAccount, moveGuard, reissue } from '../backend/src/people/actions/lifecycle';
 import {
   button,
   expect,

@@ -1,6 +1,5 @@
 import { FAULTS } from './support/faulty-proxy';
 import {
-  test as base,
   button,
   expect,
   field,
@@ -9,6 +8,7 @@ import {
   result,
   rows,
   signIn,
+  test as base,
   text,
   typePin,
 } from './support/fixtures';

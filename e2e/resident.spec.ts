@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@estate-pass/contract';
-import { addClaim, addRequest } from '../backend/src/units/records';
+import { addClaim, addRequest } from '../backend/src/units/actions/records';
 import { PASSWORD } from '../backend/test/client';
 import { addEstate } from '../backend/test/estate';
 import {

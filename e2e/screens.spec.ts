@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, translator } from '@estate-pass/contract';
+import { addClaim, addRequest } from '../backend/src/units/actions/records';
 import { PASSWORD } from '../backend/test/client';
 import { addConsoleUser } from '../backend/test/console-client';
-import { addClaim, addRequest } from '../backend/src/units/records';
 import {
   button,
   expect,

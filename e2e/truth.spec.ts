@@ -1,4 +1,4 @@
-import { addRequest } from '../backend/src/units/records';
+import { addRequest } from '../backend/src/units/actions/records';
 import { PASSWORD } from '../backend/test/client';
 import { FAULTS } from './support/faulty-proxy';
 import {

@@ -9,17 +9,23 @@ import { trimFonts } from './web-fonts';
 
 export const WEB_ROOT = join(ROOT, 'dist/web');
 
+export const EXPO = createRequire(join(ROOT, 'frontend/package.json')).resolve('expo/bin/cli');
+/** What the server answers itself. Every other address is one of the app's screens or files. */
+export const SERVER_PATHS =
+  /^\/(v1|p|console|delete-account|healthz|socket\.io|\.well-known)([/?]|$)/;
+
 export function filesUnder(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => name !== 'node_modules' && !name.startsWith('.'))
+    .filter(
+      ({ name }) => !['node_modules', 'android', 'ios'].includes(name) && !name.startsWith('.'),
+    )
     .flatMap((entry) =>
       entry.isDirectory() ? filesUnder(join(folder, entry.name)) : join(folder, entry.name),
     );
 }
 
 export function expoExport(...options: string[]): void {
-  const expo = createRequire(join(ROOT, 'frontend/package.json')).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', ...options], {
+  execFileSync(process.execPath, [EXPO, 'export', ...options], {
     cwd: join(ROOT, 'frontend'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
     // Progress goes to stderr, which keeps the output of `npm pack` clean.
@@ -36,7 +42,7 @@ export async function addServiceWorker(root: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 8 * 1024 ** 2,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: 'index.html',
-    navigateFallbackDenylist: [/^\/(v1|p|console|delete-account|healthz|\.well-known)([/?]|$)/],
+    navigateFallbackDenylist: [SERVER_PATHS],
     // The open page has loaded all that it needs, and restarts when the guard is between cars.
     skipWaiting: true,
     clientsClaim: true,

@@ -31,13 +31,10 @@ function appSourcesHash(): string {
   return hash.digest('hex');
 }
 
-// npm also runs `prepare` after `npm ci`, where nobody has asked for a build yet.
-if (process.env.npm_command !== 'ci') {
-  checkTranslations();
-  await buildCommand();
-  const sources = appSourcesHash();
-  if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
-    await buildWebApp();
-    writeFileSync(STAMP, sources);
-  }
+checkTranslations();
+await buildCommand();
+const sources = appSourcesHash();
+if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
+  await buildWebApp();
+  writeFileSync(STAMP, sources);
 }

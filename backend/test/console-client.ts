@@ -1,4 +1,4 @@
-import { addAdministrator } from '../src/accounts/lifecycle';
+import { addAdministrator } from '../src/people/actions/lifecycle';
 import { PASSWORD } from './client';
 
 /** A browser without scripts: it keeps cookies and sends the last page's hidden fields. */

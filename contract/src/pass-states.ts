@@ -13,7 +13,12 @@ export const PASS_STATUSES = [
 export type PassStatus = (typeof PASS_STATUSES)[number];
 
 /** Not yet used, and so able to expire. */
-export const OPEN_STATUSES: readonly PassStatus[] = ['arrived_pending', 'approved', 'expected'];
+const UNUSED = ['arrived_pending', 'approved', 'expected'] as const;
+export const OPEN_STATUSES: readonly PassStatus[] = UNUSED;
+
+/** Open or inside: the PIN still does something at a gate. */
+export const CURRENT_STATUSES = [...UNUSED, 'inside'] as const;
+export const isCurrent = (status: PassStatus): boolean => CURRENT_STATUSES.some((one) => one === status);
 
 export const EARLY_ALLOWANCE = 30 * MINUTE;
 export const LATE_ALLOWANCE = 2 * HOUR;

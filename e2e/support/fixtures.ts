@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { PASSWORD } from '../../backend/test/client';
 import { addEstate, startTestServer } from '../../backend/test/estate';
 import { WEB_ROOT } from '../../scripts/build-app';

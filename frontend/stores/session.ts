@@ -19,7 +19,7 @@ interface SessionState {
   account: Account | null;
   online: boolean;
   /** Why the Sign in screen is showing, when the person did not sign out themselves. */
-  farewell: 'ended' | 'deleted' | null;
+  signedOutBecause: 'ended' | 'deleted' | null;
 }
 
 interface SavedAccount {
@@ -31,7 +31,7 @@ export const useSession = create<SessionState>(() => ({
   token: null,
   account: null,
   online: true,
-  farewell: null,
+  signedOutBecause: null,
 }));
 
 tokenVault.onChangedElsewhere(device.restart);
@@ -44,10 +44,10 @@ function setAccount(account: Account): void {
   }
 }
 
-async function leave(farewell: SessionState['farewell']): Promise<void> {
+async function leave(signedOutBecause: SessionState['signedOutBecause']): Promise<void> {
   setCaller(null);
   dropPreferences();
-  useSession.setState({ token: null, account: null, online: true, farewell });
+  useSession.setState({ token: null, account: null, online: true, signedOutBecause });
   await Promise.all([wipeAccountData(), tokenVault.forget()]);
 }
 
@@ -57,7 +57,7 @@ function callAs(token: string): void {
     onReach: (online) => useSession.setState({ online }),
     onSignedOut: (wasDeleted) => void leave(wasDeleted ? 'deleted' : 'ended'),
   });
-  useSession.setState({ token, online: true, farewell: null });
+  useSession.setState({ token, online: true, signedOutBecause: null });
 }
 
 /** Opens on what was saved, without waiting for the network. */

@@ -5,7 +5,7 @@ import { Platform, type TextStyle } from 'react-native';
 
 export const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
-export const space = { xs: 4, s: 8, m: 16, l: 24, xl: 32 } as const;
+export const space = { xxs: 2, xs: 4, s: 8, inset: 12, m: 16, l: 24, xl: 32 } as const;
 export const radius = { control: 12, card: 16, tabBar: 28, pill: 999 } as const;
 export const size = { target: 48, mainButton: 56, tabBar: 68, content: 560 } as const;
 

@@ -1,20 +1,20 @@
 import { ROLES, type InputOf, type Role, type Session } from '@estate-pass/contract';
-import type { Caller, Handlers } from '../http/handlers';
 import { readReceipt } from '../platform/idempotency';
 import type { Platform } from '../platform/platform';
-import { deleteResident } from './deletion';
-import { join, previewInvitation } from './join';
-import { accountView } from './queries';
-import { endSession } from './sessions';
-import { signIn, type Admission, type Entrance } from './sign-in';
+import { join, previewInvitation } from './actions/join';
+import { savePreferences } from './actions/preferences';
+import { signOut } from './actions/sessions';
+import { signIn, type NewSession, type Entrance } from './actions/sign-in';
+import type { Caller, Handlers } from './handlers';
+import { accountView } from './views';
 
 const enterBy =
   <Body extends Pick<Entrance, 'device'>>(
-    enter: (platform: Platform, entrance: Entrance, body: Body) => Promise<Admission>,
+    enter: (platform: Platform, entrance: Entrance, body: Body) => Promise<NewSession>,
   ) =>
   async (platform: Platform, caller: Caller, { body }: { body: Body }): Promise<Session> => {
-    const admission = await enter(platform, { ...caller, roles: ROLES, device: body.device }, body);
-    return { ...admission, account: accountView(admission.account, platform.clock()) };
+    const session = await enter(platform, { ...caller, roles: ROLES, device: body.device }, body);
+    return { ...session, account: accountView(session.account, platform.clock()) };
   };
 
 export const accountRoutes = {
@@ -31,31 +31,14 @@ export const accountRoutes = {
   signIn: enterBy<InputOf<'signIn'>['body']>(signIn),
 
   async signOut(work, actor) {
-    await endSession(work, actor.token_hash);
-    await work.db
-      .updateTable('accounts')
-      .set({ push_token: null })
-      .where('id', '=', actor.id)
-      .execute();
+    await signOut(work, actor);
     return { ok: true };
   },
 
   readAccount: async ({ now }, actor) => accountView(actor, now),
 
-  async savePreferences({ db, now }, actor, { body }) {
-    const { theme = actor.theme, locale = actor.locale, push_token } = body;
-    await db
-      .updateTable('accounts')
-      .set({ theme, locale, push_token })
-      .where('id', '=', actor.id)
-      .execute();
-    return accountView({ ...actor, theme, locale }, now);
-  },
-
-  async deleteAccount(work, resident) {
-    await deleteResident(work, resident);
-    return { ok: true };
-  },
+  savePreferences: async (work, actor, { body }) =>
+    accountView(await savePreferences(work, actor, body), work.now),
 
   readReceipt: (work, actor, { id }) => readReceipt(work, actor.id, id),
 } satisfies Partial<Handlers>;

@@ -1,5 +1,5 @@
-import { newId } from '../platform/ids';
 import type { Work } from '../platform/platform';
+import { newId } from '../support/ids';
 
 /** Who acts, and where. The operator at the command line has no account. */
 export interface Authority {

@@ -11,8 +11,8 @@ import { clientFor } from '../../test/client';
 import { commandLine } from '../../test/command';
 import { addConsoleUser } from '../../test/console-client';
 import { test } from '../../test/fixtures';
-import { inBatches } from '../platform/batches';
-import { newId } from '../platform/ids';
+import { inBatches } from '../support/batches';
+import { newId } from '../support/ids';
 
 test.for(['a full disk', 'a closed pipe'])(
   'the server outlives a log on %s',

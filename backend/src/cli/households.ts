@@ -1,13 +1,13 @@
 import { fields } from '@estate-pass/contract';
 import { object } from 'yup';
-import { othersInUnit, type Occupant } from '../accounts/households';
-import { invite } from '../accounts/invitations';
-import { closeAccount, reissue, settleHousehold } from '../accounts/lifecycle';
-import type { Actor } from '../accounts/queries';
+import { invite } from '../accounts/actions/invitations';
+import type { Actor } from '../accounts/queries/actors';
+import { othersInUnit, type Occupant } from '../accounts/queries/households';
 import type { Authority } from '../audit/actions';
 import { findUnit } from '../communities/queries';
+import { closeAccount, reissue, settleHousehold } from '../people/actions/lifecycle';
 import type { Work } from '../platform/platform';
-import { invalidField, valid } from '../platform/refusal';
+import { invalidField, valid } from '../support/refusal';
 
 export interface HouseholdOptions {
   email?: string;

@@ -5,7 +5,7 @@ import type { Platform } from '../platform/platform';
 import { invitationsCsv, prepareImport } from '../roster/actions';
 import { readRoster } from '../roster/entries';
 import { lookAlikeUnits, skippedLines } from '../roster/notes';
-import { planImport } from '../roster/plan';
+import { planImport } from '../roster/queries';
 import { tooLarge } from '../roster/sheet';
 import { occupantLine } from './households';
 import { OutputError, print } from './output';

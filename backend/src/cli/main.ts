@@ -2,9 +2,9 @@
 import { causeText, translator, type ApiError } from '@estate-pass/contract';
 import { Command, CommanderError } from 'commander';
 import { version } from '../../../package.json';
-import { Refusal } from '../platform/refusal';
-import { readSettings, SetupError } from '../platform/settings';
 import { RosterRefusal } from '../roster/problems';
+import { Refusal } from '../support/refusal';
+import { readSettings, SetupError } from '../support/settings';
 import { addImport } from './import';
 import { OutputError } from './output';
 import { addProvisioning } from './provisioning';

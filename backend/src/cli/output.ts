@@ -1,5 +1,5 @@
 import { fstatSync, fsyncSync, writeFileSync } from 'node:fs';
-import { SetupError } from '../platform/settings';
+import { SetupError } from '../support/settings';
 
 async function writeOut(text: string): Promise<void> {
   // To a file, Node's own stream drops what a nearly full disk did not take, and says nothing.

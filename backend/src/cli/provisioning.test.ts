@@ -1,8 +1,10 @@
-import { rmSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { COMMAND } from '../../../scripts/build-command';
 import { clientFor } from '../../test/client';
 import { commandLine } from '../../test/command';
+import { joinConsole } from '../../test/console-client';
 import { freshEnvironment } from '../../test/estate';
 
 let environment;
@@ -77,6 +79,28 @@ test('bad input names the option and the cause', async () => {
   }
   const { stdout, stderr } = await cli.run('close', '--email', 'mei@example.com', '--json');
   expect([JSON.parse(stdout).error.code, stderr]).toEqual(['invalid_input', '']);
+});
+
+test('lost ids can be listed, and an administrator added again takes the new name', async () => {
+  const { id, gate, unit } = await cli.setUpEstate();
+  expect((await cli.run('community', 'list')).stdout).toBe(`${id}\tCedar Hills\tEurope/Lisbon\n`);
+  const listed = async (noun) => (await cli.json(noun, 'list', '--community', id)).items;
+  expect([await listed('gate'), await listed('unit')]).toEqual([[{ id: gate, name: 'North Gate', status: 'active' }], [{ id: unit, label: 'B-12' }]]);
+
+  const server = await cli.start('serve');
+  const add = (name) => cli.json('administrator', 'add', '--community', id, '--name', name, '--email', 'dana@example.com');
+  await add('Dana Kole');
+  const admin = await joinConsole(server.url, (await add('Dana Cole')).link);
+  expect((await admin.get('people')).text).toContain('signed in as Dana Cole');
+  await server.stop();
+});
+
+test('a mistyped DATA_DIR is named, and nothing is created there', async () => {
+  const DATA_DIR = join(environment.DATA_DIR, 'mistyped');
+  const mistyped = commandLine(COMMAND, { DATA_DIR, DATABASE_URL: '' });
+  for (const line of ['community list', 'close --email mei@example.com'])
+    expect((await mistyped.run(...line.split(' '))).stderr).toContain(`no database in ${DATA_DIR}`);
+  expect(existsSync(DATA_DIR)).toBe(false);
 });
 
 test('bad settings stop the start with their names', async () => {

@@ -1,27 +1,35 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, HOUR, type PassInput } from '@estate-pass/contract';
-import { invite } from '../accounts/invitations';
-import { join } from '../accounts/join';
-import { addAdministrator } from '../accounts/lifecycle';
-import type { Actor, Guard, Resident } from '../accounts/queries';
+import { invite } from '../accounts/actions/invitations';
+import { join } from '../accounts/actions/join';
+import type { Actor, Guard, Resident } from '../accounts/queries/actors';
 import type { Authority } from '../audit/actions';
 import { addCommunity, addGate, addUnit } from '../communities/actions';
-import { checkIn } from '../gate/check-in';
-import { admitWalkUp } from '../gate/walk-up';
-import { createPass, settlePass } from '../passes/actions';
-import { arrive } from '../passes/arrival';
-import { findUnitPass } from '../passes/queries';
-import { iso } from '../platform/iso';
+import type { AccountRole } from '../database/tables';
+import { checkIn } from '../gate/actions/check-in';
+import { admitWalkUp } from '../gate/actions/walk-up';
+import { arrive } from '../passes/actions/arrival';
+import { createPass, settlePass } from '../passes/actions/passes';
+import { findUnitPass } from '../passes/queries/passes';
+import { addAdministrator } from '../people/actions/lifecycle';
 import type { Platform, Work } from '../platform/platform';
-import { found } from '../platform/refusal';
-import type { AccountRole } from '../platform/tables';
-import { addMember } from '../units/household';
-import { addClaim, addRequest, readRecord } from '../units/records';
-import { postMessage } from '../units/threads';
+import { iso } from '../support/iso';
+import { found } from '../support/refusal';
+import { addMember } from '../units/actions/household';
+import { addClaim, addRequest, postMessage } from '../units/actions/records';
 
 export interface SampleEstate {
   people: { role: string; email: string; password: string }[];
   pins: { pin: string; outcome: string }[];
+}
+
+export function printSampleEstate(url: string, { people, pins }: SampleEstate): void {
+  console.log(`\nEstate Pass demo: ${url}\nAdministrator's console: ${url}/console\n`);
+  for (const { role, email, password } of people) {
+    console.log(`  ${role.padEnd(20)} ${email.padEnd(24)} ${password}`);
+  }
+  console.log('\nPINs to try at North Gate:\n');
+  for (const { pin, outcome } of pins) console.log(`  ${pin}  ${outcome}`);
 }
 
 async function seedPasses(work: Work, ana: Resident, mei: Resident, north: Guard, south: Guard) {
@@ -84,9 +92,9 @@ async function seedUnitRecords(
   const id = await addClaim(work, by, { unit, title: 'Water damage in the garage' });
   await postMessage(
     work,
+    administrator,
     'claim',
-    await readRecord(work, 'claim', by, id),
-    administrator.id,
+    id,
     'An inspector can come on Friday. Does that suit you?',
   );
   await addRequest(work, by, {

@@ -1,14 +1,11 @@
 import { because, fields, LANGUAGES, searchForm } from '@estate-pass/contract';
 import { object } from 'yup';
 import { audit, type Authority } from '../audit/actions';
-import { newId } from '../platform/ids';
 import { announceToAllGates, type Work } from '../platform/platform';
-import { invalidField, valid } from '../platform/refusal';
+import { newId } from '../support/ids';
+import { found, invalidField, valid } from '../support/refusal';
+import { findUnit, findUnitByLabel, gatesOf, holdGate, nameKey } from './queries';
 import { findZone, zoneNamed } from './zones';
-
-/** Gate names and unit labels are told apart by this: "b-12" and "B-12" are one unit. */
-export const nameKey = (name: string): string =>
-  name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
 
 export const gateNamed = (name: string) => ({
   name,
@@ -79,4 +76,35 @@ export async function addUnit(work: Work, by: Authority, input: unknown): Promis
   await audit(work, by, 'unit_added', unit.id);
   announceToAllGates(work, by.communityId, [unit.id]);
   return unit;
+}
+
+export async function renameGate(
+  work: Work,
+  by: Authority,
+  id: string,
+  input: unknown,
+): Promise<void> {
+  await holdGate(work, by, id);
+  const { name } = valid(gateInput, input);
+  const gates = await gatesOf(work, by.communityId);
+  if (gates.some((gate) => gate.id !== id && gate.name_key === nameKey(name)))
+    throw invalidField('name', 'taken');
+  await work.db.updateTable('gates').set(gateNamed(name)).where('id', '=', id).execute();
+  await audit(work, by, 'gate_renamed', id);
+  announceToAllGates(work, by.communityId, 'all');
+}
+
+export async function renameUnit(
+  work: Work,
+  by: Authority,
+  id: string,
+  input: unknown,
+): Promise<void> {
+  found(await findUnit(work, by.communityId, id));
+  const { label } = valid(unitInput, input);
+  const namesake = await findUnitByLabel(work, by.communityId, label);
+  if (namesake && namesake.id !== id) throw invalidField('label', 'taken');
+  await work.db.updateTable('units').set(unitLabelled(label)).where('id', '=', id).execute();
+  await audit(work, by, 'unit_renamed', id);
+  announceToAllGates(work, by.communityId, 'all');
 }

@@ -1,5 +1,7 @@
 import { naturalOrder } from '@estate-pass/contract';
+import type { Authority } from '../audit/actions';
 import type { Work } from '../platform/platform';
+import { found } from '../support/refusal';
 
 function sortedBy<Row>(rows: Row[], nameOf: (row: Row) => string): Row[] {
   return rows
@@ -12,6 +14,12 @@ export async function gatesOf({ db }: Work, communityId: string) {
   const gates = db.selectFrom('gates').selectAll().where('community_id', '=', communityId);
   return sortedBy(await gates.execute(), (gate) => gate.name);
 }
+
+export const activeGatesOf = async (work: Work, communityId: string) =>
+  (await gatesOf(work, communityId)).filter((gate) => gate.active);
+
+export const allCommunities = ({ db }: Work) =>
+  db.selectFrom('communities').select(['id', 'name', 'time_zone']).orderBy('id').execute();
 
 export async function unitsOf({ db }: Work, communityId: string) {
   const units = db
@@ -56,4 +64,21 @@ export function lockUnit(work: Work, id: string): Promise<{ tenancy: number }> {
     .where('id', '=', id)
     .modifyEnd(work.lock('units'))
     .executeTakeFirstOrThrow();
+}
+
+/** Gate names and unit labels are told apart by this: "b-12" and "B-12" are one unit. */
+export const nameKey = (name: string): string =>
+  name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
+
+export async function holdGate(work: Work, by: Authority, id: string): Promise<void> {
+  const gate = work.db
+    .selectFrom('gates')
+    .select('id')
+    .where('community_id', '=', by.communityId)
+    .where('id', '=', id);
+  found(await gate.modifyEnd(work.lock('gates')).executeTakeFirst());
+}
+
+export function findUnitByLabel(work: Work, communityId: string, label: string) {
+  return unitQuery(work, communityId).where('label_key', '=', nameKey(label)).executeTakeFirst();
 }

@@ -1,6 +1,6 @@
 import { DAY, type Account, type Zone } from '@estate-pass/contract';
 import moment from 'moment-timezone';
-import { iso } from '../platform/iso';
+import { iso } from '../support/iso';
 
 // No record is older than this.
 const FIRST_INSTANT = Date.parse('2020-01-01');

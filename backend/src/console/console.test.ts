@@ -5,8 +5,8 @@ import { clientFor, PASSWORD } from '../../test/client';
 import { addConsoleUser, consoleClient } from '../../test/console-client';
 import { addEstate } from '../../test/estate';
 import { everyStoredValue, test } from '../../test/fixtures';
-import { addAdministrator } from '../accounts/lifecycle';
-import { addClaim, addRequest } from '../units/records';
+import { addAdministrator } from '../people/actions/lifecycle';
+import { addClaim, addRequest } from '../units/actions/records';
 
 const PAGES = [
   'people',

@@ -2,8 +2,7 @@ import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import type { FastifyInstance } from 'fastify';
 import type { Platform } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
-import { Desk } from './desk';
+import { Refusal } from '../support/refusal';
 import { addEntrance, addSignOut } from './entrance';
 import { rosterImport } from './import';
 import { addInside } from './inside';
@@ -11,6 +10,7 @@ import { addLog } from './log';
 import { addPeople } from './people';
 import { addPlaces } from './places';
 import { addRecords } from './records';
+import { ConsoleRoutes } from './routes';
 import { requireSession } from './session';
 
 export async function adminConsole(
@@ -35,8 +35,9 @@ export async function adminConsole(
     requireSession(signedIn, platform);
     signedIn.get('/*', () => Promise.reject(new Refusal('not_found')));
     signedIn.get('/', (_request, reply) => reply.redirect('/console/people'));
-    const desk = new Desk(signedIn, platform);
-    for (const add of [addSignOut, addPeople, addPlaces, addRecords, addInside, addLog]) add(desk);
+    const routes = new ConsoleRoutes(signedIn, platform);
+    for (const add of [addSignOut, addPeople, addPlaces, addRecords, addInside, addLog])
+      add(routes);
     await signedIn.register(rosterImport, { platform });
   });
 }

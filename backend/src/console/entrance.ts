@@ -1,14 +1,14 @@
 import { codeInput, DAY, joinInput, SECOND, signInInput } from '@estate-pass/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { join, previewInvitation } from '../accounts/join';
-import { endSession } from '../accounts/sessions';
-import { signIn, type Admission, type Entrance } from '../accounts/sign-in';
+import { join, previewInvitation } from '../accounts/actions/join';
+import { signOut } from '../accounts/actions/sessions';
+import { signIn, type NewSession, type Entrance } from '../accounts/actions/sign-in';
 import { withStatus } from '../http/errors';
 import { credentialFields } from '../pages/forms';
 import { html } from '../pages/html';
 import type { Platform } from '../platform/platform';
-import { invalidField, Refusal, valid } from '../platform/refusal';
-import { SESSION_COOKIE, type Desk } from './desk';
+import { invalidField, Refusal, valid } from '../support/refusal';
+import { SESSION_COOKIE, type ConsoleRoutes } from './routes';
 import { View, type ConsolePage } from './view';
 
 const DEVICE_COOKIE = 'console_device';
@@ -23,9 +23,12 @@ export const signInWith = (
   platform: Platform,
   request: FastifyRequest,
   input: unknown,
-): Promise<Admission> => signIn(platform, entranceOf(request), valid(signInInput, input));
+): Promise<NewSession> => signIn(platform, entranceOf(request), valid(signInInput, input));
 
-export const keepAdmission = (reply: FastifyReply, { token, device }: Admission): FastifyReply =>
+export const setSessionCookies = (
+  reply: FastifyReply,
+  { token, device }: NewSession,
+): FastifyReply =>
   reply
     .setCookie(SESSION_COOKIE, token)
     .setCookie(DEVICE_COOKIE, device, { maxAge: (365 * DAY) / SECOND });
@@ -39,7 +42,7 @@ export function addEntrance(app: FastifyInstance, platform: Platform): void {
   function entrance(
     path: string,
     draw: (view: View, request: FastifyRequest) => Promise<ConsolePage>,
-    enter: (request: FastifyRequest) => Promise<Admission>,
+    enter: (request: FastifyRequest) => Promise<NewSession>,
   ): void {
     app.get(path, async (request, reply) => {
       const view = new View(request, reply, platform.clock());
@@ -47,7 +50,7 @@ export function addEntrance(app: FastifyInstance, platform: Platform): void {
     });
     app.post(path, async (request, reply) => {
       try {
-        return keepAdmission(reply, await enter(request)).redirect('/console/people', 303);
+        return setSessionCookies(reply, await enter(request)).redirect('/console/people', 303);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const view = new View(
@@ -105,10 +108,10 @@ export function addEntrance(app: FastifyInstance, platform: Platform): void {
   );
 }
 
-export function addSignOut(desk: Desk): void {
-  desk.app.post('/sign-out', async (request, reply) => {
-    await desk.platform.write(async (work) => {
-      await endSession(work, (await desk.open(work, request, reply)).administrator.token_hash);
+export function addSignOut(routes: ConsoleRoutes): void {
+  routes.app.post('/sign-out', async (request, reply) => {
+    await routes.platform.write(async (work) => {
+      await signOut(work, (await routes.open(work, request, reply)).administrator);
     });
     return reply.clearCookie(SESSION_COOKIE).redirect('/console/sign-in', 303);
   });

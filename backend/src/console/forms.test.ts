@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { PASSWORD } from '../../test/client';
 import { addConsoleUser } from '../../test/console-client';
 import { everyStoredValue, test } from '../../test/fixtures';
-import { addClaim } from '../units/records';
+import { addClaim } from '../units/actions/records';
 
 const tokenOf = ({ text }) => /name="_csrf" value="([^"]+)"/.exec(text)[1];
 

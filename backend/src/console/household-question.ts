@@ -1,10 +1,10 @@
 import { fields } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
 import { object } from 'yup';
-import type { Occupant } from '../accounts/households';
-import type { HouseholdAnswer } from '../accounts/lifecycle';
+import type { Occupant } from '../accounts/queries/households';
 import { html, type Html } from '../pages/html';
-import { Refusal, valid } from '../platform/refusal';
+import type { HouseholdAnswer } from '../people/actions/lifecycle';
+import { Refusal, valid } from '../support/refusal';
 
 const answerInput = object({ household: fields.choice(['stays', 'moves_out']) });
 

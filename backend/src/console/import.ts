@@ -2,17 +2,17 @@ import { LIMITS } from '@estate-pass/contract';
 import multipart from '@fastify/multipart';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { html, type Content } from '../pages/html';
-import { LONG_WAIT, Patience } from '../platform/patience';
 import type { Platform } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
 import { invitationsCsv, prepareImport, type RosterInvitation } from '../roster/actions';
 import { readRoster, type Roster } from '../roster/entries';
 import { lookAlikeUnits, skippedLines } from '../roster/notes';
-import { notYetJoined, planImport } from '../roster/plan';
 import { fileRefusal, RosterRefusal } from '../roster/problems';
+import { notYetJoined, planImport } from '../roster/queries';
 import { tooLarge } from '../roster/sheet';
-import { Desk, type Screen } from './desk';
+import { LONG_WAIT, Patience } from '../support/patience';
+import { Refusal } from '../support/refusal';
 import { describeOccupant } from './household-question';
+import { ConsoleRoutes, type Screen } from './routes';
 import { tickBox } from './view';
 
 // The previewed file comes back in the form, as base64, so the server keeps nothing in between.
@@ -119,33 +119,33 @@ export async function rosterImport(
   app: FastifyInstance,
   { platform }: { platform: Platform },
 ): Promise<void> {
-  const desk = new Desk(app, platform);
+  const routes = new ConsoleRoutes(app, platform);
   await app.register(multipart, {
     attachFieldsToBody: 'keyValues',
     limits: { fileSize: LIMITS.rosterBytes, files: 1, fields: 4, fieldSize: 1024 },
   });
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     if (error.code === 'FST_REQ_FILE_TOO_LARGE')
-      return desk.show(uploadScreen, request, reply, tooLarge());
+      return routes.show(uploadScreen, request, reply, tooLarge());
     // The multipart parser's own errors carry no code or status.
     throw !error.code && request.isMultipart() ? new Refusal('invalid_request') : error;
   });
-  desk.page('/import', uploadScreen);
+  routes.page('/import', uploadScreen);
 
-  desk.submission('/import/preview', uploadScreen, async (request) => {
+  routes.submission('/import/preview', uploadScreen, async (request) => {
     const { roster: file } = request.body as { roster?: unknown };
     if (!Buffer.isBuffer(file)) throw fileRefusal({ cause: 'required' });
     return previewScreen(file, await readRoster(file));
   });
 
-  desk.submission(
+  routes.submission(
     '/import',
     uploadScreen,
     async (request, reply) => {
       const { roster: encoded, renew } = request.body as { roster?: unknown; renew?: unknown };
       const roster = await readRoster(Buffer.from(String(encoded), 'base64url'));
       const { invitations, save } = await platform.read(async (work) => {
-        const { by } = await desk.open(work, request, reply);
+        const { by } = await routes.open(work, request, reply);
         return prepareImport(
           work,
           by,
@@ -153,7 +153,7 @@ export async function rosterImport(
           Boolean(renew),
         );
       }, new Patience(LONG_WAIT));
-      return desk.once(request, reply, ({ work }) =>
+      return routes.once(request, reply, ({ work }) =>
         save(work).then(() => doneScreen(invitations)),
       );
     },

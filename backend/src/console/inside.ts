@@ -1,8 +1,8 @@
 import type { Visit } from '@estate-pass/contract';
 import { gatesOf } from '../communities/queries';
-import { everyoneInside } from '../gate/inside';
+import { everyoneInside } from '../gate/queries/inside';
 import { html } from '../pages/html';
-import type { Desk, Screen } from './desk';
+import type { ConsoleRoutes, Screen } from './routes';
 
 const peopleIn = (visits: Visit[]): number =>
   visits.reduce((count, visit) => count + visit.party_size, 0);
@@ -56,6 +56,6 @@ const insideScreen: Screen = async ({ work, by, view, administrator }) => {
   };
 };
 
-export function addInside(desk: Desk): void {
-  desk.page('/inside', insideScreen);
+export function addInside(routes: ConsoleRoutes): void {
+  routes.page('/inside', insideScreen);
 }

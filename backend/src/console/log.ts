@@ -13,16 +13,16 @@ import {
 import type { FastifyReply } from 'fastify';
 import type { TFunction } from 'i18next';
 import { object } from 'yup';
-import { audit } from '../audit/actions';
 import { gatesOf } from '../communities/queries';
-import { logWords, searchLog, type LogFilter, type LoggedEvent } from '../gate/log-search';
+import { pageFrom } from '../database/paging';
+import { recordExport } from '../gate/actions/events';
+import { logWords, searchLog, type LogFilter, type LoggedEvent } from '../gate/queries/log-search';
 import { html } from '../pages/html';
-import { toCsv } from '../platform/csv';
-import { pageFrom } from '../platform/paging';
 import type { Platform } from '../platform/platform';
-import { invalidField, Refusal, valid } from '../platform/refusal';
-import { standInLine } from '../platform/turns';
-import { unitIdFrom, type Call, type Desk, type Screen } from './desk';
+import { toCsv } from '../support/csv';
+import { invalidField, Refusal, valid } from '../support/refusal';
+import { standInLine } from '../support/turns';
+import { unitIdFrom, type PageContext, type ConsoleRoutes, type Screen } from './routes';
 
 // Small, since check-ins wait while one batch is read and written out.
 const EXPORT_BATCH = 100;
@@ -40,8 +40,8 @@ const filterInput = object({
   cursor: fields.recordId().optional(),
 });
 
-async function filterOf(call: Call): Promise<LogFilter> {
-  const { work, by, view } = call;
+async function filterOf(context: PageContext): Promise<LogFilter> {
+  const { work, by, view } = context;
   const { q, from, to, gate, unit } = valid(filterInput, view.query);
   if (from && to && to < from) throw invalidField('to', 'end_before_start');
   if (gate && !(await gatesOf(work, by.communityId)).some(({ id }) => id === gate))
@@ -49,7 +49,7 @@ async function filterOf(call: Call): Promise<LogFilter> {
   return {
     communityId: by.communityId,
     gateId: gate,
-    unitId: unit && (await unitIdFrom(call, { unit })),
+    unitId: unit && (await unitIdFrom(context, { unit })),
     start: from ? daySpan(from, view.zone).start : null,
     end: to ? daySpan(to, view.zone).end : null,
     words: logWords(q ?? ''),
@@ -96,8 +96,8 @@ function cellWriter(t: TFunction, zone: Zone): (event: LoggedEvent) => (string |
   ];
 }
 
-const logScreen: Screen = async (call) => {
-  const { work, by, view } = call;
+const logScreen: Screen = async (context) => {
+  const { work, by, view } = context;
   const { t, zone } = view;
   let events: List<LoggedEvent> = { items: [], next_cursor: null };
   try {
@@ -106,7 +106,7 @@ const logScreen: Screen = async (call) => {
       cursor: view.query.cursor,
       count: LIMITS.pageSize + 1,
     } as const;
-    events = pageFrom(await searchLog(work, await filterOf(call), page), (last) => last.id);
+    events = pageFrom(await searchLog(work, await filterOf(context), page), (last) => last.id);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     view.refusal = error;
@@ -162,19 +162,19 @@ async function* csvOf(
   }
 }
 
-export function addLog(desk: Desk): void {
-  const { platform } = desk;
+export function addLog(routes: ConsoleRoutes): void {
+  const { platform } = routes;
   // A download can take any time, so a server that is stopping does not wait for one.
   const downloads = new Set<FastifyReply['raw']>();
-  desk.app.addHook('preClose', async () => downloads.forEach((response) => response.destroy()));
-  desk.page('/log', logScreen);
-  desk.app.get('/log/export', { exposeHeadRoute: false }, async (request, reply) => {
+  routes.app.addHook('preClose', async () => downloads.forEach((response) => response.destroy()));
+  routes.page('/log', logScreen);
+  routes.app.get('/log/export', { exposeHeadRoute: false }, async (request, reply) => {
     try {
       const csv = await platform.write(async (work) => {
-        const call = await desk.open(work, request, reply);
-        const filter = await filterOf(call);
-        await audit(work, call.by, 'log_exported', null);
-        return csvOf(platform, filter, call.view.t, call.view.zone);
+        const context = await routes.open(work, request, reply);
+        const filter = await filterOf(context);
+        await recordExport(work, context.by);
+        return csvOf(platform, filter, context.view.t, context.view.zone);
       });
       reply
         .type('text/csv; charset=utf-8')
@@ -183,7 +183,7 @@ export function addLog(desk: Desk): void {
       return reply.send(Readable.from(csv, { objectMode: false }));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      return desk.show(logScreen, request, reply);
+      return routes.show(logScreen, request, reply);
     }
   });
 }

@@ -1,28 +1,28 @@
 import { fields } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
 import { object } from 'yup';
-import { correctPerson } from '../accounts/corrections';
-import { eraseResident } from '../accounts/deletion';
-import { readPerson, searchPeople, type Person } from '../accounts/directory';
-import { othersInUnit } from '../accounts/households';
-import { invite, personInput, type Invitation } from '../accounts/invitations';
-import { closeAccount, moveGuard, reissue, settleHousehold } from '../accounts/lifecycle';
+import { invite, personInput, type Invitation } from '../accounts/actions/invitations';
+import { othersInUnit } from '../accounts/queries/households';
 import { addUnit } from '../communities/actions';
-import { findUnitByLabel } from '../communities/changes';
-import { gatesOf, lockUnit } from '../communities/queries';
+import { activeGatesOf, findUnitByLabel } from '../communities/queries';
 import type { Field } from '../pages/forms';
 import { html } from '../pages/html';
-import { valid } from '../platform/refusal';
-import { unitIdFrom, type Call, type Desk, type Next, type Screen } from './desk';
+import { correctPerson } from '../people/actions/corrections';
+import { eraseResident } from '../people/actions/deletion';
+import { moveGuard, reissue } from '../people/actions/lifecycle';
+import { closePerson, inviteIntoUnit } from '../people/actions/moves';
+import { readPerson, searchPeople, type Person } from '../people/queries';
+import { valid } from '../support/refusal';
 import { householdQuestion, readAnswer } from './household-question';
+import { unitIdFrom, type PageContext, type ConsoleRoutes, type Next, type Screen } from './routes';
 import { tickBox } from './view';
 
 const searchInput = object({ q: fields.optionalText() });
 const moveInput = object({ gate: fields.recordId() });
 const confirmedInput = object({ confirmed: fields.requiredText() });
 
-async function gateField({ work, by, view }: Call, value?: string | null): Promise<Field> {
-  const gates = (await gatesOf(work, by.communityId)).filter((gate) => gate.active);
+async function gateField({ work, by, view }: PageContext, value?: string | null): Promise<Field> {
+  const gates = await activeGatesOf(work, by.communityId);
   const options = gates.map(({ id, name }) => ({ value: id, label: name }));
   return { name: 'gate', label: view.t('field.gate_id'), options, value: value ?? undefined };
 }
@@ -39,8 +39,8 @@ const whoFields = (t: TFunction, name?: string, email?: string): Field[] => [
   { name: 'email', label: t('field.email'), type: 'email', value: email },
 ];
 
-const peopleScreen: Screen = async (call) => {
-  const { work, by, view, body } = call;
+const peopleScreen: Screen = async (context) => {
+  const { work, by, view, body } = context;
   const { t, query } = view;
   const people = await searchPeople(
     work,
@@ -58,7 +58,7 @@ const peopleScreen: Screen = async (call) => {
   ];
   const invitations = html`<div class="columns">
     ${view.form({ action: 'people/residents', submit: t('console.inviteResident'), fields: [...who, { name: 'unit', label: t('field.unit_id') }], extra })}
-    ${view.form({ action: 'people/guards', submit: t('console.inviteGuard'), fields: [...who, await gateField(call)] })}
+    ${view.form({ action: 'people/guards', submit: t('console.inviteGuard'), fields: [...who, await gateField(context)] })}
   </div>`;
   const headings = [
     t('field.name'),
@@ -88,8 +88,8 @@ const peopleScreen: Screen = async (call) => {
   };
 };
 
-const personScreen: Screen = async (call) => {
-  const { work, by, id, view } = call;
+const personScreen: Screen = async (context) => {
+  const { work, by, id, view } = context;
   const { t } = view;
   const person = await readPerson(work, by.communityId, id);
   const name = person.display_name;
@@ -118,7 +118,7 @@ const personScreen: Screen = async (call) => {
       view.form({
         action: `people/${id}/move`,
         submit: t('console.move'),
-        fields: [await gateField(call, person.gate_id)],
+        fields: [await gateField(context, person.gate_id)],
       }),
     view.form({
       action: `people/${id}/close`,
@@ -151,10 +151,10 @@ const invitationScreen =
   });
 
 /** The second step of inviting a resident, when the unit has people already. */
-const newcomerScreen: Screen = async (call) => {
-  const { work, body, view } = call;
+const newcomerScreen: Screen = async (context) => {
+  const { work, body, view } = context;
   const { t } = view;
-  const others = await othersInUnit(work, { unit_id: await unitIdFrom(call, body) });
+  const others = await othersInUnit(work, { unit_id: await unitIdFrom(context, body) });
   const fields = whoFields(t, String(body.name), String(body.email));
   return {
     title: t('move.inviteTo', { label: body.unit }),
@@ -168,58 +168,48 @@ const newcomerScreen: Screen = async (call) => {
   };
 };
 
-async function inviteResident(call: Call, hasAnswered: boolean): Promise<Next> {
-  const { work, by, body } = call;
+async function inviteResident(context: PageContext, hasAnswered: boolean): Promise<Next> {
+  const { work, by, body } = context;
   if (body.add_unit && !(await findUnitByLabel(work, by.communityId, String(body.unit)))) {
     await addUnit(work, by, { label: body.unit });
   }
-  const unit = await unitIdFrom(call, body);
+  const unit = await unitIdFrom(context, body);
   const person = valid(personInput, body);
-  await lockUnit(work, unit);
-  const others = await othersInUnit(work, { unit_id: unit });
-  if (others.length > 0) {
-    if (!hasAnswered) return { ask: newcomerScreen };
-    await settleHousehold(work, by, unit, readAnswer(body, others));
-  }
-  const invitation = await invite(work, by, { ...person, role: 'resident', unit });
-  return invitationScreen(person.name, invitation);
+  const invitation = await inviteIntoUnit(work, by, { ...person, unit }, (others) =>
+    hasAnswered ? readAnswer(body, others) : undefined,
+  );
+  return invitation ? invitationScreen(person.name, invitation) : { ask: newcomerScreen };
 }
 
-async function close({ work, by, id, body }: Call): Promise<string> {
-  const person = await readPerson(work, by.communityId, id);
+async function close({ work, by, id, body }: PageContext): Promise<string> {
   valid(confirmedInput, body);
-  if (person.unit_id) await lockUnit(work, person.unit_id);
-  const others = await othersInUnit(work, person);
-  const answer = others.length > 0 && readAnswer(body, others);
-  await closeAccount(work, by, id);
-  if (person.unit_id && answer) await settleHousehold(work, by, person.unit_id, answer);
+  await closePerson(work, by, id, (others) => readAnswer(body, others));
   return `people/${id}`;
 }
 
-export function addPeople(desk: Desk): void {
-  desk.page('/people', peopleScreen);
-  desk.page('/people/:id', personScreen);
+export function addPeople(routes: ConsoleRoutes): void {
+  routes.page('/people', peopleScreen);
+  routes.page('/people/:id', personScreen);
 
-  desk.form('/people/residents', peopleScreen, (call) => inviteResident(call, false));
-  desk.form('/people/newcomers', newcomerScreen, (call) => inviteResident(call, true));
-  desk.form('/people/guards', peopleScreen, async ({ work, by, body }) =>
+  routes.form('/people/residents', peopleScreen, (context) => inviteResident(context, false));
+  routes.form('/people/newcomers', newcomerScreen, (context) => inviteResident(context, true));
+  routes.form('/people/guards', peopleScreen, async ({ work, by, body }) =>
     invitationScreen(body.name, await invite(work, by, { ...body, role: 'guard' })),
   );
-  desk.form('/people/:id/reissue', personScreen, async ({ work, by, id }) => {
+  routes.form('/people/:id/reissue', personScreen, async ({ work, by, id }) => {
     const person = await readPerson(work, by.communityId, id);
     return invitationScreen(person.display_name, await reissue(work, by, id));
   });
-  desk.form('/people/:id/details', personScreen, async ({ work, by, id, body }) => {
-    await readPerson(work, by.communityId, id);
+  routes.form('/people/:id/details', personScreen, async ({ work, by, id, body }) => {
     await correctPerson(work, by, id, body);
     return `people/${id}`;
   });
-  desk.form('/people/:id/move', personScreen, async ({ work, by, id, body }) => {
+  routes.form('/people/:id/move', personScreen, async ({ work, by, id, body }) => {
     await moveGuard(work, by, id, valid(moveInput, body).gate);
     return `people/${id}`;
   });
-  desk.form('/people/:id/close', personScreen, close);
-  desk.form('/people/:id/erase', personScreen, async ({ work, by, id, body }) => {
+  routes.form('/people/:id/close', personScreen, close);
+  routes.form('/people/:id/erase', personScreen, async ({ work, by, id, body }) => {
     valid(confirmedInput, body);
     await eraseResident(work, by, id);
     return 'people';

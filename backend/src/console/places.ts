@@ -1,9 +1,10 @@
 import { holdsWords, LIMITS, searchWords } from '@estate-pass/contract';
-import { addGate, addUnit } from '../communities/actions';
-import { guardsOf, renameGate, renameUnit, setGateActive } from '../communities/changes';
+import { addGate, addUnit, renameGate, renameUnit } from '../communities/actions';
 import { gatesOf, unitsOf } from '../communities/queries';
+import { setGateActive } from '../gate/actions/activation';
+import { guardsOf } from '../gate/queries/guards';
 import { html } from '../pages/html';
-import type { Call, Desk, Screen } from './desk';
+import type { PageContext, ConsoleRoutes, Screen } from './routes';
 import { tickBox, type View } from './view';
 
 /** Forms carry the search and the page along, so that the row is still there afterwards. */
@@ -66,7 +67,7 @@ const placesScreen: Screen = async ({ work, by, view, id: askedAbout }) => {
   };
 };
 
-const CHANGES: Record<string, (call: Call) => Promise<unknown>> = {
+const CHANGES: Record<string, (context: PageContext) => Promise<unknown>> = {
   gates: ({ work, by, body }) => addGate(work, by, body),
   'gates/:id': ({ work, by, id, body }) => renameGate(work, by, id, body),
   'gates/:id/activate': ({ work, by, id }) => setGateActive(work, by, id, { active: true }),
@@ -76,12 +77,12 @@ const CHANGES: Record<string, (call: Call) => Promise<unknown>> = {
   'units/:id': ({ work, by, id, body }) => renameUnit(work, by, id, body),
 };
 
-export function addPlaces(desk: Desk): void {
-  desk.page('/places', placesScreen);
+export function addPlaces(routes: ConsoleRoutes): void {
+  routes.page('/places', placesScreen);
   for (const [path, change] of Object.entries(CHANGES)) {
-    desk.form(`/places/${path}`, placesScreen, async (call) => {
-      await change(call);
-      return `places${position(call.view)}`;
+    routes.form(`/places/${path}`, placesScreen, async (context) => {
+      await change(context);
+      return `places${position(context.view)}`;
     });
   }
 }

@@ -1,20 +1,22 @@
 import { CLAIM_STATUSES, messageInput } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
-import { audit } from '../audit/actions';
 import type { Field } from '../pages/forms';
 import { html } from '../pages/html';
-import { valid } from '../platform/refusal';
+import { valid } from '../support/refusal';
 import {
   addClaim,
   addRequest,
   handOver,
+  postMessage,
+  setClaimStatus,
+} from '../units/actions/records';
+import {
   listRecords,
   readRecord,
-  setClaimStatus,
+  type ThreadKind,
   type UnitRecord,
-} from '../units/records';
-import { postMessage, type ThreadKind } from '../units/threads';
-import { unitIdFrom, type Desk, type Screen } from './desk';
+} from '../units/queries/records';
+import { unitIdFrom, type ConsoleRoutes, type Screen } from './routes';
 
 const KINDS = {
   claim: {
@@ -115,30 +117,28 @@ const detailScreen =
     };
   };
 
-export function addRecords(desk: Desk): void {
+export function addRecords(routes: ConsoleRoutes): void {
   for (const kind of ['claim', 'request'] as const) {
-    desk.page(`/${kind}s`, listScreen(kind));
-    desk.page(`/${kind}s/:id`, detailScreen(kind));
-    desk.form(`/${kind}s`, listScreen(kind), async (call) => {
-      const unit = await unitIdFrom(call, call.body);
-      return `${kind}s/${await KINDS[kind].add(call.work, call.by, { ...call.body, unit })}`;
+    routes.page(`/${kind}s`, listScreen(kind));
+    routes.page(`/${kind}s/:id`, detailScreen(kind));
+    routes.form(`/${kind}s`, listScreen(kind), async (context) => {
+      const unit = await unitIdFrom(context, context.body);
+      return `${kind}s/${await KINDS[kind].add(context.work, context.by, { ...context.body, unit })}`;
     });
-    desk.form(
+    routes.form(
       `/${kind}s/:id/messages`,
       detailScreen(kind),
-      async ({ work, by, id, body, administrator }) => {
-        const record = await readRecord(work, kind, by, id);
-        await postMessage(work, kind, record, administrator.id, valid(messageInput, body).body);
-        await audit(work, by, 'thread_answered', id);
+      async ({ work, id, body, administrator }) => {
+        await postMessage(work, administrator, kind, id, valid(messageInput, body).body);
         return `${kind}s/${id}`;
       },
     );
-    desk.form(`/${kind}s/:id/hand-over`, detailScreen(kind), async ({ work, by, id }) => {
+    routes.form(`/${kind}s/:id/hand-over`, detailScreen(kind), async ({ work, by, id }) => {
       await handOver(work, by, kind, id);
       return `${kind}s/${id}`;
     });
   }
-  desk.form('/claims/:id/status', detailScreen('claim'), async ({ work, by, id, body }) => {
+  routes.form('/claims/:id/status', detailScreen('claim'), async ({ work, by, id, body }) => {
     await setClaimStatus(work, by, id, body);
     return `claims/${id}`;
   });

@@ -1,12 +1,12 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { authenticate } from '../accounts/sessions';
+import { authenticate } from '../accounts/queries/sessions';
 import { withStatus } from '../http/errors';
 import { credentialFields } from '../pages/forms';
 import { html } from '../pages/html';
 import type { Platform } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
-import { SESSION_COOKIE } from './desk';
-import { keepAdmission, signInWith } from './entrance';
+import { Refusal } from '../support/refusal';
+import { setSessionCookies, signInWith } from './entrance';
+import { SESSION_COOKIE } from './routes';
 import { View } from './view';
 
 /** What was typed into the form that was sent. The fields that start with "_" are the page's own. */
@@ -66,9 +66,9 @@ export function requireSession(app: FastifyInstance, platform: Platform): void {
     } = (request.body ?? {}) as Record<string, unknown>;
     if (password === undefined) return void (await check(request));
     try {
-      const admission = await signInWith(platform, request, { email, password });
-      keepAdmission(reply, admission);
-      request.cookies[SESSION_COOKIE] = admission.token;
+      const session = await signInWith(platform, request, { email, password });
+      setSessionCookies(reply, session);
+      request.cookies[SESSION_COOKIE] = session.token;
       request.body = form;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -9,13 +9,13 @@ import {
 } from '@estate-pass/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { TFunction } from 'i18next';
-import type { Actor } from '../accounts/queries';
+import type { Actor } from '../accounts/queries/actors';
 import { zoneNamed } from '../communities/zones';
 import { field, refusalNotice, type Field } from '../pages/forms';
 import { html, type Content, type Html } from '../pages/html';
 import { languageOf, sendPage } from '../pages/layout';
-import type { Refusal } from '../platform/refusal';
 import { RosterRefusal } from '../roster/problems';
+import type { Refusal } from '../support/refusal';
 
 export interface ConsolePage {
   title: string;

@@ -5,10 +5,9 @@ import { clientFor } from '../../test/client';
 import { addEstate, startTestServer } from '../../test/estate';
 import { test, times } from '../../test/fixtures';
 import { expectFresh, randomMoves, takeMove } from '../../test/gate-traffic';
-import { moveGuard } from '../accounts/lifecycle';
-import { addUnit } from '../communities/actions';
-import { renameUnit } from '../communities/changes';
-import { addNote } from './log';
+import { addUnit, renameUnit } from '../communities/actions';
+import { moveGuard } from '../people/actions/lifecycle';
+import { addNote } from './actions/events';
 
 function phoneAt(gateId) {
   const phone = {

@@ -1,14 +1,15 @@
+import type { Handlers } from '../accounts/handlers';
 import { unitsOf } from '../communities/queries';
-import type { Handlers } from '../http/handlers';
-import { wholeList } from '../platform/paging';
-import { readChanges } from './changes';
-import { checkIn, lookUpPin, turnAway } from './check-in';
-import { checkOut, closeOverdue } from './check-out';
-import { expectedFrom, expectedQuery } from './expected';
-import { countElsewhere, listedInside, visitsFrom } from './inside';
-import { addNote, gateLog } from './log';
-import { undoEvent } from './undo';
-import { admitWalkUp } from './walk-up';
+import { wholeList } from '../database/paging';
+import { checkIn, lookUpPin, turnAway } from './actions/check-in';
+import { checkOut, closeOverdue } from './actions/check-out';
+import { addNote } from './actions/events';
+import { undoEvent } from './actions/undo';
+import { admitWalkUp } from './actions/walk-up';
+import { readChanges } from './queries/changes';
+import { expectedFrom, expectedQuery } from './queries/expected';
+import { countElsewhere, listedInside, visitsFrom } from './queries/inside';
+import { gateLog } from './queries/log';
 
 export const gateRoutes = {
   listExpected: async (work, guard) =>

@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '@estate-pass/contract';
 import { expect } from 'vitest';
 import { addEstate } from '../../test/estate';
 import { test } from '../../test/fixtures';
-import { closeAccount, reissue } from '../accounts/lifecycle';
+import { closeAccount, reissue } from '../people/actions/lifecycle';
 
 test('an undone check-out stays in the log, marked, with a note of who undid it', async ({
   server,

@@ -1,7 +1,7 @@
 import { ERROR_STATUS, SECOND } from '@estate-pass/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Platform } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
+import { Refusal } from '../support/refusal';
 
 /** Leaves out a database error's `detail`, which quotes the row. */
 export function loggable(error: unknown): object {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@estate-pass/contract';
 import type { FastifyInstance } from 'fastify';
-import { invalidFields } from '../platform/refusal';
+import { invalidFields } from '../support/refusal';
 
 function isTooDeep(value: unknown, levelsLeft: number): boolean {
   if (typeof value !== 'object' || value === null) return false;

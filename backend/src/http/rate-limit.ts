@@ -1,6 +1,6 @@
 import { MINUTE } from '@estate-pass/contract';
-import { iso } from '../platform/iso';
-import { Refusal } from '../platform/refusal';
+import { iso } from '../support/iso';
+import { Refusal } from '../support/refusal';
 
 /** Counts requests by the server's one clock. A minute that has not begun yet is over too. */
 export function rateLimit(limit: number): (key: string, now: number) => void {

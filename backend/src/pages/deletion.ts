@@ -1,12 +1,13 @@
 import { deletionInput, fields, ROLES, signInInput, translator } from '@estate-pass/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { deleteResident } from '../accounts/deletion';
-import { openSession, whyEnded } from '../accounts/sessions';
-import { withPassword } from '../accounts/sign-in';
+import { openSession } from '../accounts/actions/sessions';
+import { withPassword } from '../accounts/actions/sign-in';
+import { whyEnded } from '../accounts/queries/sessions';
 import { withStatus } from '../http/errors';
-import { randomToken } from '../platform/ids';
+import { deleteResident } from '../people/actions/deletion';
 import type { Platform } from '../platform/platform';
-import { Refusal, valid } from '../platform/refusal';
+import { randomToken } from '../support/ids';
+import { Refusal, valid } from '../support/refusal';
 import { credentialFields, field, refusalNotice } from './forms';
 import { html } from './html';
 import { languageOf, sendPage } from './layout';
@@ -55,7 +56,6 @@ async function deleteOnce(platform: Platform, request: FastifyRequest): Promise<
   try {
     const entrance = { address: request.ip, roles: ROLES };
     await withPassword(platform, entrance, credentials, async (work, account) => {
-      if (account.role !== 'resident') throw new Refusal('forbidden');
       await openSession(work, account, token);
       await deleteResident(work, account);
     });

@@ -1,6 +1,6 @@
 import { causeText, errorText, type FieldProblem } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
-import type { Refusal } from '../platform/refusal';
+import type { Refusal } from '../support/refusal';
 import { html, type Content, type Html } from './html';
 
 /** A form as it came back: what was typed, and why it was refused. */

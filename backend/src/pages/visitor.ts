@@ -6,7 +6,7 @@ import {
   eventTitle,
   HOST_ANSWER_TIME,
   hostWaitLeft,
-  OPEN_STATUSES,
+  isCurrent,
   statusAt,
   translator,
   UNDO_TIME,
@@ -17,9 +17,10 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { zoneNamed } from '../communities/zones';
 import { jsonErrors, withStatus } from '../http/errors';
-import { arrive, readLinkedPass, type LinkedPass } from '../passes/arrival';
+import { arrive } from '../passes/actions/arrival';
+import { readLinkedPass, type LinkedPass } from '../passes/queries/link';
 import type { Platform } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
+import { Refusal } from '../support/refusal';
 import { html, type Html } from './html';
 import { languageOf, sendPage, type Page } from './layout';
 
@@ -116,7 +117,7 @@ function gateRecord(pass: LinkedPass, language: Language, now: number): Html {
 function passPage(pass: LinkedPass, language: Language, now: number): Page {
   const t = translator(language);
   const status = statusAt(pass, now);
-  const isLive = status === 'inside' || OPEN_STATUSES.includes(status);
+  const isLive = isCurrent(status);
   const mayBeUndone = pass.events.some(({ at }) => now < Date.parse(at) + UNDO_TIME);
   const follows = isLive || (status === 'departed' && mayBeUndone);
   const path = `/p/${pass.link_token}`;

@@ -2,8 +2,8 @@ import { DAY, HOUR, MINUTE } from '@estate-pass/contract';
 import { expect } from 'vitest';
 import { addEstate, iso, NOON } from '../../test/estate';
 import { test } from '../../test/fixtures';
-import { newId } from '../platform/ids';
-import { insertWithFreePin } from './pins';
+import { newId } from '../support/ids';
+import { insertWithFreePin } from './actions/pins';
 
 test.for([
   [{ visitor_name: '   ' }, 'visitor_name: This is required.'],

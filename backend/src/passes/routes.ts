@@ -1,13 +1,13 @@
 import type { Pass } from '@estate-pass/contract';
-import type { Resident } from '../accounts/queries';
-import { gatesOf } from '../communities/queries';
-import type { Handlers } from '../http/handlers';
-import { mapList, wholeList } from '../platform/paging';
+import type { Handlers } from '../accounts/handlers';
+import type { Resident } from '../accounts/queries/actors';
+import { activeGatesOf } from '../communities/queries';
+import { mapList, wholeList } from '../database/paging';
 import type { Work } from '../platform/platform';
-import { found } from '../platform/refusal';
-import { createPass, editPass, settlePass } from './actions';
-import { findUnitPass, pageOfPasses } from './queries';
-import { timelinesOf } from './timeline';
+import { found } from '../support/refusal';
+import { createPass, editPass, settlePass } from './actions/passes';
+import { findUnitPass, pageOfPasses } from './queries/passes';
+import { timelinesOf } from './queries/timeline';
 import { passView } from './views';
 
 async function readPass(work: Work, resident: Resident, { id }: { id: string }): Promise<Pass> {
@@ -23,8 +23,7 @@ const settle =
   };
 
 export const passRoutes = {
-  listGates: async (work, resident) =>
-    wholeList((await gatesOf(work, resident.community_id)).filter((gate) => gate.active)),
+  listGates: async (work, resident) => wholeList(await activeGatesOf(work, resident.community_id)),
 
   async listPasses(work, resident, { cursor }) {
     const page = await pageOfPasses(work, resident, cursor);

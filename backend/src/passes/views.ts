@@ -1,9 +1,8 @@
 import { statusAt, type GatePass, type GateStep, type Pass } from '@estate-pass/contract';
-import type { Resident } from '../accounts/queries';
-import { iso, isoOrNull } from '../platform/iso';
+import type { Resident } from '../accounts/queries/actors';
 import type { Work } from '../platform/platform';
-import { holdsPin } from './pins';
-import type { GatePassRow, PassRow } from './queries';
+import { iso, isoOrNull } from '../support/iso';
+import { holdsPin, type GatePassRow, type PassRow } from './queries/passes';
 
 export function gatePassView(row: GatePassRow, now: number): GatePass {
   return {

@@ -1,9 +1,9 @@
 import { DAY, type ApiError, type Receipt, type Route } from '@estate-pass/contract';
-import { inBatches } from './batches';
-import { digest } from './ids';
+import { inBatches } from '../support/batches';
+import { digest } from '../support/ids';
+import { RecordedRefusal, Refusal } from '../support/refusal';
 import type { Work } from './platform';
 import { firstRow, prepared, preparedInsert } from './prepared';
-import { RecordedRefusal, Refusal } from './refusal';
 
 export const KEY_LIFETIME = DAY;
 

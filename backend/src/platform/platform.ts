@@ -1,14 +1,13 @@
 import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
-import type { Database, Db, LockMode } from './database';
-import { randomToken } from './ids';
-import { LogClock } from './log-clock';
-import { LONG_WAIT, Patience } from './patience';
-import { RecordedRefusal } from './refusal';
-import type { Settings } from './settings';
+import type { Database, Db, LockMode } from '../database/database';
+import type { Tables } from '../database/tables';
+import { randomToken } from '../support/ids';
+import { LogClock } from '../support/log-clock';
+import { LONG_WAIT, Patience } from '../support/patience';
+import { RecordedRefusal } from '../support/refusal';
+import type { Settings } from '../support/settings';
 import { leaveForServer, noteChanges, type Signal } from './signals';
-import type { Tables } from './tables';
 
-export type { Household, Signal } from './signals';
 export type Clock = () => number;
 
 /** What an action works with: one transaction and one reading of the clock. */

@@ -1,6 +1,6 @@
 import type { Compilable, CompiledQuery, Insertable } from 'kysely';
+import type { Tables } from '../database/tables';
 import type { Work } from './platform';
-import type { Tables } from './tables';
 
 // No stored text can hold this character.
 const MARK = '\0';

@@ -1,5 +1,5 @@
 import type { RealtimeEvent } from '@estate-pass/contract';
-import type { Db } from './database';
+import type { Db } from '../database/database';
 import type { Work } from './platform';
 import { preparedInsert } from './prepared';
 

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Household, Work } from '../platform/platform';
+import type { Work } from '../platform/platform';
+import type { Household } from '../platform/signals';
 
 export interface PushPayload {
   event: 'pass:arrived';

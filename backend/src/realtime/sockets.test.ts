@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { clientFor } from '../../test/client';
 import { addEstate, startTestServer } from '../../test/estate';
 import { test } from '../../test/fixtures';
-import { closeAccount, moveGuard, reissue } from '../accounts/lifecycle';
+import { closeAccount, moveGuard, reissue } from '../people/actions/lifecycle';
 
 test("a pass's news reaches its unit and its gate; another gate hears only that its count moved", async ({
   server,

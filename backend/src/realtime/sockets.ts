@@ -1,14 +1,15 @@
 import type { Server as HttpServer } from 'node:http';
 import { SECOND } from '@estate-pass/contract';
 import { Server, type Socket } from 'socket.io';
-import { authenticate, liveSessions } from '../accounts/sessions';
-import { inBatches } from '../platform/batches';
-import type { Household, Platform, Signal } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
-import { inLine, standInLine } from '../platform/turns';
+import { authenticate, liveSessions } from '../accounts/queries/sessions';
+import type { Platform } from '../platform/platform';
+import type { Household, Signal } from '../platform/signals';
+import { inBatches } from '../support/batches';
+import { Refusal } from '../support/refusal';
+import { inLine, standInLine } from '../support/turns';
 import { pushArrival, type PushService } from './push';
 
-interface Seat {
+interface Membership {
   tokenHash: string;
   room: string;
   /** A guard also hears that another gate's count of who is inside has changed. */
@@ -26,7 +27,7 @@ const householdRoom = ({ unit_id, tenancy }: Household): string => `unit:${unit_
 const roomOf = (account: Household & { gate_id: string | null }): string =>
   account.gate_id ? `gate:${account.gate_id}` : householdRoom(account);
 
-const seatOf = (socket: Socket): Seat => socket.data as Seat;
+const membershipOf = (socket: Socket): Membership => socket.data as Membership;
 
 async function dropStaleSockets(platform: Platform, sockets: Socket[]): Promise<void> {
   for (const batch of inBatches(sockets, 100)) {
@@ -38,13 +39,14 @@ async function dropStaleSockets(platform: Platform, sockets: Socket[]): Promise<
         .where(
           'sessions.token_hash',
           'in',
-          batch.map((socket) => seatOf(socket).tokenHash),
+          batch.map((socket) => membershipOf(socket).tokenHash),
         )
         .execute(),
     );
     const rooms = new Map(sessions.map((session) => [session.token_hash, roomOf(session)]));
     for (const socket of batch) {
-      if (rooms.get(seatOf(socket).tokenHash) !== seatOf(socket).room) socket.disconnect(true);
+      if (rooms.get(membershipOf(socket).tokenHash) !== membershipOf(socket).room)
+        socket.disconnect(true);
     }
   }
 }
@@ -84,14 +86,14 @@ export async function attachRealtime(
           tokenHash: actor.token_hash,
           room: roomOf(actor),
           sharedRooms: actor.gate_id ? [`gates:${actor.community_id}`] : [],
-        } satisfies Seat;
+        } satisfies Membership;
         next();
       },
       (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
     );
   });
   io.on('connection', (socket) => {
-    const { room, sharedRooms } = seatOf(socket);
+    const { room, sharedRooms } = membershipOf(socket);
     void socket.join([room, ...sharedRooms]);
   });
 

@@ -1,17 +1,17 @@
 import type { Role } from '@estate-pass/contract';
 import type { Insertable } from 'kysely';
-import { drawInvitation, newAccount } from '../accounts/invitations';
-import type { Actor } from '../accounts/queries';
+import { drawInvitation, newAccount } from '../accounts/actions/invitations';
+import type { Actor } from '../accounts/queries/actors';
 import { audit, type Authority } from '../audit/actions';
-import { inBatches } from '../platform/batches';
-import { toCsv } from '../platform/csv';
-import type { Db } from '../platform/database';
+import type { Db } from '../database/database';
+import type { Tables } from '../database/tables';
 import { announceToAllGates, type Work } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
-import type { Tables } from '../platform/tables';
-import { inSlices } from '../platform/turns';
+import { inBatches } from '../support/batches';
+import { toCsv } from '../support/csv';
+import { Refusal } from '../support/refusal';
+import { inSlices } from '../support/turns';
 import type { Entry } from './entries';
-import { notYetJoined, type RosterPlan } from './plan';
+import { notYetJoined, type RosterPlan } from './queries';
 
 const BATCH = 500;
 const COLUMNS = ['name', 'email', 'role', 'unit', 'gate', 'code', 'link'] as const;

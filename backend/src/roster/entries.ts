@@ -8,8 +8,8 @@ import {
   type FieldProblem,
   type Role,
 } from '@estate-pass/contract';
-import { personInput } from '../accounts/invitations';
-import { inSlices } from '../platform/turns';
+import { personInput, placeProblems } from '../accounts/actions/invitations';
+import { inSlices } from '../support/turns';
 import type { Cells } from './columns';
 import { readSheet, type Sheet } from './sheet';
 
@@ -50,12 +50,10 @@ function entryOf(line: number, cells: Cells): Entry | FieldProblem[] {
     ...cells,
     role: ROLE_NAMED.get(searchForm(cells.role)) ?? cells.role,
   });
-  if (!checked.ok) return checked.problems.map((problem) => ({ ...problem, line }));
-  const entry = { ...checked.value, line };
-  const [needed, other] =
-    entry.role === 'resident' ? (['unit', 'gate'] as const) : (['gate', 'unit'] as const);
-  if (!entry[needed]) return [{ line, field: needed, cause: 'required' }];
-  return entry[other] ? [{ line, field: other, cause: 'not_for_role' }] : entry;
+  const problems = checked.ok ? placeProblems(checked.value) : checked.problems;
+  return checked.ok && problems.length === 0
+    ? { ...checked.value, line }
+    : problems.map((problem) => ({ ...problem, line }));
 }
 
 const sameDetails = (a: Entry, b: Entry): boolean =>

@@ -1,8 +1,8 @@
 import { labelParts } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
-import { inSlices } from '../platform/turns';
+import { inSlices } from '../support/turns';
 import type { Roster } from './entries';
-import type { RosterPlan } from './plan';
+import type { RosterPlan } from './queries';
 
 /** They are not merged, since a wrong guess would put strangers in one household. */
 export async function lookAlikeUnits({ oldUnits, newUnits }: RosterPlan): Promise<string[]> {

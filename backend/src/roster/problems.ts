@@ -1,6 +1,6 @@
 import { causeText, translator, type FieldProblem } from '@estate-pass/contract';
 import type { TFunction } from 'i18next';
-import { Refusal } from '../platform/refusal';
+import { Refusal } from '../support/refusal';
 
 const LISTED = 100;
 

@@ -4,7 +4,7 @@ import { LIMITS, type FieldProblem } from '@estate-pass/contract';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, Parser, type Options } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
-import { inSlices } from '../platform/turns';
+import { inSlices } from '../support/turns';
 import { cellsOf, findColumns, hasNameColumn, type Cells, type Places } from './columns';
 import { fileRefusal, RosterRefusal } from './problems';
 

@@ -1,21 +1,16 @@
-import type { Resident } from '../accounts/queries';
-import { unitHistory } from '../gate/log';
-import type { Handlers } from '../http/handlers';
+import type { Handlers } from '../accounts/handlers';
+import type { Resident } from '../accounts/queries/actors';
+import { unitHistory } from '../gate/queries/log';
 import type { Work } from '../platform/platform';
-import { addMember, editMember, listHousehold, readMember, removeMember } from './household';
-import { answerRequest, listRecords, readRecord } from './records';
-import { postMessage, type ThreadKind } from './threads';
+import { addMember, editMember, removeMember } from './actions/household';
+import { answerRequest, postMessage } from './actions/records';
+import { listHousehold, readMember } from './queries/household';
+import { listRecords, readRecord, type ThreadKind } from './queries/records';
 
 const replyTo =
   <Kind extends ThreadKind>(kind: Kind) =>
   async (work: Work, resident: Resident, { id, body }: { id: string; body: { body: string } }) => {
-    await postMessage(
-      work,
-      kind,
-      await readRecord(work, kind, resident, id),
-      resident.id,
-      body.body,
-    );
+    await postMessage(work, resident, kind, id, body.body);
     return readRecord(work, kind, resident, id);
   };
 

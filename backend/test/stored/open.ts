@@ -2,32 +2,32 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
-import { sqliteFile } from '../../src/platform/database';
-import { firstRelease } from '../../src/platform/migrations/0001-first-release';
+import { sqliteFile } from '../../src/database/database';
+import { migrate } from '../../src/database/migrate';
+import { openPostgres } from '../../src/database/postgres';
 import { clientFor, PASSWORD } from '../client';
 import { freshEnvironment, startTestServer } from '../estate';
 
-const DUMP = readFileSync(join(import.meta.dirname, 'version-1.sql'), 'utf8');
-
-/** Settings for a database of schema version 1, holding the stored estate and then `more` SQL. */
-export async function storeVersion1(more = '') {
+/** Settings for a database of that schema version, holding its stored estate and then `more` SQL. */
+export async function storeVersion(version, more = '') {
+  const dump = readFileSync(join(import.meta.dirname, `version-${version}.sql`), 'utf8');
   const environment = await freshEnvironment();
   if (!environment.DATABASE_URL) {
-    new Sqlite(sqliteFile(environment.DATA_DIR)).exec(DUMP + more).close();
+    new Sqlite(sqliteFile(environment.DATA_DIR)).exec(dump + more).close();
     return environment;
   }
+  const database = openPostgres(environment.DATABASE_URL);
+  await migrate(database, version).finally(database.close);
   const client = new pg.Client(environment.DATABASE_URL);
   await client.connect();
-  await client.query('create table schema_version (version integer primary key)');
-  await firstRelease({ run: (text) => client.query(text.replaceAll(/\bID\b/g, 'uuid')) });
-  const rows = DUMP.match(/^INSERT .*$/gm).join('\n');
+  const rows = dump.match(/^INSERT INTO (?!"?schema_version).*$/gm).join('\n');
   await client.query((rows + more).replaceAll('char(10)', 'chr(10)'));
   await client.end();
   return environment;
 }
 
-export async function openVersion1(onTestFinished, more = '') {
-  const server = await startTestServer({ env: await storeVersion1(more) });
+export async function openVersion(version, onTestFinished, more = '') {
+  const server = await startTestServer({ env: await storeVersion(version, more) });
   onTestFinished(server.close);
   async function signIn(name) {
     const credentials = { email: `${name}@example.com`, password: PASSWORD };

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
 
 export function SignInScreen(): ReactElement {
   const t = useT();
-  const farewell = useSession((session) => session.farewell);
+  const signedOutBecause = useSession((session) => session.signedOutBecause);
   const [showsHelp, setShowsHelp] = useState(false);
   const form = useCheckedForm({
     defaults: { email: '', password: '' },
@@ -34,11 +34,11 @@ export function SignInScreen(): ReactElement {
       <Text muted centred>
         {t('signIn.tagline')}
       </Text>
-      {farewell && (
+      {signedOutBecause && (
         <Banner
           tone="info"
           icon="information-circle"
-          text={t(farewell === 'deleted' ? 'deletion.done' : 'error.unauthenticated')}
+          text={t(signedOutBecause === 'deleted' ? 'deletion.done' : 'error.unauthenticated')}
           live
         />
       )}

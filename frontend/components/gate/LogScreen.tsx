@@ -2,6 +2,7 @@ import { MOVEMENTS, type GateEvent } from '@estate-pass/contract';
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { EventRow } from '@/components/events/EventRow';
 import { ListTop, Rows } from '@/components/shell/ListParts';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +12,6 @@ import { useT } from '@/hooks/useWording';
 import { logList } from '@/stores/gate-lists';
 import { visitorName } from '@/stores/names';
 import { UndoButton, UndoFailure } from './Confirmation';
-import { EventRow } from './EventRow';
 
 const LogRow = memo(function LogRow({ event }: { event: GateEvent }): ReactElement {
   const kind = MOVEMENTS.find((movement) => movement === event.kind);

@@ -1,5 +1,6 @@
 import {
   decidePass,
+  isCurrent,
   OPEN_STATUSES,
   timingOf,
   type Pass,
@@ -103,7 +104,7 @@ function PassDetail({ pass }: { pass: Pass }): ReactElement {
         {/* The answer buttons appear where Share was a moment ago. */}
         <TapShield after={pass.status} />
       </Card>
-      {(isOpen || pass.status === 'inside') && pass.link && <Sharing pass={pass} />}
+      {isCurrent(pass.status) && pass.link && <Sharing pass={pass} />}
       {isOpen && notificationsRefused && (
         <Banner tone="info" icon="notifications-off" text={t('passes.notificationsOff')} />
       )}

@@ -1,4 +1,4 @@
-import { CURRENT_GROUPS, endOfDay, LIMITS, PASS_STATUSES, type Pass } from '@estate-pass/contract';
+import { CURRENT_GROUPS, endOfDay, isCurrent, LIMITS, PASS_STATUSES, type Pass } from '@estate-pass/contract';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { memo, useMemo, type ReactElement } from 'react';
@@ -22,7 +22,7 @@ type Group = (typeof GROUPS)[number];
 function grouped(passes: Pass[], dayEnd: number): { id: string; pass: Pass; group: Group }[] {
   const rows = passes.map((pass, place) => {
     const isLater = pass.status === 'expected' && Date.parse(pass.window_start) >= dayEnd;
-    const isOlder = place >= LIMITS.pageSize && !CURRENT_GROUPS.some((one) => one === pass.status);
+    const isOlder = place >= LIMITS.pageSize && !isCurrent(pass.status);
     return {
       id: pass.id,
       pass,

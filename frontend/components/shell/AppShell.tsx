@@ -12,11 +12,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { TapShield } from '@/components/ui/TapShield';
 import { useChosenWording, WordingContext } from '@/hooks/useWording';
-import { ToastHost } from '@/services/toast';
 import { restoreSession, useSession } from '@/stores/session';
 import { startSync } from '@/stores/sync';
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 import { FONTS } from '@/theme/tokens';
+import { ToastHost } from './ToastHost';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -67,7 +67,7 @@ export function AppShell(): ReactElement | null {
   const wording = useChosenWording();
   const [restored, setRestored] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([restoreSession()]).then(() => setRestored(true));
+    void restoreSession().finally(() => setRestored(true));
   }, []);
 
   if (!restored || !(fontsLoaded || fontFault)) return null;

@@ -1,7 +1,7 @@
 import type { Translation } from '@estate-pass/contract';
 import { useFocusEffect } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { dotted, layout } from '@/components/ui/Layout';
@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useT } from '@/hooks/useWording';
 import { switchReleaseWhenIdle } from '@/services/releases';
-import { useCheckIn } from '@/stores/check-in';
 import { useWrites } from '@/stores/writes';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius, size, space } from '@/theme/tokens';
@@ -38,7 +37,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     overflow: 'hidden',
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxs },
 });
 
 /** It floats clear of the edges, but takes its own room so that it never covers a row. */
@@ -100,16 +99,15 @@ function TabBar({
   );
 }
 
-function isBetweenCars(): boolean {
-  const writes = Object.values(useWrites.getState());
-  return !useCheckIn.getState().digits && !writes.some(({ stage }) => stage === 'sending');
-}
+const isSaving = (): boolean =>
+  Object.values(useWrites.getState()).some(({ stage }) => stage === 'sending');
 
-const switchBetweenCars = (): (() => void) => switchReleaseWhenIdle(isBetweenCars);
-
-export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactElement {
+/** A new release waits while `isBusy`, which must be the same function on every render. */
+export function RoleTabs({ tabs, isBusy }: { tabs: Tab[]; isBusy?(): boolean }): ReactElement {
   // Only while a tab is in front, so never with a form open.
-  useFocusEffect(switchBetweenCars);
+  useFocusEffect(
+    useCallback(() => switchReleaseWhenIdle(() => !isSaving() && !isBusy?.()), [isBusy]),
+  );
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

@@ -22,7 +22,11 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: 12, paddingVertical: space.s + 2, borderRadius: radius.control },
+  banner: {
+    paddingHorizontal: space.inset,
+    paddingVertical: space.s,
+    borderRadius: radius.control,
+  },
 });
 
 export function Banner({

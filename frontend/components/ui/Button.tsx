@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   base: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: space.inset,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },

@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   option: {
     minHeight: size.target,
     maxWidth: '100%',
-    paddingHorizontal: 12,
+    paddingHorizontal: space.inset,
     borderWidth: 1,
     borderRadius: radius.control,
   },

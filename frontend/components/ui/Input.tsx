@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   glass: {
     position: 'absolute',
-    left: 12,
+    left: space.inset,
     top: 0,
     bottom: 0,
     justifyContent: 'center',
@@ -27,7 +27,7 @@ export function useInputStyle(invalid?: boolean): TextStyle {
     fontFamily: typeScale.body.fontFamily,
     fontSize: typeScale.body.fontSize,
     minHeight: size.target,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.inset,
     paddingVertical: space.s,
     borderWidth: 1,
     borderRadius: radius.control,
@@ -56,7 +56,7 @@ export function SearchInput({ label, ...props }: InputProps & { label: string })
         placeholder={label}
         inputMode="search"
         autoCorrect={false}
-        style={{ paddingLeft: 40 }}
+        style={{ paddingLeft: space.xl + space.s }}
         {...props}
       />
       <View style={styles.glass}>

@@ -22,7 +22,13 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.s,
   },
-  card: { padding: 14, gap: 2, borderWidth: 1, borderRadius: radius.card },
+  card: {
+    paddingHorizontal: space.m,
+    paddingVertical: space.inset,
+    gap: space.xxs,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
 });
 
 export function Card({ tone, style, ...props }: ViewProps & { tone?: Tone }): ReactElement {

@@ -30,7 +30,7 @@ const TONES: Record<Status, Tone> = {
 const styles = StyleSheet.create({
   chip: {
     paddingHorizontal: space.s,
-    paddingVertical: 2,
+    paddingVertical: space.xxs,
     borderWidth: 1,
     borderRadius: radius.pill,
     overflow: 'hidden',

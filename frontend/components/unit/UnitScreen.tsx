@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EventRow } from '@/components/gate/EventRow';
+import { EventRow } from '@/components/events/EventRow';
 import { EmptyList, ListTop, Retry, Rows, ShowMore } from '@/components/shell/ListParts';
 import { Screen } from '@/components/shell/Screen';
 import { layout } from '@/components/ui/Layout';

@@ -1,0 +1,56 @@
+import type { GateStep } from '@estate-pass/contract';
+import type { InferResult } from 'kysely';
+import type { Db } from '../../database/database';
+import type { Work } from '../../platform/platform';
+import { iso } from '../../support/iso';
+
+/** An event counts as undone once another points to it. */
+export function stepQuery(db: Db) {
+  return db
+    .selectFrom('gate_events as event')
+    .leftJoin('visits', 'visits.id', 'event.visit_id')
+    .leftJoin('gates', 'gates.id', 'event.gate_id')
+    .leftJoin('gate_events as undoing', 'undoing.undoes_id', 'event.id')
+    .select(({ ref }) => [
+      'event.id',
+      'event.kind',
+      'event.at',
+      'event.happened_at',
+      'event.early',
+      'event.unanswered',
+      'event.unseen',
+      'visits.pass_id',
+      'visits.status as visit_status',
+      'undoing.id as undoing_id',
+      ref('gates.name').$notNull().as('gate_name'),
+    ]);
+}
+
+export function stepView(row: InferResult<ReturnType<typeof stepQuery>>[number]): GateStep {
+  return {
+    id: row.id,
+    kind: row.kind,
+    at: iso(row.at),
+    happened_at: row.unseen ? null : iso(row.happened_at),
+    gate_name: row.gate_name,
+    early: row.early === 1,
+    unanswered: row.unanswered === 1,
+    unseen: row.unseen === 1,
+    turned_away: row.visit_status === 'turned_away',
+    undone: row.undoing_id !== null,
+  };
+}
+
+/** Gives a look-up of what each of these passes met at the gates, oldest first. */
+export async function timelinesOf(
+  { db }: Work,
+  passes: { id: string }[],
+): Promise<(passId: string) => GateStep[]> {
+  const ids = passes.map(({ id }) => id);
+  const steps = stepQuery(db)
+    .where('visits.pass_id', 'in', ids)
+    .where('event.kind', '!=', 'note')
+    .orderBy('event.id');
+  const rows = ids.length > 0 ? await steps.execute() : [];
+  return (passId) => rows.filter((row) => row.pass_id === passId).map(stepView);
+}
