@@ -56,7 +56,7 @@ const children = [
       DATA_DIR: dataDir,
     },
   ),
-  start('frontend', [EXPO, 'start', '--port', String(ports.bundler)], {
+  start('frontend', [EXPO, 'start', '--localhost', '--port', String(ports.bundler)], {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
   }),

@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
 import { SECOND } from '@estate-pass/contract';
-import { SonicBoom } from 'sonic-boom';
+import SonicBoom from 'sonic-boom';
 import { allCommunities } from '../communities/queries';
 import { openDatabase } from '../database/database';
 import { Platform } from '../platform/platform';
