@@ -3,6 +3,7 @@ import { THROTTLE_WINDOW } from '../accounts/actions/throttle';
 import { announceLapses } from '../passes/actions/passes';
 import { KEY_LIFETIME } from '../platform/idempotency';
 import type { Platform, Work } from '../platform/platform';
+import { LONG_WAIT, Patience } from '../support/patience';
 
 /** Half an hour of sweeps. */
 export const READINGS_KEPT = 60;
@@ -65,7 +66,7 @@ export function sweeper(platform: Platform): {
       if (now < last + 12 * HOUR) await platform.write((work) => announceLapses(work, last));
       if (readings.length <= READINGS_KEPT) return;
       readings.shift();
-      await platform.write((work) => purge(work, Math.min(...readings)));
+      await platform.write((work) => purge(work, Math.min(...readings)), new Patience(LONG_WAIT));
     },
     async watchClock() {
       const now = platform.clock();
