@@ -18,7 +18,8 @@ export const OPEN_STATUSES: readonly PassStatus[] = UNUSED;
 
 /** Open or inside: the PIN still does something at a gate. */
 export const CURRENT_STATUSES = [...UNUSED, 'inside'] as const;
-export const isCurrent = (status: PassStatus): boolean => CURRENT_STATUSES.some((one) => one === status);
+export const isCurrent = (status: PassStatus): boolean =>
+  CURRENT_STATUSES.some((one) => one === status);
 
 export const EARLY_ALLOWANCE = 30 * MINUTE;
 export const LATE_ALLOWANCE = 2 * HOUR;

@@ -85,10 +85,23 @@ test('lost ids can be listed, and an administrator added again takes the new nam
   const { id, gate, unit } = await cli.setUpEstate();
   expect((await cli.run('community', 'list')).stdout).toBe(`${id}\tCedar Hills\tEurope/Lisbon\n`);
   const listed = async (noun) => (await cli.json(noun, 'list', '--community', id)).items;
-  expect([await listed('gate'), await listed('unit')]).toEqual([[{ id: gate, name: 'North Gate', status: 'active' }], [{ id: unit, label: 'B-12' }]]);
+  expect([await listed('gate'), await listed('unit')]).toEqual([
+    [{ id: gate, name: 'North Gate', status: 'active' }],
+    [{ id: unit, label: 'B-12' }],
+  ]);
 
   const server = await cli.start('serve');
-  const add = (name) => cli.json('administrator', 'add', '--community', id, '--name', name, '--email', 'dana@example.com');
+  const add = (name) =>
+    cli.json(
+      'administrator',
+      'add',
+      '--community',
+      id,
+      '--name',
+      name,
+      '--email',
+      'dana@example.com',
+    );
   await add('Dana Kole');
   const admin = await joinConsole(server.url, (await add('Dana Cole')).link);
   expect((await admin.get('people')).text).toContain('signed in as Dana Cole');

@@ -1,4 +1,11 @@
-import { CURRENT_GROUPS, endOfDay, isCurrent, LIMITS, PASS_STATUSES, type Pass } from '@estate-pass/contract';
+import {
+  CURRENT_GROUPS,
+  endOfDay,
+  isCurrent,
+  LIMITS,
+  PASS_STATUSES,
+  type Pass,
+} from '@estate-pass/contract';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { memo, useMemo, type ReactElement } from 'react';
