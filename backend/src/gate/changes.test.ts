@@ -54,6 +54,7 @@ test('after random changes through two servers, a copy equals a fresh fetch', as
         ...phones.map(({ phone, via }) => size > 0 && phone.fetch(via(size))),
       ]);
       if (start % 15 === 0) server.advance([MINUTE, HOUR, 3 * HOUR, 13 * HOUR, -HOUR][size]);
+      await Promise.all([server, twin].map(({ chores }) => chores.watchClock()));
       if (start === 30) await estate.act(addUnit, { label: 'C-1' });
       if (start === 60) await estate.act(renameUnit, estate.unit, { label: 'Z-9' });
       if (start === 75) await estate.resident.delete('/v1/me');

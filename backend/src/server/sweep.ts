@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE, PIN_LOCK } from '@estate-pass/contract';
 import { THROTTLE_WINDOW } from '../accounts/actions/throttle';
-import { announceLapses } from '../passes/actions/passes';
+import { announceLapses, pullBackArrivals } from '../passes/actions/passes';
 import { KEY_LIFETIME } from '../platform/idempotency';
 import type { Platform, Work } from '../platform/platform';
 import { LONG_WAIT, Patience } from '../support/patience';
@@ -26,7 +26,8 @@ async function purge({ db }: Work, now: number): Promise<void> {
 }
 
 /** What began at a time that has not come yet begins now, and so lasts no longer than it should. */
-async function pullBack({ db, now }: Work): Promise<void> {
+async function pullBack(work: Work): Promise<void> {
+  const { db, now } = work;
   const [lockEnd, throttleEnd] = [now + PIN_LOCK.duration, now + THROTTLE_WINDOW];
   await db
     .updateTable('accounts')
@@ -39,12 +40,7 @@ async function pullBack({ db, now }: Work): Promise<void> {
     .set({ resets_at: throttleEnd })
     .where('resets_at', '>', throttleEnd)
     .execute();
-  await db
-    .updateTable('passes')
-    .set({ arrived_at: now })
-    .where('status', '=', 'arrived_pending')
-    .where('arrived_at', '>', now)
-    .execute();
+  await pullBackArrivals(work);
 }
 
 /**

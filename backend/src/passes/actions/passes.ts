@@ -167,6 +167,18 @@ export async function withdrawPassesOf(
   }
 }
 
+/** After the clock has stepped back, a waiting visitor must not wait for that time as well. */
+export async function pullBackArrivals(work: Work): Promise<void> {
+  const waiting = await work.db
+    .updateTable('passes')
+    .set({ arrived_at: work.now })
+    .where('status', '=', 'arrived_pending')
+    .where('arrived_at', '>', work.now)
+    .returning(['id', 'unit_id', 'tenancy', 'gate_id'])
+    .execute();
+  for (const pass of waiting) announcePass(work, 'lists:changed', pass);
+}
+
 /** Expiry is not stored, since the clock may be wrong. This only tells the phones. */
 export async function announceLapses(work: Work, since: number): Promise<void> {
   const lapsed = await lapsedBetween(work, since, work.now)
