@@ -56,12 +56,11 @@ nav a[aria-current],.button{background:var(--card);box-shadow:inset 0 0 0 1px va
 .scroll{overflow-x:auto;padding:0}
 table{width:100%;font-size:.875rem;border-collapse:collapse}
 time{white-space:nowrap}
-th,td{min-width:4.25rem;padding:12px 8px;text-align:start;vertical-align:top}
+th,td{max-width:16rem;padding:12px 8px;text-align:start;vertical-align:top;overflow-wrap:break-word}
 td{border-top:1px solid var(--hairline)}
 fieldset{min-width:0;margin:0;padding:0;border:0}
 legend{padding:0;font-weight:600}
 ul{margin:0}
-th{overflow-wrap:normal}
 .tick{display:flex;gap:12px;align-items:center}
 .tick input{flex:none;width:24px}
 .text{white-space:pre-wrap}
