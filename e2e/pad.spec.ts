@@ -154,3 +154,27 @@ test('a long list draws only the rows near the screen, at any height', async ({ 
     expect(await rows(page, 'expected').count()).toBeLessThan(12);
   }
 });
+
+test('a search shows its first match, however far the list was scrolled', async ({
+  page,
+  estate,
+}) => {
+  for (let count = 0; count < 14; count += 1) {
+    await estate.newPass();
+    await estate.guard.post('/v1/gate/walk-ups', estate.walkUpInput());
+  }
+  for (const [tab, search] of [
+    ['Expected', 'Name, unit or plate'],
+    ['Inside', 'Search inside'],
+  ]) {
+    const first = rows(page, tab.toLowerCase()).first();
+    await openTab(page, tab);
+    await first.hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 400);
+      await expect(first).not.toBeInViewport({ timeout: 1000 });
+    }).toPass();
+    await field(page, search).fill('b-12');
+    await expect(first).toBeInViewport({ ratio: 1 });
+  }
+});

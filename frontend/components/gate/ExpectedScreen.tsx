@@ -1,20 +1,14 @@
 import { partyIndex, type GatePass } from '@estate-pass/contract';
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import {
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  View,
-  type FlatList,
-  type ListRenderItem,
-} from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { ListTop, Rows } from '@/components/shell/ListParts';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { SearchInput } from '@/components/ui/Input';
 import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useRewind } from '@/hooks/useRewind';
 import { useSearch } from '@/hooks/useSearch';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useT } from '@/hooks/useWording';
@@ -36,8 +30,8 @@ import { LockedCard, PinCard, PinTrouble } from './PinCard';
 const TYPING_PAUSE = 350;
 const ROWS_ABOVE_KEYBOARD = 3;
 
-// With large text the controls scroll, so that the pad keeps its place.
-const styles = StyleSheet.create({ top: { flexGrow: 0 } });
+// With large text the controls scroll, so that the pad, or else the list, keeps its place.
+const styles = StyleSheet.create({ top: { flexGrow: 0 }, wanted: { minHeight: '20%' } });
 
 const fold = (): void => setFolded(true);
 
@@ -74,21 +68,20 @@ function Matches(): ReactElement {
     [isTyping, matches],
   );
 
-  const list = useRef<FlatList<GatePass>>(null);
   // Waiting visitors are at the top, which must be what shows above the open pad.
+  const [padOpenings, setPadOpenings] = useState(0);
   useEffect(
     () =>
       useCheckIn.subscribe(({ isFolded }, before) => {
-        if (before.isFolded && !isFolded)
-          list.current?.scrollToOffset({ offset: 0, animated: false });
+        if (before.isFolded && !isFolded) setPadOpenings((count) => count + 1);
       }),
     [],
   );
+  const rewinding = useRewind<GatePass>(`${padOpenings} ${query}`, fold);
 
   return (
     <Rows
-      ref={list}
-      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && fold()}
+      {...rewinding}
       list={expectedList}
       empty={t(query ? 'gate.noMatch' : 'gate.noneExpected')}
       testID={`matches:${query}`}
@@ -120,9 +113,8 @@ function openPad(): void {
   setFolded(false);
 }
 
-function Keys(): ReactElement {
+function Keys({ isFolded }: { isFolded: boolean }): ReactElement {
   const t = useT();
-  const isFolded = useCheckIn((state) => state.isFolded);
   const isOnScreen = useIsFocused();
   return (
     <>
@@ -153,13 +145,14 @@ export function ExpectedScreen(): ReactElement {
   const gateName = useSession((session) => session.account?.gate?.name ?? '');
   const lockedUntil = useSession((session) => Date.parse(session.account?.pin_locked_until ?? ''));
   const isLocked = useServerTime((now) => now < lockedUntil);
+  const isFolded = useCheckIn((state) => state.isFolded);
   useFocusEffect(dropOnLeaving);
   return (
     <Screen title={gateName}>
       <ScrollView style={styles.top} keyboardShouldPersistTaps="handled">
         <ListTop list={expectedList}>
-          {isLocked ? <LockedCard until={lockedUntil} /> : <PinCard onPress={openPad} />}
           <PinTrouble />
+          {isLocked ? <LockedCard until={lockedUntil} /> : <PinCard onPress={openPad} />}
           <View style={layout.row}>
             <View style={layout.fill}>
               <Search />
@@ -172,10 +165,10 @@ export function ExpectedScreen(): ReactElement {
           </View>
         </ListTop>
       </ScrollView>
-      <View style={layout.fill}>
+      <View style={[layout.fill, isFolded && styles.wanted]}>
         <Matches />
       </View>
-      {!isLocked && <Keys />}
+      {!isLocked && <Keys isFolded={isFolded} />}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { SearchInput } from '@/components/ui/Input';
 import { layout } from '@/components/ui/Layout';
 import { TapShield } from '@/components/ui/TapShield';
 import { GroupHeading, Text } from '@/components/ui/Text';
+import { useRewind } from '@/hooks/useRewind';
 import { useSearch } from '@/hooks/useSearch';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useSteadyRows, type SteadyRow } from '@/hooks/useSteadyRows';
@@ -60,6 +61,7 @@ export function InsideScreen(): ReactElement {
   const { rows: everyone, hold } = useSteadyRows(items);
   const matches = useSearch(everyone, query, rowIndex);
   const rows = onlyOverdue ? matches.filter(({ item }) => dueBefore(serverNow())(item)) : matches;
+  const rewinding = useRewind<SteadyRow<Visit>>(`${onlyOverdue} ${query}`);
   const own = useMemo(() => items.filter((visit) => visit.gate_id === gateId), [items, gateId]);
   const firstOfOthers = rows.find(({ item }) => item.gate_id !== gateId);
   const people = items.reduce((count, visit) => count + visit.party_size, 0);
@@ -98,6 +100,7 @@ export function InsideScreen(): ReactElement {
       </ListTop>
       <View style={layout.fill} onStartShouldSetResponderCapture={holdWithoutTakingTheTouch}>
         <Rows
+          {...rewinding}
           list={insideList}
           empty={t(query || onlyOverdue ? 'gate.noMatch' : 'gate.noneInside')}
           data={rows}
