@@ -30,7 +30,6 @@ export function passView(
   events: GateStep[],
 ): Pass {
   return {
-    ...gatePassView(row, now),
     host_id: row.host_id,
     gate_id: row.gate_id,
     gate_name: row.gate_name,
@@ -41,5 +40,6 @@ export function passView(
     answered_at: isoOrNull(row.answered_at),
     cancelled_at: isoOrNull(row.cancelled_at),
     events,
+    ...gatePassView(row, now),
   };
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { AccountStatus } from '../../database/tables';
 import type { Work } from '../../platform/platform';
 import { inBatches } from '../../support/batches';
@@ -7,11 +7,14 @@ import { IS_LIVE } from './actors';
 /** The tenancy of what belongs to no household, and so is shown to no resident. */
 export const NOBODY = 0;
 
+// For an EXISTS in a page of rows, PostgreSQL may read the whole table first.
+const hasRow = (source: RawBuilder<unknown>) =>
+  sql<boolean>`((select 1 from ${source} limit 1) is not null)`;
+
 /** For a query on `units`: its current household has a member, joined or invited. */
-export const IS_OCCUPIED = sql<boolean>`exists (
-  select 1 from accounts as member
+export const IS_OCCUPIED = hasRow(sql`accounts as member
   where member.unit_id = units.id and member.tenancy = units.tenancy
-    and member.status in ('invited', 'active'))`;
+    and member.status in ('invited', 'active')`);
 
 /**
  * For a query on `accounts` and `units`. Someone who had not joined when a household ended may be
@@ -27,9 +30,8 @@ export const standingAt = (now: number) => sql<Standing>`case
   when not ${IS_LIVE} then accounts.status
   when ${IS_SHUT_OUT} then 'shut_out'
   when accounts.password_hash is not null then 'active'
-  when exists (
-    select 1 from invitations as code
-    where code.account_id = accounts.id and code.expires_at > ${now}) then 'invited'
+  when ${hasRow(sql`invitations as code
+    where code.account_id = accounts.id and code.expires_at > ${now}`)} then 'invited'
   else 'lapsed' end`;
 
 export interface Occupant {

@@ -1,5 +1,6 @@
 import { LONGEST_BACKDATING, searchWords, type GateEvent } from '@estate-pass/contract';
 import { sql } from 'kysely';
+import { lookUp } from '../../database/look-up';
 import { holdsWord, INDEXED_LENGTH } from '../../database/text-search';
 import type { Work } from '../../platform/platform';
 import { firstIdAt } from '../../support/ids';
@@ -32,9 +33,9 @@ export function logWords(query: string): string[] {
 
 function matching({ db, dialect: { eventIndex } }: Work, filter: LogFilter) {
   const { communityId, gateId, unitId, start, end, words } = filter;
-  let events = eventQuery(db)
-    .leftJoin('accounts as host', 'host.id', 'visits.host_id')
-    .select('host.display_name as host_name');
+  let events = eventQuery(db).select(
+    lookUp('accounts', 'display_name', 'visits.host_id').as('host_name'),
+  );
   if (unitId) events = events.where('event.unit_id', '=', unitId);
   if (gateId) events = events.where('event.gate_id', '=', gateId);
   if (!unitId && !gateId) events = events.where('event.community_id', '=', communityId);
@@ -70,5 +71,5 @@ export async function searchLog(
   else if (last) events = events.where(order, '<=', placeOf(last));
 
   const rows = await events.orderBy(order, direction).limit(count).execute();
-  return rows.map((row) => ({ ...eventView(row), host_name: row.host_name }));
+  return rows.map((row) => ({ host_name: row.host_name, ...eventView(row) }));
 }

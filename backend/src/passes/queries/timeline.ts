@@ -1,6 +1,7 @@
 import type { GateStep } from '@estate-pass/contract';
 import type { InferResult } from 'kysely';
 import type { Db } from '../../database/database';
+import { lookUp } from '../../database/look-up';
 import type { Work } from '../../platform/platform';
 import { iso } from '../../support/iso';
 
@@ -9,9 +10,7 @@ export function stepQuery(db: Db) {
   return db
     .selectFrom('gate_events as event')
     .leftJoin('visits', 'visits.id', 'event.visit_id')
-    .leftJoin('gates', 'gates.id', 'event.gate_id')
-    .leftJoin('gate_events as undoing', 'undoing.undoes_id', 'event.id')
-    .select(({ ref }) => [
+    .select([
       'event.id',
       'event.kind',
       'event.at',
@@ -21,8 +20,8 @@ export function stepQuery(db: Db) {
       'event.unseen',
       'visits.pass_id',
       'visits.status as visit_status',
-      'undoing.id as undoing_id',
-      ref('gates.name').$notNull().as('gate_name'),
+      lookUp('gate_events', 'id', 'event.id', 'undoes_id').as('undoing_id'),
+      lookUp('gates', 'name', 'event.gate_id').$notNull().as('gate_name'),
     ]);
 }
 
