@@ -72,6 +72,8 @@ export function openSqlite(file: string): Database {
   for (const pragma of [
     'journal_mode = WAL',
     'synchronous = FULL',
+    // Most writes touch the same pages, which a longer WAL copies back less often.
+    'wal_autocheckpoint = 5000',
     'foreign_keys = ON',
     'secure_delete = ON',
     // Savepoint journals need no file: a crash undoes the whole transaction anyway.

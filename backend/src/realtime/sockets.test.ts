@@ -20,7 +20,9 @@ test("a pass's news reaches its unit and its gate; another gate hears only that 
   await server.anyone.arrive(pass);
   await resident.answer(pass, 'approve');
   await guard.checkIn(pass);
+  await expect.poll(() => atSouth.heard).toHaveLength(1);
   await guard.checkOut(pass);
+  await expect.poll(() => atSouth.heard).toHaveLength(2);
 
   const events = [
     'lists:changed',

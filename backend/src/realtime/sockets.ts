@@ -22,6 +22,8 @@ export interface Realtime {
   close(): Promise<void>;
 }
 
+const GATHERING_TIME = 50;
+
 const householdRoom = ({ unit_id, tenancy }: Household): string => `unit:${unit_id}:${tenancy}`;
 
 const roomOf = (account: Household & { gate_id: string | null }): string =>
@@ -98,15 +100,14 @@ export async function attachRealtime(
   });
 
   // Cars that are let in together tell the other gates once, which spares a message between servers.
-  const toldJustNow = new Set<string>();
+  const gathering = new Map<string, NodeJS.Timeout>();
   function tellOtherGates(communityId: string, rooms: string[]): void {
     const key = `${communityId} ${rooms.find((room) => room.startsWith('gate:'))}`;
-    if (toldJustNow.has(key)) return;
-    toldJustNow.add(key);
-    setImmediate(() => {
-      toldJustNow.delete(key);
+    function tell(): void {
+      gathering.delete(key);
       io.to(`gates:${communityId}`).except(rooms).emit('lists:changed', {});
-    });
+    }
+    if (!gathering.has(key)) gathering.set(key, setTimeout(tell, GATHERING_TIME));
   }
 
   platform.deliver = ({ event, household, gateIds = [], passId, otherGatesOf }) => {
@@ -128,6 +129,7 @@ export async function attachRealtime(
     // Closing the transport, unlike a disconnect, makes phones reconnect by themselves.
     dropAll: () => void io.engine.close(),
     async close() {
+      gathering.forEach((timer) => clearTimeout(timer));
       await io.sockets.adapter.close();
       unlink();
     },

@@ -67,8 +67,8 @@ export async function openVisit(
   await work.send(insertVisit(work, stored));
   const visit = { gate_name: guard.gate_name, ...names, ...stored };
   const eventId = await recordEvent(work, guard, kind, visit, {
-    ...marks,
     happened_at: visit.entered_at,
+    ...marks,
   });
   announceVisit(work, visit, kind === 'check_in' ? 'pass:checked_in' : undefined);
   return visitView(visit, eventId);
