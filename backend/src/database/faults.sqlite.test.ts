@@ -104,3 +104,18 @@ test("a deleted person is in none of the database's files, also when a reader wa
   await server.chores.erase();
   expect(bytesOnDisk(server).match(/.{20}marker.{20}/gis)).toBeNull();
 });
+
+test('an erasure that waits for a backup has guards fetch their lists once', async ({
+  server,
+  estate,
+  guard,
+  resident,
+  otherProcess,
+}) => {
+  await estate.newPass();
+  otherProcess.exec('begin; select * from passes');
+  await resident.delete('/v1/me');
+  const { cursor } = (await guard.get('/v1/gate/changes')).body;
+  await server.chores.erase();
+  expect((await guard.get(`/v1/gate/changes?cursor=${cursor}`)).body.restarted).toBe(false);
+});

@@ -70,7 +70,7 @@ export interface Tables {
   sessions: { token_hash: string; account_id: string; expires_at: Instant };
   /** A phone or browser on which the account has signed in. */
   known_devices: { account_id: string; device_hash: string; at: Instant };
-  /** A deleted account whose passes are erased up to this one, or whose traces are not yet wiped. */
+  /** A deleted account whose passes are erased back to this one, or whose traces are not yet wiped. */
   erasures: { account_id: string; last_pass_id: string };
   write_probes: { filler: string };
   throttles: { key_hash: string; failures: number; resets_at: Instant };

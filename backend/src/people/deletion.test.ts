@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { PASSWORD } from '../../test/client';
 import { everyStoredValue, test } from '../../test/fixtures';
 import { addClaim } from '../units/actions/records';
@@ -99,14 +99,20 @@ test("a housemate's writes that race a deletion leave no name behind", async ({
   }
 });
 
-test('an erasure that was cut short is finished by the next server', async ({
+test('an erasure begins with the newest pass, and if cut short is finished by the next server', async ({
   server,
   estate,
   resident,
 }) => {
   await estate.addPassesLike(await estate.newPass(), 50);
   const account = (await server.rows('accounts')).find(({ id }) => id === resident.id);
-  await server.write((work) => deleteResident({ ...work, afterwards: () => undefined }, account));
+  const newest = await estate.newPass({ visitor_name: 'Noor Haddad' });
+  const write = vi.fn().mockImplementationOnce(server.write).mockRejectedValue(new Error('Killed'));
+  const dying = Object.assign(Object.create(server.platform), { write });
+  await server.write((work) =>
+    deleteResident({ ...work, afterwards: (job) => work.afterwards(() => job(dying)) }, account),
+  );
+  expect(await everyStoredValue(server)).not.toContain(newest.visitor_name);
   await server.restart();
   await server.chores.erase();
   expect(await everyStoredValue(server)).not.toMatch(/Guest|Lucía|Ana Reis/);

@@ -1,11 +1,11 @@
+import { MAX } from 'uuid';
 import { forgetReplies } from '../../platform/idempotency';
 import { announceToAllGates, type Platform, type Work } from '../../platform/platform';
 import type { Household } from '../../platform/signals';
-import { firstIdAt } from '../../support/ids';
 import { inTurn, standInLine } from '../../support/turns';
 
 // Few, since check-ins wait while they are erased.
-const PASSES_AT_A_TIME = 10;
+const PASSES_AT_A_TIME = 5;
 
 type Residence = Household & { id: string; community_id: string };
 
@@ -44,25 +44,28 @@ export async function beginErasure(work: Work, person: Residence): Promise<void>
     .execute();
   await db
     .insertInto('erasures')
-    .values({ account_id: person.id, last_pass_id: firstIdAt(0) })
+    .values({ account_id: person.id, last_pass_id: MAX })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   work.afterwards((platform) => finishErasure(platform, person, false));
 }
 
-/** False once there are none left. */
-async function eraseNextPasses(work: Work, hostId: string): Promise<boolean> {
+/** Newest first, since those are on people's screens. False once there are none left. */
+async function eraseNextPasses(
+  work: Work,
+  { id: hostId, community_id }: Residence,
+): Promise<boolean> {
   const { db } = work;
   const done = db.selectFrom('erasures').select('last_pass_id').where('account_id', '=', hostId);
   const next = await db
     .selectFrom('passes')
     .select('id')
     .where('host_id', '=', hostId)
-    .where('id', '>', done)
-    .orderBy('id')
-    .limit(PASSES_AT_A_TIME)
+    .where('id', '<', done)
+    .orderBy('id', 'desc')
+    .limit(PASSES_AT_A_TIME + 1)
     .execute();
-  const ids = next.map(({ id }) => id);
+  const ids = next.slice(0, PASSES_AT_A_TIME).map(({ id }) => id);
   if (ids.length === 0) return false;
   await db
     .updateTable('passes')
@@ -87,6 +90,8 @@ async function eraseNextPasses(work: Work, hostId: string): Promise<boolean> {
     .set({ last_pass_id: ids.at(-1) })
     .where('account_id', '=', hostId)
     .execute();
+  // The names may be on any page of a log that a phone holds.
+  if (next.length === ids.length) announceToAllGates(work, community_id, 'all');
   return true;
 }
 
@@ -105,13 +110,11 @@ function finishErasure(platform: Platform, person: Residence, isResumed: boolean
   return inTurn(`erasure ${person.id}`, async () => {
     if (!(await platform.read(unfinished)).some(({ id }) => id === person.id)) return;
     let hadPasses = isResumed;
-    while (await step((work) => eraseNextPasses(work, person.id))) hadPasses = true;
+    while (await step((work) => eraseNextPasses(work, person))) hadPasses = true;
     let isCompacting = hadPasses && (await step(({ db }) => database.compactIndex(db, 'first')));
     while (isCompacting) isCompacting = await step(({ db }) => database.compactIndex(db, 'next'));
     const isWiped = await database.wipeTraces();
     await platform.write(async (work) => {
-      // The names may be on any page of a log that a phone holds.
-      if (hadPasses) announceToAllGates(work, person.community_id, 'all');
       work.announce({ event: 'lists:changed', household: person });
       if (isWiped)
         await work.db.deleteFrom('erasures').where('account_id', '=', person.id).execute();
