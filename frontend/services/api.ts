@@ -26,7 +26,7 @@ export type Outcome<Value> = { ok: true; value: Value } | { ok: false; failure: 
 
 interface Caller {
   token: string;
-  onReach(reached: boolean): void;
+  onConnection(isOnline: boolean): void;
   onSignedOut(wasDeleted: boolean): void;
 }
 
@@ -107,7 +107,7 @@ export async function request<Name extends RouteName>(
   if (sentAs) {
     // A reply for someone who has since signed out must not reach the next person's screen.
     if (sentAs !== caller) return { ok: false, failure: { code: 'unauthenticated' } };
-    sentAs.onReach(outcome !== NO_CONNECTION);
+    sentAs.onConnection(outcome !== NO_CONNECTION);
     if (!outcome.ok && outcome.failure.code === 'unauthenticated')
       sentAs.onSignedOut(outcome.failure.details?.deleted === true);
   }

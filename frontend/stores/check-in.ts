@@ -14,7 +14,7 @@ import { lockPinField } from './session';
 import { refusalResult, updatedResult, resultOf, type PinResult } from './pin-result';
 import { clearFailure, save, settleDoubts, useWrites, type Draft, type Intent } from './writes';
 
-interface CheckInState {
+export interface CheckInState {
   digits: string;
   /** The number pad has made way for the list. */
   isFolded: boolean;

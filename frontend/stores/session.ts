@@ -54,7 +54,7 @@ async function leave(signedOutBecause: SessionState['signedOutBecause']): Promis
 function callAs(token: string): void {
   setCaller({
     token,
-    onReach: (online) => useSession.setState({ online }),
+    onConnection: (online) => useSession.setState({ online }),
     onSignedOut: (wasDeleted) => void leave(wasDeleted ? 'deleted' : 'ended'),
   });
   useSession.setState({ token, online: true, signedOutBecause: null });

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { minutesAndSeconds, useServerTime } from '@/hooks/useServerTime';
 import { useT } from '@/hooks/useWording';
-import { lookUp, useCheckIn } from '@/stores/check-in';
+import { lookUp, useCheckIn, type CheckInState } from '@/stores/check-in';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius, size, space } from '@/theme/tokens';
 import { Confirmation } from './Confirmation';
@@ -68,10 +68,14 @@ export function LockedCard({ until }: { until: number }): ReactElement {
   );
 }
 
+// The result covers this card, and should not wait for the sixth digit to be drawn under it.
+const drawnDigits = ({ digits, result }: CheckInState): string =>
+  result ? digits.slice(0, -1) : digits;
+
 const Slot = memo(function Slot({ place }: { place: number }): ReactElement {
   const theme = useTheme();
-  const digit = useCheckIn((state) => state.digits[place]);
-  const isNext = useCheckIn((state) => !state.isFolded && state.digits.length === place);
+  const digit = useCheckIn((state) => drawnDigits(state)[place]);
+  const isNext = useCheckIn((state) => !state.isFolded && drawnDigits(state).length === place);
   return (
     <View
       style={[
@@ -90,7 +94,7 @@ const slots = SLOTS.map((place) => <Slot key={place} place={place} />);
 
 function Digits({ onPress }: { onPress(): void }): ReactElement {
   const t = useT();
-  const digits = useCheckIn((state) => state.digits);
+  const digits = useCheckIn(drawnDigits);
   return (
     <Touchable
       testID="pin-digits"
