@@ -31,7 +31,7 @@ const TYPING_PAUSE = 350;
 const ROWS_ABOVE_KEYBOARD = 3;
 
 // With large text the controls scroll, so that the pad, or else the list, keeps its place.
-const styles = StyleSheet.create({ top: { flexGrow: 0 }, wanted: { minHeight: '20%' } });
+const styles = StyleSheet.create({ top: { flexGrow: 0 }, wanted: { minHeight: '16%' } });
 
 const fold = (): void => setFolded(true);
 
