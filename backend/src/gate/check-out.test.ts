@@ -23,6 +23,7 @@ describe('any gate is an exit', () => {
     await guard.checkIn(pass);
     const inside = await southGuard.get('/v1/gate/inside');
     expect(inside.body).toMatchObject({ items: [], elsewhere: { parties: 1, people: 3 } });
+    await expect.poll(() => listener.heard).toHaveLength(1);
 
     const exit = await southGuard.exit({ pin: pass.pin });
     expect(exit.body).toEqual({ status: 'departed', event_id: expect.any(String) });
@@ -31,6 +32,7 @@ describe('any gate is an exit', () => {
     expect((await guard.items('/v1/gate/log'))[0]).toMatchObject({ ...seen, undo_until: null });
     expect((await resident.items('/v1/unit/events'))[0]).toMatchObject(seen);
     expect(await pageOf(server, pass)).toMatch(/Checked out.*12:00 · South Gate/);
+    await expect.poll(() => listener.heard).toHaveLength(3);
 
     const undo = await southGuard.undo(exit.body);
     const log = await southGuard.get('/v1/gate/log');
