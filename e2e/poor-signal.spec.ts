@@ -268,9 +268,10 @@ test('a burst of gate events causes one refetch', async ({ phone, network, estat
   let heard = 0;
   socket.on('framereceived', ({ payload }) => (heard += Number(payload.includes('lists:changed'))));
   network.requests.length = 0;
-  for (let count = 0; count < 20; count += 1)
+  for (let count = 1; count <= 20; count += 1) {
     await estate.guard.post('/v1/gate/walk-ups', estate.walkUpInput());
-  await expect.poll(() => heard).toBe(20);
+    await expect.poll(() => heard).toBe(count);
+  }
   await page.clock.runFor(300);
   await expect(page.getByRole('heading', { name: 'Inside · 20 people' })).toBeVisible();
   expect(network.requests.filter((path) => path === '/v1/gate/changes')).toHaveLength(1);
