@@ -102,12 +102,14 @@ export async function attachRealtime(
   // Cars that are let in together tell the other gates once, which spares a message between servers.
   const gathering = new Map<string, NodeJS.Timeout>();
   function tellOtherGates(communityId: string, rooms: string[]): void {
-    const key = `${communityId} ${rooms.find((room) => room.startsWith('gate:'))}`;
+    const ownGate = rooms.find((room) => room.startsWith('gate:'));
+    const key = `${communityId} ${ownGate}`;
     function tell(): void {
       gathering.delete(key);
       io.to(`gates:${communityId}`).except(rooms).emit('lists:changed', {});
     }
-    if (!gathering.has(key)) gathering.set(key, setTimeout(tell, GATHERING_TIME));
+    // A gate's own pass changes only a count elsewhere, and that can wait.
+    if (!gathering.has(key)) gathering.set(key, setTimeout(tell, ownGate ? GATHERING_TIME : 0));
   }
 
   platform.deliver = ({ event, household, gateIds = [], passId, otherGatesOf }) => {
