@@ -1,9 +1,11 @@
 import { DAY, HOUR, MINUTE } from '@estate-pass/contract';
 import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
 import { expect } from 'vitest';
 import { addConsoleUser } from '../../test/console-client';
 import { addEstate, iso } from '../../test/estate';
 import { test } from '../../test/fixtures';
+import { addLongLog } from '../../test/long-log';
 
 const exported = async (admin, query = '') =>
   parse((await admin.get(`log/export?${query}`)).text, { columns: true });
@@ -103,6 +105,57 @@ test('a search pages, and a date finds what happened on it though entered after 
   const guests = Array.from({ length: 61 }, (_, index) => `Guest ${index}`);
   expect([...visitorsOn(first), ...visitorsOn(second)].reverse()).toEqual(guests);
   expect((await exported(admin, query)).map((row) => row['Visitor name'])).toEqual(guests);
+});
+
+test('any search of a long log gives what reading all of it would', async ({
+  server,
+  estate,
+  admin,
+}) => {
+  // Names that are common, rare, and common only long ago. Some stay for days.
+  const nameAt = (index) =>
+    [
+      index % 400 === 7 ? 'li' : ['omar', 'mei', 'noor'][index % 3],
+      index < 300 ? 'lund' : index % 50 === 7 ? 'vega' : 'tan',
+      index,
+    ].join(' ');
+  const events = await addLongLog(server, estate, 3000, (index) => ({
+    name: nameAt(index),
+    gate: index % 4 ? estate.north : estate.south,
+    unit: index % 7 ? estate.unit : estate.otherUnit,
+    stay: index % 11 ? HOUR : 2 * DAY,
+  }));
+  await addLongLog(server, await addEstate(server), 500, (index) => ({ name: nameAt(index) }));
+
+  const day = fc.constantFrom('', '', '2027-03-01', '2027-03-02', '2027-03-03');
+  const searches = fc
+    .record({
+      q: fc.constantFrom('lund', 'vega', 'li tan', 'mei vega', 'omar 12', 'lund tan', '207'),
+      gate: fc.constantFrom('', '', estate.north, estate.south),
+      unit: fc.constantFrom('', '', 'A-3'),
+      from: day,
+      to: day,
+    })
+    .filter(({ from, to }) => !to || from <= to);
+  const property = fc.asyncProperty(searches, async (search) => {
+    const { q, gate, unit, from, to } = search;
+    const names = events
+      .filter(({ name }) => q.split(' ').every((word) => name.includes(word)))
+      .filter(({ gate_id }) => !gate || gate_id === gate)
+      .filter(({ unit_id }) => !unit || unit_id === estate.otherUnit)
+      .filter(({ at }) => iso(at) >= from && (!to || iso(at).slice(0, 10) <= to))
+      .map(({ name }) => name);
+    const query = new URLSearchParams(search);
+    expect((await exported(admin, query)).map((row) => row['Visitor name'])).toEqual(names);
+    const paged = [];
+    for (let next = ''; next !== undefined;) {
+      const page = await admin.get(`log?${query}&${next}`);
+      paged.push(...visitorsOn(page));
+      next = /cursor=[\w-]+/.exec(page.text)?.[0];
+    }
+    expect(paged.reverse()).toEqual(names);
+  });
+  await fc.assert(property, { seed: 9, numRuns: 60, endOnFailure: true });
 });
 
 test('Inside lists every gate with a head count', async ({ server, estate, guard, southGuard }) => {

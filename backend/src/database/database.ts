@@ -8,7 +8,7 @@ import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 import type { Tables } from './tables';
-import type { EventIndex } from './text-search';
+import type { EventSearch, FoundEvents } from './text-search';
 
 export type Db = Kysely<Tables>;
 export type LockMode = 'exclusive' | 'shared';
@@ -22,7 +22,7 @@ export type Transaction<Result> = (
 export interface Database {
   db: Db;
   dialect: 'sqlite' | 'postgres';
-  eventIndex: EventIndex;
+  findEvents(db: Db, search: EventSearch): Promise<FoundEvents>;
   /** Every row of `gate_changes` that has yet to commit will have this stamp or a higher one. */
   changeHorizon: RawBuilder<number>;
   /** Runs `job` atomically, and resolves once its writes are durable. */

@@ -25,26 +25,29 @@ test('a database of schema version 1 opens whole', async ({ onTestFinished }) =>
   for (const visit of inside) expect((await guard.checkOut(visit)).status).toBe(200);
 });
 
-test('a database of schema version 5 opens whole', async ({ onTestFinished }) => {
-  const { server, signIn } = await openVersion(5, onTestFinished);
-  const [guard, resident] = [await signIn('sam'), await signIn('ana')];
-  expect(await guard.items('/v1/gate/log')).toMatchObject([
-    { kind: 'check_out', visitor_name: 'Greta Lund', gate_name: 'South Gate' },
-    { undoes: 'check_in' },
-    { visitor_name: 'Lucía Díaz', undone: true },
-    { turned_away: true, reason: 'A day early' },
-    { kind: 'walk_up' },
-    { kind: 'check_in' },
-  ]);
-  const pass = (await resident.items('/v1/passes')).find(({ plate }) => plate === 'KJA 482');
-  expect((await guard.checkIn(pass)).status).toBe(200);
+test.for([5, 6])(
+  'a database of schema version %i opens whole',
+  async (version, { onTestFinished }) => {
+    const { server, signIn } = await openVersion(version, onTestFinished);
+    const [guard, resident] = [await signIn('sam'), await signIn('ana')];
+    expect(await guard.items('/v1/gate/log')).toMatchObject([
+      { kind: 'check_out', visitor_name: 'Greta Lund', gate_name: 'South Gate' },
+      { undoes: 'check_in' },
+      { visitor_name: 'Lucía Díaz', undone: true },
+      { turned_away: true, reason: 'A day early' },
+      { kind: 'walk_up' },
+      { kind: 'check_in' },
+    ]);
+    const pass = (await resident.items('/v1/passes')).find(({ plate }) => plate === 'KJA 482');
+    expect((await guard.checkIn(pass)).status).toBe(200);
 
-  const admin = consoleClient(server.url);
-  await admin.get('sign-in');
-  await admin.post('sign-in', { email: 'dana@example.com', password: PASSWORD });
-  expect((await admin.get('log?q=trn907')).text).toContain('Greta Lund');
-  expect((await admin.get('claims')).text).toContain('Water damage');
-});
+    const admin = consoleClient(server.url);
+    await admin.get('sign-in');
+    await admin.post('sign-in', { email: 'dana@example.com', password: PASSWORD });
+    expect((await admin.get('log?q=trn907')).text).toContain('Greta Lund');
+    expect((await admin.get('claims')).text).toContain('Water damage');
+  },
+);
 
 test("version 1's exits, denials, notes and stored replies come through", async ({
   onTestFinished,

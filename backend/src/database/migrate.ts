@@ -7,10 +7,11 @@ import { households } from './migrations/0002-households';
 import { visits } from './migrations/0003-visits';
 import { gateChanges } from './migrations/0004-gate-changes';
 import { faults } from './migrations/0005-faults';
+import { eventSearch } from './migrations/0006-event-search';
 import type { MigrationTools } from './migrations/migration';
 
 /** Append only. A database's version is the number of these that it has had. */
-const MIGRATIONS = [firstRelease, households, visits, gateChanges, faults];
+const MIGRATIONS = [firstRelease, households, visits, gateChanges, faults, eventSearch];
 const RANGE = 2000;
 
 async function storedVersion(db: Db, database: Database): Promise<number> {

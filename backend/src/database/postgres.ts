@@ -6,6 +6,7 @@ import { SetupError } from '../support/settings';
 import { inTurn } from '../support/turns';
 import type { Database, Db, Transaction } from './database';
 import { BOUNDED, openAdapterPool, openPool, withNamedStatements } from './postgres-pools';
+import { findEvents } from './postgres-search';
 import { pipelinedTransaction } from './postgres-transaction';
 import type { Tables } from './tables';
 
@@ -56,8 +57,7 @@ export function openPostgres(connectionString: string): Database {
   return {
     db,
     dialect: 'postgres',
-    // The planner turns to the trigram index by itself.
-    eventIndex: { narrow: (events) => events, order: sql`event.id`, placeOf: (id) => sql`${id}` },
+    findEvents,
     // Transactions commit in any order, so this is the oldest one still running.
     changeHorizon: sql`pg_snapshot_xmin(pg_current_snapshot())::text::bigint`,
     transact: (job, patience, queue) =>

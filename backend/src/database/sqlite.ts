@@ -1,17 +1,10 @@
 import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import {
-  Kysely,
-  sql,
-  SqliteDialect,
-  SqliteDriver,
-  type SelectQueryBuilder,
-  type SqliteDatabase,
-} from 'kysely';
+import { Kysely, sql, SqliteDialect, SqliteDriver, type SqliteDatabase } from 'kysely';
 import type { Database } from './database';
 import { groupCommits } from './group-commit';
+import { findEvents } from './sqlite-search';
 import type { Tables } from './tables';
-import { INDEXED_LENGTH, type EventIndex } from './text-search';
 
 const CACHED_STATEMENTS = 500;
 // Longer ones are bulk inserts, which hold megabytes and seldom come again.
@@ -44,26 +37,6 @@ function withStatementCache(handle: Sqlite.Database): SqliteDatabase {
     },
   };
 }
-
-function trigramsOf(word: string): string[] {
-  const letters = [...word];
-  return letters
-    .slice(INDEXED_LENGTH - 1)
-    .map((_, start) => letters.slice(start, start + INDEXED_LENGTH).join(''));
-}
-
-const eventIndex: EventIndex = {
-  narrow(events, words) {
-    const terms = [...new Set(words.flatMap(trigramsOf))]
-      .map((term) => `"${term.replaceAll('"', '""')}"`)
-      .join(' ');
-    return (events as SelectQueryBuilder<Record<string, object>, string, object>)
-      .innerJoin('event_search', (join) => join.on(sql<boolean>`event_search.rowid = event.place`))
-      .where(sql<boolean>`event_search match ${terms}`) as typeof events;
-  },
-  order: sql`event_search.rowid`,
-  placeOf: (id) => sql`(select place from gate_events where id = ${id})`,
-};
 
 export function openSqlite(file: string): Database {
   // The file holds PINs and phone numbers. SQLite gives its side files the same mode.
@@ -103,7 +76,7 @@ export function openSqlite(file: string): Database {
   return {
     db,
     dialect: 'sqlite',
-    eventIndex,
+    findEvents,
     changeHorizon: sql`1 + coalesce((select seq from sqlite_sequence where name = 'gate_changes'), 0)`,
     transact: groupCommits(db, hasCode(/^SQLITE_BUSY/)),
     insertMany(table, rows) {

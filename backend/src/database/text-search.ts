@@ -4,15 +4,29 @@ import { sql, type RawBuilder } from 'kysely';
 export const holdsWord = (index: string, word: string): RawBuilder<boolean> =>
   sql`${sql.ref(index)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
+export const allOf = (conditions: RawBuilder<unknown>[]): RawBuilder<unknown> =>
+  sql.join(conditions, sql` and `);
+
 /** The text indexes hold runs of this many characters, so they cannot find a shorter word. */
 export const INDEXED_LENGTH = 3;
 
-/** How a database's text index serves a query on `gate_events as event`. */
-export interface EventIndex {
-  /** Joins the index, if it needs that. The caller still checks the words. */
-  narrow<Query>(events: Query, words: string[]): Query;
-  /** What the narrowed events must be sorted by, for the index to stop after one page. */
-  order: RawBuilder<unknown>;
-  /** Where the event with this id comes in that order. */
-  placeOf(id: RawBuilder<unknown> | string): RawBuilder<unknown>;
+export type Scope = [column: 'community_id' | 'gate_id' | 'unit_id', id: string];
+
+/** One end of the part of the log to read. */
+export type Bound = [comparison: '>' | '>=' | '<' | '<=', eventId: string];
+
+/** What a database's index of the log is asked for. */
+export interface EventSearch {
+  words: string[];
+  scopes: Scope[];
+  bounds: Bound[];
+  direction: 'asc' | 'desc';
+  count: number;
+}
+
+export interface FoundEvents {
+  /** The next events that hold the words, in order. A few may be of another scope. */
+  ids: string[];
+  /** The last event looked at, if there may be more after it. */
+  cursor?: string;
 }

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
+import { addEstate } from '../../test/estate';
 import { test } from '../../test/fixtures';
+import { addLongLog, firstPage } from '../../test/long-log';
 
 test('a deletion takes its names out of the search index too', async ({
   server,
@@ -20,4 +22,25 @@ test('a deletion takes its names out of the search index too', async ({
   await server.write(({ db }) =>
     sql`insert into event_search (event_search, rank) values ('integrity-check', 1)`.execute(db),
   );
+});
+
+test('a long search does not hold the process', async ({ server, estate }) => {
+  await addLongLog(server, estate, 3000, (index) => ({ name: index ? 'Mei Tan' : 'Li Tan' }));
+  const otherWork = vi.fn();
+  setImmediate(otherWork);
+  const found = await server.platform.read((work) => firstPage(work, estate, ['li', 'tan']));
+  expect(found).toHaveLength(2);
+  expect(otherWork).toHaveBeenCalled();
+});
+
+test("a search does not read through another community's log", async ({ server, estate }) => {
+  // One id in 256 ends like another, which the index cannot tell apart.
+  const endings = [estate.id, estate.north, estate.unit].map((id) => id.slice(-2));
+  let small = estate;
+  while (endings.includes(small.id.slice(-2))) small = await addEstate(server);
+  await addLongLog(server, small, 1, () => ({ name: 'Mei Tan' }));
+  await addLongLog(server, estate, 3000, () => ({ name: 'Mei Tan' }));
+  const rounds = vi.spyOn(server.platform.database, 'findEvents');
+  expect(await server.platform.read((work) => firstPage(work, small, ['tan']))).toHaveLength(2);
+  expect(rounds).toHaveBeenCalledOnce();
 });

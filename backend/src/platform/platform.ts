@@ -17,7 +17,7 @@ export interface Work {
   /** `now`, unless the clock has stepped back. Events take their ids from it. */
   logTime: number;
   publicUrl: string;
-  dialect: Pick<Database, 'eventIndex' | 'changeHorizon' | 'insertMany'>;
+  dialect: Pick<Database, 'findEvents' | 'changeHorizon' | 'insertMany'>;
   lock(table: keyof Tables, mode?: LockMode): RawBuilder<unknown>;
   /** Runs a statement whose result is not needed. Its failure may come later, but before the commit. */
   send(statement: CompiledQuery): Promise<unknown>;

@@ -1,0 +1,63 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from './database';
+import {
+  allOf,
+  holdsWord,
+  INDEXED_LENGTH,
+  type Bound,
+  type EventSearch,
+  type FoundEvents,
+  type Scope,
+} from './text-search';
+
+function trigramsOf(word: string): string[] {
+  const letters = [...word];
+  return letters
+    .slice(INDEXED_LENGTH - 1)
+    .map((_, start) => letters.slice(start, start + INDEXED_LENGTH).join(''));
+}
+
+/** As the view `event_words` writes it. One scope in 256 shares it. */
+const markOf = ([, id]: Scope): string => `#${id.slice(-2)}`;
+
+/** The index goes by `place`, so a bound becomes that of the nearest event within it. */
+function byPlace([comparison, id]: Bound): RawBuilder<unknown> {
+  const nearest = comparison.startsWith('>')
+    ? sql`id >= ${id} order by id`
+    : sql`id <= ${id} order by id desc`;
+  return sql`event_search.rowid ${sql.raw(comparison)}
+    (select place from gate_events where ${nearest} limit 1)`;
+}
+
+type Hit = Record<'id' | Scope[0], string> & { holds: number };
+
+/**
+ * FTS5 reads its lists in the log's order. This stops after `count` hits, whether or not they hold
+ * the words, since the whole process waits meanwhile.
+ */
+async function hitsOf(db: Db, search: EventSearch): Promise<Hit[]> {
+  const { words, scopes, bounds, direction, count } = search;
+  const terms = [...new Set([...words.flatMap(trigramsOf), ...scopes.map(markOf)])]
+    .map((term) => `"${term.replaceAll('"', '""')}"`)
+    .join(' ');
+  const { rows } = await sql<Hit>`
+    select event.id, event.community_id, event.gate_id, event.unit_id,
+      ${allOf(words.map((word) => holdsWord('search_text', word)))} as holds
+    from event_search join gate_events as event on place = event_search.rowid
+      join visits on visits.id = visit_id
+    where ${allOf([sql`event_search match ${terms}`, ...bounds.map(byPlace)])}
+    order by event_search.rowid ${sql.raw(direction)} limit ${count}`.execute(db);
+  return rows;
+}
+
+export async function findEvents(db: Db, search: EventSearch): Promise<FoundEvents> {
+  let hits = await hitsOf(db, { ...search, scopes: [] });
+  // A large scope's list is slow to read, so it is used only when hits from outside are in the way.
+  const scopes = search.scopes.filter(([column, id]) => hits.some((hit) => hit[column] !== id));
+  if (scopes.length > 0 && hits.length === search.count)
+    hits = await hitsOf(db, { ...search, scopes });
+  return {
+    ids: hits.flatMap(({ id, holds }) => (holds ? id : [])),
+    cursor: hits[search.count - 1]?.id,
+  };
+}
