@@ -1,6 +1,7 @@
-import { HOUR, MINUTE } from '@estate-pass/contract';
+import { DAY, HOUR, MINUTE } from '@estate-pass/contract';
 import { newUnit } from '../backend/src/communities/actions';
 import { closeAccount, moveGuard, reissue } from '../backend/src/people/actions/lifecycle';
+import { NOON } from '../backend/test/estate';
 import {
   button,
   expect,
@@ -234,4 +235,25 @@ test('each role reaches only its own screens', async ({
     await page.goto(server.url + path);
     await expect(page).toHaveURL(server.url + home);
   }
+});
+
+test('the next shift is warned of someone turned away many cars ago', async ({
+  server,
+  estate,
+  phone,
+}) => {
+  server.setTime(NOON);
+  const { guard } = estate;
+  await guard.turnAway(await estate.newPass({ visitor_name: 'Paul Roy' }));
+  server.advance(DAY);
+  await guard.turnAway(await estate.newPass({ visitor_name: 'Rex Dunn' }));
+  for (let car = 0; car < 60; car += 1) await guard.post('/v1/gate/walk-ups', estate.walkUpInput());
+
+  const next = await phone({ as: await estate.addGuard({ name: 'Lena Park' }) });
+  await button(next, 'Walk-up').click();
+  const warning = text(next, 'Matches someone turned away today');
+  await field(next, 'Visitor name').fill('Rex Dunn');
+  await expect(warning).toBeVisible();
+  await field(next, 'Visitor name').fill('Paul Roy');
+  await expect(warning).toBeHidden();
 });

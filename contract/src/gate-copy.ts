@@ -13,6 +13,8 @@ export interface GateCopy {
   log: GateEvent[];
   /** Where the log's next page starts, if there is one. */
   olderLog: string | null;
+  /** Today's, from before the log's first page. Walk-up warns of them. */
+  turnedAway: GateEvent[];
 }
 
 export const EMPTY_GATE_COPY: GateCopy = {
@@ -23,6 +25,7 @@ export const EMPTY_GATE_COPY: GateCopy = {
   units: [],
   log: [],
   olderLog: null,
+  turnedAway: [],
 };
 
 type Order<Row> = (a: Row, b: Row) => number;
@@ -80,5 +83,6 @@ export function applyChanges(copy: GateCopy, changes: GateChanges, gateId?: stri
     units: mergeRows(copy.units, changes.units, unitOrder, isStale),
     log: mergeRows(copy.log, events, logOrder, () => restarted),
     olderLog,
+    turnedAway: changes.turned_away ?? copy.turnedAway,
   };
 }

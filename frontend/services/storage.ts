@@ -19,7 +19,7 @@ export const forgetValue = (key: string): void =>
   void AsyncStorage.removeItem(key).catch(() => undefined);
 
 /** Raised when rows gain fields, so that a new release never draws the last one's lists. */
-const LIST_FORMAT = 2;
+const LIST_FORMAT = 3;
 
 /** What belongs to the signed-in account, and goes when they do. */
 export const accountCache = {

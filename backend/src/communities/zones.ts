@@ -1,4 +1,4 @@
-import { DAY, type Account, type Zone } from '@estate-pass/contract';
+import { dateIn, DAY, daySpan, type Account, type Zone } from '@estate-pass/contract';
 import moment from 'moment-timezone';
 import { iso } from '../support/iso';
 
@@ -27,6 +27,11 @@ export function zoneNamed(name: string): Zone {
   if (!zone) throw new Error(`The time zone ${name} is not known`);
   zones.set(name, zone);
   return zone;
+}
+
+export function todayIn(name: string, now: number): ReturnType<typeof daySpan> {
+  const zone = zoneNamed(name);
+  return daySpan(dateIn(now, zone), zone);
 }
 
 export function offsetsForPhone(name: string, now: number): Account['community']['utc_offsets'] {

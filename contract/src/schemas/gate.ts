@@ -102,5 +102,7 @@ export const gateChanges = object({
   elsewhere: headCount,
   units: array(labelled).defined(),
   log: array(gateEvent).defined(),
+  /** With `restarted`: who was turned away today, before that page. */
+  turned_away: array(gateEvent).optional(),
 });
 export type GateChanges = InferType<typeof gateChanges>;

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { dotted } from '@/components/ui/Layout';
 import { useT, useZone } from '@/hooks/useWording';
 import { serverNow } from '@/services/clock';
-import { expectedList, insideList, logList } from '@/stores/gate-lists';
+import { expectedList, insideList, logList, useGateLists } from '@/stores/gate-lists';
 import { visitorName } from '@/stores/names';
 import { looksLike } from './look-alikes';
 
@@ -20,12 +20,16 @@ export function WalkUpWarning<Values extends { visitor_name: string; plate: stri
   const isTyped = looksLike(useWatch({ control }) as Values);
   const passes = expectedList.use((list) => list.items);
   const events = logList.use((list) => list.items);
+  const earlier = useGateLists(({ copy }) => copy.turnedAway);
   const visits = insideList.use((list) => list.items);
   const isToday = (at: string): boolean => daysBetween(Date.parse(at), serverNow(), zone) === 0;
 
   const suspects = [
     ['denied', passes.filter(({ status }) => status === 'denied')],
-    ['turnedAway', events.filter(({ turned_away, at }) => turned_away && isToday(at))],
+    [
+      'turnedAway',
+      [...events, ...earlier].filter(({ turned_away, at }) => turned_away && isToday(at)),
+    ],
     ['inside', visits],
   ] as const;
   for (const [kind, parties] of suspects) {

@@ -8,7 +8,7 @@ import type { Work } from '../../platform/platform';
 import { firstIdAt } from '../../support/ids';
 import { expectedFrom, expectedQuery } from './expected';
 import { countElsewhere, listedInside, PARTY_ID, visitsFrom } from './inside';
-import { eventsOf, gateLog } from './log';
+import { eventsOf, gateLog, turnedAwayBefore } from './log';
 
 /** About a second of a 2G link, so that a PIN is never far behind a list. */
 const SLICE = 150;
@@ -116,5 +116,6 @@ export async function readChanges(
     elsewhere: await countElsewhere(work, guard),
     log: firstPage?.items ?? (changed?.length ? await eventsOf(work, guard, changed) : []),
     log_cursor: firstPage?.next_cursor ?? null,
+    turned_away: firstPage && (await turnedAwayBefore(work, guard, firstPage.next_cursor)),
   };
 }

@@ -1,21 +1,18 @@
 import {
-  dateIn,
-  daySpan,
   EARLY_ALLOWANCE,
   expectedOrder,
   OPEN_STATUSES,
   type GatePass,
 } from '@estate-pass/contract';
 import type { Guard } from '../../accounts/queries/actors';
-import { zoneNamed } from '../../communities/zones';
+import { todayIn } from '../../communities/zones';
 import { gatePassQuery, hasNotLapsed } from '../../passes/queries/passes';
 import { gatePassView } from '../../passes/views';
 import type { Work } from '../../platform/platform';
 
 /** Passes that can be used at some time today, and denied ones. */
 export function expectedQuery({ db, now }: Work, guard: Guard) {
-  const zone = zoneNamed(guard.time_zone);
-  const today = daySpan(dateIn(now, zone), zone);
+  const today = todayIn(guard.time_zone, now);
   return gatePassQuery(db)
     .where('passes.gate_id', '=', guard.gate_id)
     .where('passes.status', 'in', [...OPEN_STATUSES, 'denied'])

@@ -1,7 +1,9 @@
 import { logOrder, type GateEvent, type List } from '@estate-pass/contract';
 import type { Guard, Resident } from '../../accounts/queries/actors';
+import { todayIn } from '../../communities/zones';
 import { mapList, newestFirst, pageFrom } from '../../database/paging';
 import type { Work } from '../../platform/platform';
+import { firstIdAt } from '../../support/ids';
 import { eventQuery, guardsView, residentsView } from './events';
 
 /** What was recorded at this gate, and what other gates recorded of its parties. */
@@ -17,6 +19,22 @@ export async function gateLog(
   const page = pageFrom(rows, (last) => last.id);
   const next_cursor = page.next_cursor ?? here.next_cursor ?? elsewhere.next_cursor;
   return mapList({ ...page, next_cursor }, (row) => guardsView(row, gate_id));
+}
+
+/** Who was turned away at this gate today, a page of them at most, before the event `cursor`. */
+export async function turnedAwayBefore(
+  { db, now }: Work,
+  { gate_id, time_zone }: Guard,
+  cursor: string | null,
+): Promise<GateEvent[]> {
+  if (!cursor) return [];
+  const events = eventQuery(db)
+    .where('event.gate_id', '=', gate_id)
+    .where('event.id', '>=', firstIdAt(todayIn(time_zone, now).start))
+    .where('event.kind', '=', 'denied')
+    .where('visits.status', '=', 'turned_away');
+  const { items } = await newestFirst(events, 'event.id', cursor);
+  return items.map((row) => guardsView(row, gate_id));
 }
 
 /** The gate's events that have one of these ids, or concern a pass or a walk-up that has. */
