@@ -10,11 +10,13 @@ import {
   type Scope,
 } from './text-search';
 
+/** Every other one, and the last. Those between would rule out little, and take as long again. */
 function trigramsOf(word: string): string[] {
   const letters = [...word];
   return letters
     .slice(INDEXED_LENGTH - 1)
-    .map((_, start) => letters.slice(start, start + INDEXED_LENGTH).join(''));
+    .map((_, start) => letters.slice(start, start + INDEXED_LENGTH).join(''))
+    .filter((_, start, all) => start % 2 === 0 || start === all.length - 1);
 }
 
 /** As the view `event_words` writes it. One scope in 256 shares it. */
