@@ -19,8 +19,8 @@ function trigramsOf(word: string): string[] {
     .filter((_, start, all) => start % 2 === 0 || start === all.length - 1);
 }
 
-/** As the view `event_words` writes it. One scope in 256 shares it. */
-const markOf = ([, id]: Scope): string => `#${id.slice(-2)}`;
+/** The id's last six digits as one trigram, as the view `event_words` writes it. */
+const markOf = ([, id]: Scope): string => Buffer.from(id.slice(-6)).toString('utf16le');
 
 /** The index goes by `place`, so a bound becomes that of the nearest event within it. */
 function byPlace([comparison, id]: Bound): RawBuilder<unknown> {

@@ -34,13 +34,12 @@ test('a long search does not hold the process', async ({ server, estate }) => {
 });
 
 test("a search does not read through another community's log", async ({ server, estate }) => {
-  // One id in 256 ends like another, which the index cannot tell apart.
-  const endings = [estate.id, estate.north, estate.unit].map((id) => id.slice(-2));
-  let small = estate;
-  while (endings.includes(small.id.slice(-2))) small = await addEstate(server);
+  const small = await addEstate(server);
   await addLongLog(server, small, 1, () => ({ name: 'Mei Tan' }));
   await addLongLog(server, estate, 3000, () => ({ name: 'Mei Tan' }));
   const rounds = vi.spyOn(server.platform.database, 'findEvents');
   expect(await server.platform.read((work) => firstPage(work, small, ['tan']))).toHaveLength(2);
-  expect(rounds).toHaveBeenCalledOnce();
+  const endingAlike = { id: small.id.slice(0, -2) + estate.id.slice(-2) };
+  expect(await server.platform.read((work) => firstPage(work, endingAlike, ['tan']))).toEqual([]);
+  expect(rounds).toHaveBeenCalledTimes(2);
 });

@@ -1,14 +1,20 @@
 import { sql } from 'kysely';
 import type { Migration } from './migration';
 
+/** The id's last six digits as one trigram, two to a character. */
+function markOf(id: string): string {
+  const digit = (fromEnd: number): string => `unicode(substr(${id}, -${fromEnd}))`;
+  return `char(${[6, 4, 2].map((at) => `${digit(at)} + 256 * ${digit(at - 1)}`).join()})`;
+}
+
 const SQLITE_SEARCH = `
 drop trigger index_event;
 drop trigger reindex_visit;
 drop view event_words;
 
 create view event_words as
-  select place, visit_id, search_text || '#' || substr(event.community_id, -2)
-    || '#' || substr(event.gate_id, -2) || '#' || substr(visits.unit_id, -2) as words
+  select place, visit_id, search_text
+    || ${['event.community_id', 'event.gate_id', 'visits.unit_id'].map(markOf).join(' || ')} as words
   from gate_events as event join visits on visits.id = visit_id;
 
 create trigger index_event after insert on gate_events begin
