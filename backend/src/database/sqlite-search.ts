@@ -53,11 +53,12 @@ async function hitsOf(db: Db, search: EventSearch): Promise<Hit[]> {
 }
 
 export async function findEvents(db: Db, search: EventSearch): Promise<FoundEvents> {
-  let hits = await hitsOf(db, { ...search, scopes: [] });
-  // A large scope's list is slow to read, so it is used only when hits from outside are in the way.
-  const scopes = search.scopes.filter(([column, id]) => hits.some((hit) => hit[column] !== id));
-  if (scopes.length > 0 && hits.length === search.count)
-    hits = await hitsOf(db, { ...search, scopes });
+  const unit = search.scopes.filter(([column]) => column === 'unit_id');
+  let hits = await hitsOf(db, { ...search, scopes: unit });
+  // A wider scope's list is slow to read, so it is used only when hits from outside are in the way.
+  const wider = search.scopes.filter(([column, id]) => hits.some((hit) => hit[column] !== id));
+  if (wider.length > 0 && hits.length === search.count)
+    hits = await hitsOf(db, { ...search, scopes: [...unit, ...wider] });
   return {
     ids: hits.flatMap(({ id, holds }) => (holds ? id : [])),
     cursor: hits[search.count - 1]?.id,
