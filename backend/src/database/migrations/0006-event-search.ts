@@ -41,11 +41,14 @@ const onSqlite: Migration = async ({ db, run, inRanges }) => {
   );
 };
 
+// A period is the first two bytes of an id's time, which change about every 50 days.
 const POSTGRES_TABLE = `
 drop index visits_by_text;
 
 create view event_words as
-  select event.id, event.community_id, event.gate_id, visits.unit_id, search_text as words
+  select event.id, event.community_id, event.gate_id, visits.unit_id,
+    256 * get_byte(uuid_send(event.id), 0) + get_byte(uuid_send(event.id), 1) as period,
+    search_text as words
   from gate_events as event join visits on visits.id = visit_id;
 
 create table event_search (
@@ -53,6 +56,7 @@ create table event_search (
   community_id ID not null,
   gate_id ID not null,
   unit_id ID not null,
+  period integer not null,
   words text not null
 );
 
@@ -67,11 +71,12 @@ create function reindex_visit() returns trigger language plpgsql as $$ begin
 create trigger reindex_visit after update of search_text on visits
   for each row execute function reindex_visit()`;
 
+// GIN tries its columns in order, so with the period first it skips the words of other periods.
 const POSTGRES_INDEXES = `
 alter table event_search add primary key (community_id, id);
 create index event_search_by_gate on event_search (gate_id, id);
 create index event_search_by_unit on event_search (unit_id, id);
-create index event_search_by_words on event_search using gin (words gin_trgm_ops)
+create index event_search_by_words on event_search using gin ((array[period]), words gin_trgm_ops)
   with (fastupdate = off);
 analyze event_search`;
 
